@@ -1,0 +1,30 @@
+const {
+  transformIgnorePatterns: [expoPackages, ...otherIgnored],
+} = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = '@rn-primitives|@bugsnag|d3-|internmap|jose|uuid';
+const transformIgnorePatterns = [
+  expoPackages.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+  ...otherIgnored,
+];
+
+const phone = (os, testMatch) => ({
+  preset: `jest-expo/${os}`,
+  testMatch,
+  testEnvironment: '<rootDir>/test/jest/phoneEnvironment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/jest/phoneSetup.js'],
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    phone('ios', ['<rootDir>/**/*.test.tsx']),
+    phone('android', ['<rootDir>/__integration__/acceptance/*.test.tsx']),
+  ],
+};
