@@ -1,0 +1,40 @@
+import { groups } from 'd3-array';
+import type { Circuit } from './circuit';
+import { countryName } from './countries';
+
+const NO_REGION = 'Other';
+
+export interface CountryCircuits {
+  /** Null for custom circuits that name no country. */
+  code: string | null;
+  name: string;
+  circuits: Circuit[];
+}
+
+export interface RegionCircuits {
+  name: string;
+  circuits: Circuit[];
+}
+
+export function inNameOrder<Named extends { name: string }>(items: readonly Named[]): Named[] {
+  const { compare } = new Intl.Collator('en');
+  return [...items].sort((a, b) => compare(a.name, b.name));
+}
+
+/** The countries that have circuits, in order of name. */
+export function circuitsByCountry(circuits: readonly Circuit[]): CountryCircuits[] {
+  const countries = groups(circuits, ({ country }) => country);
+  return inNameOrder(
+    countries.map(([code, inCountry]) => ({ code, name: countryName(code), circuits: inCountry })),
+  );
+}
+
+/** One country's regions and their circuits, both in order of name. */
+export function circuitsByRegion(
+  circuits: readonly Circuit[],
+  countryCode: string | null,
+): RegionCircuits[] {
+  const inCountry = circuits.filter(({ country }) => country === countryCode);
+  const regions = groups(inNameOrder(inCountry), ({ region }) => region || NO_REGION);
+  return inNameOrder(regions.map(([name, inRegion]) => ({ name, circuits: inRegion })));
+}
