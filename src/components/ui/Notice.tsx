@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radius, space } from '../../theme/tokens';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import type { Action } from './Section';
+import { Text } from './Text';
+
+type NoticeTone = 'soft' | 'gain' | 'warning' | 'loss';
+
+const ICONS: Record<NoticeTone, IconName> = {
+  soft: 'information-circle-outline',
+  gain: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  loss: 'alert-circle-outline',
+};
+
+interface Props {
+  message: string;
+  tone?: NoticeTone;
+  action?: Action;
+}
+
+/** A sentence about what just happened, or about why something is missing. */
+export function Notice({ message, tone = 'soft', action }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.notice, { backgroundColor: colors.field }]}>
+      <Icon name={ICONS[tone]} color={tone} size={20} />
+      <Text
+        variant="label"
+        color={tone}
+        role={tone === 'loss' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && <Button variant="plain" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    borderRadius: radius.control,
+  },
+  message: { flex: 1, padding: space.md },
+});

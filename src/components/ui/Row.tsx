@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { radius, size, space, type ColorName } from '../../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** A drawing in place of the icon. */
+  leading?: ReactNode;
+  /** A value or pill. A row that can be pressed has a chevron otherwise. */
+  trailing?: ReactNode;
+  /** A control of its own, beside the part that `onPress` covers. */
+  control?: ReactNode;
+  onPress?: () => void;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  iconColor = 'accent',
+  leading,
+  trailing,
+  control,
+  onPress,
+}: RowProps): ReactElement {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      {leading}
+      {icon && (
+        <View style={[styles.badge, { backgroundColor: colors.field }]}>
+          <Icon name={icon} color={iconColor} size={20} />
+        </View>
+      )}
+      <View style={styles.lines}>
+        <Text medium>{title}</Text>
+        {Boolean(subtitle) && (
+          <Text variant="label" color="soft">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {onPress && !trailing && !control && <Icon name="chevron-forward" color="soft" size={18} />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {Boolean(control) && <View style={styles.control}>{control}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  badge: {
+    width: 36,
+    height: 36,
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  lines: { flex: 1 },
+  control: { paddingRight: space.sm, paddingVertical: space.xs },
+});
