@@ -7,7 +7,7 @@ export interface Span {
 }
 
 /** One corner's share of the lap. Each stretch ends where the next begins. */
-export interface Stretch extends Span {
+export interface CornerStretch extends Span {
   n: number;
   /** The layout's corner point. */
   pointM: number;
@@ -61,7 +61,7 @@ export interface Comparison {
   /** Every per-metre array has `lengthM + 1` values. */
   lengthM: number;
   /** Empty for a course without corners. */
-  stretches: Stretch[];
+  stretches: CornerStretch[];
   /** Its deltas are all zero. */
   reference: ComparedLap;
   laps: ComparedLap[];

@@ -1,8 +1,15 @@
 /** A measured difference that is larger than GPS noise. Every amount is positive. */
-export type Cause =
-  | { kind: 'brakesEarlier' | 'brakesLater' | 'longerLine'; distanceM: number }
-  | { kind: 'slowerArrival' | 'slowerEntry' | 'slowerApex' | 'slowerExit'; speedKmh: number }
-  | { kind: 'extraBraking' };
+export type Cause = DistanceCause | SpeedCause;
+
+export interface DistanceCause {
+  kind: 'brakesEarlier' | 'slowsEarlier' | 'longerLine';
+  distanceM: number;
+}
+
+export interface SpeedCause {
+  kind: 'slowerArrival' | 'slowerEntry' | 'slowerApex' | 'slowerExit' | 'slowerStraight';
+  speedKmh: number;
+}
 
 /** A corner where time can be gained. */
 export interface Finding {

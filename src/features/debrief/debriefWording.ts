@@ -1,0 +1,64 @@
+import type { SpeedUnit } from '../../../domain/records/personal';
+import { formatSpeed } from '../../helpers/units';
+import type {
+  Cause,
+  Debrief,
+  DistanceCause,
+  Finding,
+  SpeedCause,
+} from '../../telemetry/insights/insights';
+
+const DISTANCE_PHRASES: Record<DistanceCause['kind'], (distance: string) => string> = {
+  brakesEarlier: (distance) => `brake ${distance} earlier`,
+  slowsEarlier: (distance) => `start slowing ${distance} earlier`,
+  longerLine: (distance) => `take a line that is ${distance} longer`,
+};
+
+const SPEED_PHRASES: Record<SpeedCause['kind'], (speed: string) => string> = {
+  slowerArrival: (speed) => `arrive ${speed} slower from the turn before`,
+  slowerEntry: (speed) => `are up to ${speed} slower on the way in`,
+  slowerApex: (speed) => `are ${speed} slower at the apex`,
+  slowerExit: (speed) => `are up to ${speed} slower on the exit`,
+  slowerStraight: (speed) => `are up to ${speed} slower on the straight after it`,
+};
+
+function phraseOf(cause: Cause, unit: SpeedUnit): string {
+  return 'distanceM' in cause
+    ? DISTANCE_PHRASES[cause.kind](`${Math.round(cause.distanceM)} m`)
+    : SPEED_PHRASES[cause.kind](formatSpeed(cause.speedKmh, unit));
+}
+
+function whatDiffers({ causes, fasterLapNumber }: Finding, unit: SpeedUnit): string {
+  const than = fasterLapNumber === null ? '' : ` than on lap ${fasterLapNumber}`;
+  if (causes.length === 0) return `take a little longer here${than}, with no one clear cause`;
+
+  const phrases = causes.map((cause) => phraseOf(cause, unit)).join(' and ');
+  const withOneVerb = phrases.startsWith('are ') ? phrases.replace(' and are ', ' and ') : phrases;
+  return `${withOneVerb}${than}`;
+}
+
+export function debriefHeadline({ personalBest, findings }: Debrief): string {
+  if (personalBest) {
+    return findings.length > 0
+      ? 'A personal best! Your other laps show where there is even more time.'
+      : 'A personal best, with nothing clear to gain in any corner.';
+  }
+  return findings.length > 0
+    ? 'Here is where you can gain the most time.'
+    : 'Nothing to gain: you keep up with the reference in every corner.';
+}
+
+/** "Turn 4, 0.18 s" */
+export function findingTitle({ corner, lossMs }: Finding): string {
+  return `Turn ${corner}, ${(lossMs / 1000).toFixed(2)} s`;
+}
+
+/** "You brake 6 m earlier and are 3 km/h slower at the apex." */
+export function findingAdvice(finding: Finding, unit: SpeedUnit): string {
+  return `You ${whatDiffers(finding, unit)}.`;
+}
+
+/** The title and the advice as one sentence. */
+export function findingSentence(finding: Finding, unit: SpeedUnit): string {
+  return `${findingTitle(finding)}: you ${whatDiffers(finding, unit)}.`;
+}
