@@ -1,0 +1,43 @@
+import {
+  isBundledCircuitId,
+  type CustomCircuit,
+  type Layout,
+} from '../../../domain/records/circuit';
+import { inNameOrder } from '../../circuits/browse';
+import { bundledCircuit, bundledCircuits } from '../../circuits/bundledCircuits';
+import type { Circuit, CircuitShape } from '../../circuits/circuit';
+import type { Records } from '../records/records';
+import { storedLayoutsAt } from './layouts';
+
+function shapeOfLayout({ path, corners, startLine }: Layout): CircuitShape {
+  return { outline: path, directionKnown: true, corners, startLine };
+}
+
+function customCircuit(records: Records, record: CustomCircuit): Circuit {
+  const oldest = storedLayoutsAt(records, record.id).at(0);
+  if (!oldest) return { ...record, custom: true, lengthM: null, shape: () => null };
+
+  const shape = shapeOfLayout(oldest);
+  const centre = record.centre ?? { lat: oldest.startLine.lat, lon: oldest.startLine.lon };
+  return { ...record, custom: true, centre, lengthM: oldest.lengthM, shape: () => shape };
+}
+
+/** Every circuit that the team can choose: its own, then the bundled ones. */
+export function teamCircuits(records: Records): Circuit[] {
+  const custom = records.list('circuit').map((record) => customCircuit(records, record));
+  return [...inNameOrder(custom), ...bundledCircuits()];
+}
+
+export function findCircuit(records: Records, circuitId: string): Circuit | null {
+  if (isBundledCircuitId(circuitId)) return bundledCircuit(circuitId) ?? null;
+  const record = records.get('circuit', circuitId);
+  return record ? customCircuit(records, record) : null;
+}
+
+/** A team-mate with a newer release can choose a circuit that this one doesn't list. */
+export function circuitName(records: Records, circuitId: string): string {
+  const circuit = isBundledCircuitId(circuitId)
+    ? bundledCircuit(circuitId)
+    : records.get('circuit', circuitId);
+  return circuit?.name ?? 'Unknown circuit';
+}
