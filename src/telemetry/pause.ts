@@ -10,3 +10,19 @@ export const neverPause: Pause = () => Promise.resolve();
 export function stageOf(pause: Pause, from: number, to: number): Pause {
   return (fractionDone) => pause(from + (to - from) * fractionDone);
 }
+
+// A few milliseconds of simple arithmetic on a phone.
+const ROWS_PER_SLICE = 10_000;
+
+/** Calls `work` for the rows from 0 up to `count`, a slice at a time, pausing after each. */
+export async function inSlices(
+  count: number,
+  pause: Pause,
+  work: (from: number, to: number) => void,
+): Promise<void> {
+  for (let from = 0; from < count; from += ROWS_PER_SLICE) {
+    const to = Math.min(count, from + ROWS_PER_SLICE);
+    work(from, to);
+    await pause(to / count);
+  }
+}

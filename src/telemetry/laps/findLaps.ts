@@ -1,0 +1,51 @@
+import type { StartLine } from '../../../domain/records/circuit';
+import { stageOf, type Pause } from '../pause';
+import type { GpsTrack, Recording } from '../recording';
+import { coversLap, endOfLapMs } from './coverage';
+import { lineDrivenAt } from './drivenLine';
+import { timeByGps } from './gpsLaps';
+import { judgeLaps, type JudgedLap } from './judgeLaps';
+import { withOdometer } from './odometer';
+
+interface LapOptions {
+  /** The circuit's known lines, one for each layout, the preferred one first. */
+  startLines?: StartLine[];
+  /** Time the laps by GPS even where the logger marked them. */
+  ignoreLoggerLaps?: boolean;
+}
+
+export interface FoundLaps {
+  laps: JudgedLap[];
+  /** Where the laps were timed, facing the way that they were driven. Null if no fix shows it. */
+  startLine: StartLine | null;
+}
+
+/** The logger may have timed at a magnetic strip, so its marks say more than its stored line. */
+function lineOfLoggerLaps(laps: JudgedLap[], gps: GpsTrack): StartLine | null {
+  const marksMs = laps
+    .filter((lap) => lap.kind === 'full' && lap.invalidReason !== 'cut' && coversLap(gps, lap))
+    .flatMap((lap) => [lap.startMs, endOfLapMs(lap)]);
+  return marksMs.length > 0 ? lineDrivenAt(gps, marksMs) : null;
+}
+
+/** The recording's laps: the logger's own where it timed any, or else those that its path shows. */
+export async function findLaps(
+  recording: Recording,
+  { startLines = [], ignoreLoggerLaps = false }: LapOptions,
+  pause: Pause,
+): Promise<FoundLaps> {
+  const track = recording.gps && (await withOdometer(recording.gps, stageOf(pause, 0, 0.5)));
+  const loggerLaps = ignoreLoggerLaps ? [] : recording.loggerLaps;
+
+  if (track && !loggerLaps.some(({ kind }) => kind === 'full')) {
+    // There is no telling how many lines will be tried, so progress rests meanwhile.
+    const timed = await timeByGps(recording, track, startLines, () => pause(0.5));
+    if (timed) return { laps: judgeLaps(timed.spans, track), startLine: timed.startLine };
+  }
+
+  // A logger that never saw its line calls the whole recording an out-lap.
+  const sawLine = loggerLaps.length > 1 || loggerLaps.at(0)?.kind === 'full';
+  const laps = sawLine ? judgeLaps(loggerLaps, track) : [];
+  await pause(1);
+  return { laps, startLine: track && lineOfLoggerLaps(laps, track) };
+}

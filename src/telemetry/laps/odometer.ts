@@ -1,0 +1,43 @@
+import type { Position } from '../../../domain/records/circuit';
+import { distanceBetweenM } from '../geo';
+import { inSlices, type Pause } from '../pause';
+import type { GpsTrack } from '../recording';
+
+export const KMH_PER_MPS = 3.6;
+
+/** Fixes further apart than this have a gap between them. The slowest receivers give one a second. */
+export const GPS_GAP_MS = 1500;
+
+/** Any slower, a kart is being pushed, or is starting or stopping. */
+export const DRIVING_KMH = 10;
+
+/** A receiver that stands still reports up to this speed. */
+export const STANDING_KMH = 4;
+
+/** A track with the distance driven up to each fix. */
+export interface DrivenTrack extends GpsTrack {
+  distanceM: Float64Array;
+}
+
+export function positionOfFix({ lat, lon }: GpsTrack, fix: number): Position {
+  return { lat: lat[fix], lon: lon[fix] };
+}
+
+/** Adds up speed rather than positions, whose noise would lengthen the way. */
+export async function withOdometer(gps: GpsTrack, pause: Pause): Promise<DrivenTrack> {
+  const { timeMs, speedKmh } = gps;
+  const distanceM = new Float64Array(timeMs.length);
+  await inSlices(timeMs.length, pause, (from, to) => {
+    for (let fix = Math.max(1, from); fix < to; fix++) {
+      const stepMs = timeMs[fix] - timeMs[fix - 1];
+      const meanKmh = (speedKmh[fix - 1] + speedKmh[fix]) / 2;
+      let stepM = meanKmh > STANDING_KMH ? (meanKmh * stepMs) / (KMH_PER_MPS * 1000) : 0;
+      if (stepMs > GPS_GAP_MS) {
+        const straightM = distanceBetweenM(positionOfFix(gps, fix - 1), positionOfFix(gps, fix));
+        stepM = Math.max(stepM, straightM);
+      }
+      distanceM[fix] = distanceM[fix - 1] + stepM;
+    }
+  });
+  return { ...gps, distanceM };
+}
