@@ -11,7 +11,10 @@ const LINE_REACH_M = 20;
 const APPROACH_M = 8;
 
 /** Driving at the line rather than along it, the kart gains at least this share of its way. */
-const LEAST_HEADWAY_SHARE = 0.6;
+const LEAST_HEADWAY_SHARE = 0.4;
+
+/** A step that is this much longer than twice what the speed explains has a stray fix at one end. */
+const JUMP_M = 3;
 
 export interface Crossing {
   timeMs: number;
@@ -36,23 +39,32 @@ function axis({ lat, lon }: DrivenTrack, line: StartLine, headingDeg: number): M
 }
 
 /**
- * Tells driving through the line from a stray fix, or from drifting over it while standing. A slow
- * kart has to arrive and leave. A fast one need not, as the recording may end there.
+ * Tells driving through the line from drifting over it while standing. A slow kart has to arrive
+ * and leave. A fast one need not, as the recording may begin or end there.
  */
 function drivesThrough(track: DrivenTrack, crossing: Crossing, pastLineM: MetresAtFix): boolean {
   const { distanceM } = track;
   const before = Math.max(0, bisectRight(distanceM, crossing.distanceM - APPROACH_M) - 1);
   const after = bisectLeft(distanceM, crossing.distanceM + APPROACH_M, 0, distanceM.length - 1);
-  const wayM =
-    crossing.speedKmh >= DRIVING_KMH ? distanceM[after] - distanceM[before] : 2 * APPROACH_M;
-  const headwayM = (pastLineM(after) - pastLineM(before)) * (crossing.backwards ? -1 : 1);
-  return headwayM >= LEAST_HEADWAY_SHARE * wayM;
+  const wayToM = (fix: number): number =>
+    crossing.speedKmh >= DRIVING_KMH ? Math.abs(distanceM[fix] - crossing.distanceM) : APPROACH_M;
+  const sign = crossing.backwards ? -1 : 1;
+  return (
+    -sign * pastLineM(before) >= LEAST_HEADWAY_SHARE * wayToM(before) &&
+    sign * pastLineM(after) >= LEAST_HEADWAY_SHARE * wayToM(after)
+  );
 }
 
-/**
- * Every time that the kart drives through the line, in any lane and either direction. A crossing
- * in a GPS gap is left out, because a guess at its time could make a best lap that nobody drove.
- */
+/** Across a gap or a jump, a guess at the crossing's time could make a best lap that nobody drove. */
+function canTimeStepAfter(track: DrivenTrack, fix: number, pastLineM: MetresAtFix): boolean {
+  const drivenM = track.distanceM[fix + 1] - track.distanceM[fix];
+  return (
+    track.timeMs[fix + 1] - track.timeMs[fix] <= GPS_GAP_MS &&
+    Math.abs(pastLineM(fix + 1) - pastLineM(fix)) <= 2 * drivenM + JUMP_M
+  );
+}
+
+/** Every time that the kart drives through the line, in any lane and either direction. */
 export async function findCrossings(
   track: DrivenTrack,
   line: StartLine,
@@ -79,7 +91,7 @@ export async function findCrossings(
     let wasPast = pastLineM(from) > 0;
     for (let fix = from; fix < to; fix++) {
       const isPast = pastLineM(fix + 1) > 0;
-      if (isPast !== wasPast && timeMs[fix + 1] - timeMs[fix] <= GPS_GAP_MS) {
+      if (isPast !== wasPast && canTimeStepAfter(track, fix, pastLineM)) {
         crossings.push(crossingAfter(fix));
       }
       wasPast = isPast;

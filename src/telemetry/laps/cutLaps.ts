@@ -84,15 +84,19 @@ function piecesOfLaps(laps: LapSpan[]): LapSpan[] {
   });
 }
 
-/** Without a path, a cut shows as one lap far ahead of a pace that many others share. */
+/** Without a path, a cut shows as a lone lap far ahead of a pace that many others share. */
 function cutByTime(laps: LapSpan[]): LapSpan[] {
   const pieces = piecesOfLaps(laps);
   const whole = laps.filter((lap) => !pieces.includes(lap));
-  const [fastest, ...others] = sort(whole, ({ timeMs }) => timeMs);
-  const pack = others.filter(({ timeMs }) => isSamePace(timeMs, others[0].timeMs));
-  const standsAlone =
-    pack.length >= LAPS_THAT_SET_A_PACE && !isSamePace(fastest.timeMs, pack[0].timeMs);
-  return standsAlone ? [...pieces, fastest] : pieces;
+  const timesMs = sort(whole.map(({ timeMs }) => timeMs));
+  const paceMs = timesMs.find((timeMs, index) =>
+    isSamePace(timeMs, timesMs[index + 1] ?? Infinity),
+  );
+  if (paceMs === undefined) return pieces;
+
+  const pack = timesMs.filter((timeMs) => isSamePace(timeMs, paceMs));
+  if (pack.length < LAPS_THAT_SET_A_PACE) return pieces;
+  return [...pieces, ...whole.filter(({ timeMs }) => timeMs < paceMs)];
 }
 
 /** Those of the full laps that didn't go all the way round. */

@@ -1,16 +1,16 @@
 import type { StartLine } from '../../../domain/records/circuit';
 import { stageOf, type Pause } from '../pause';
-import type { GpsTrack, Recording } from '../recording';
+import type { GpsTrack, LapSpan, Recording } from '../recording';
 import { coversLap, endOfLapMs } from './coverage';
 import { lineDrivenAt } from './drivenLine';
 import { timeByGps } from './gpsLaps';
 import { judgeLaps, type JudgedLap } from './judgeLaps';
-import { withOdometer } from './odometer';
+import { withOdometer, type DrivenTrack } from './odometer';
 
 interface LapOptions {
   /** The circuit's known lines, one for each layout, the preferred one first. */
   startLines?: StartLine[];
-  /** Time the laps by GPS even where the logger marked them. */
+  /** Time the laps by GPS, at the logger's line, even where the logger has timed them. */
   ignoreLoggerLaps?: boolean;
 }
 
@@ -28,6 +28,13 @@ function lineOfLoggerLaps(laps: JudgedLap[], gps: GpsTrack): StartLine | null {
   return marksMs.length > 0 ? lineDrivenAt(gps, marksMs) : null;
 }
 
+function timeByLogger(spans: LapSpan[], track: DrivenTrack | null): FoundLaps {
+  // A logger that never saw its line calls the whole recording an out-lap.
+  const sawLine = spans.length > 1 || spans.at(0)?.kind === 'full';
+  const laps = sawLine ? judgeLaps(spans, track) : [];
+  return { laps, startLine: track && lineOfLoggerLaps(laps, track) };
+}
+
 /** The recording's laps: the logger's own where it timed any, or else those that its path shows. */
 export async function findLaps(
   recording: Recording,
@@ -35,17 +42,13 @@ export async function findLaps(
   pause: Pause,
 ): Promise<FoundLaps> {
   const track = recording.gps && (await withOdometer(recording.gps, stageOf(pause, 0, 0.5)));
-  const loggerLaps = ignoreLoggerLaps ? [] : recording.loggerLaps;
+  const byLogger = timeByLogger(recording.loggerLaps, track);
+  const loggerWillDo = !ignoreLoggerLaps && byLogger.laps.some(({ kind }) => kind === 'full');
+  if (loggerWillDo) return byLogger;
 
-  if (track && !loggerLaps.some(({ kind }) => kind === 'full')) {
-    // There is no telling how many lines will be tried, so progress rests meanwhile.
-    const timed = await timeByGps(recording, track, startLines, () => pause(0.5));
-    if (timed) return { laps: judgeLaps(timed.spans, track), startLine: timed.startLine };
-  }
-
-  // A logger that never saw its line calls the whole recording an out-lap.
-  const sawLine = loggerLaps.length > 1 || loggerLaps.at(0)?.kind === 'full';
-  const laps = sawLine ? judgeLaps(loggerLaps, track) : [];
-  await pause(1);
-  return { laps, startLine: track && lineOfLoggerLaps(laps, track) };
+  const lines = byLogger.startLine ? [byLogger.startLine, ...startLines] : startLines;
+  // There is no telling how many lines will be tried, so progress rests meanwhile.
+  const byGps = track && (await timeByGps(recording, track, lines, () => pause(0.5)));
+  if (byGps) return { laps: judgeLaps(byGps.spans, track), startLine: byGps.startLine };
+  return ignoreLoggerLaps ? { laps: [], startLine: null } : byLogger;
 }

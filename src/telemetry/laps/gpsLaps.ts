@@ -30,7 +30,7 @@ interface TimedLaps {
 }
 
 async function timeAt(track: DrivenTrack, line: StartLine, pause: Pause): Promise<Timing> {
-  const marks = lapMarksAmong(await findCrossings(track, line, pause));
+  const marks = lapMarksAmong(await findCrossings(track, line, pause), track);
   const heading = marks.at(0)?.backwards ? (line.heading + 180) % 360 : line.heading;
   return { line: { ...line, heading }, marksMs: marks.map(({ timeMs }) => timeMs) };
 }

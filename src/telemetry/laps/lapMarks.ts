@@ -1,5 +1,7 @@
-import { least, median, pairs } from 'd3-array';
+import { least, median } from 'd3-array';
+import { distanceBetweenM } from '../geo';
 import type { Crossing } from './crossings';
+import { positionAtDistance, type DrivenTrack } from './odometer';
 
 /** The smallest ovals are longer than this. */
 export const SHORTEST_LAP_M = 80;
@@ -13,6 +15,13 @@ const TRACK_WIDTH_M = 12;
 /** The pit lane is driven at less than this share of the speed on the track. */
 const PIT_SPEED_SHARE = 0.7;
 
+/** Two passes down one straight are still close together at these distances from the line. */
+const ROUTE_CHECKS_M = [-150, -75, 75, 150];
+const SAME_ROUTE_M = 25;
+
+/** More than one, because a pass may come from the pits or lead into a spin. */
+const ROUTES_TO_COMPARE = 3;
+
 /** Drops the crossings of a kart that lingers at the line or spins back over it. */
 function firstOfEachVisit(crossings: Crossing[]): Crossing[] {
   const visits: Crossing[] = [];
@@ -24,14 +33,14 @@ function firstOfEachVisit(crossings: Crossing[]): Crossing[] {
 }
 
 function pitSpeedKmh(crossings: Crossing[]): number {
-  return PIT_SPEED_SHARE * (median(crossings, ({ speedKmh }) => speedKmh) ?? 0);
+  return PIT_SPEED_SHARE * (median(firstOfEachVisit(crossings), ({ speedKmh }) => speedKmh) ?? 0);
 }
 
 /** A crossing on the straight that the line was meant for: the nearest that isn't in the pit lane. */
 function nearestAtSpeed(crossings: Crossing[]): Crossing | undefined {
   const atSpeed = [false, true].flatMap((backwards) => {
     const oneWay = crossings.filter((crossing) => crossing.backwards === backwards);
-    const leastKmh = pitSpeedKmh(firstOfEachVisit(oneWay));
+    const leastKmh = pitSpeedKmh(oneWay);
     return oneWay.filter(({ speedKmh }) => speedKmh >= leastKmh);
   });
   // A run counts as reversed only when that way is clearly the nearer one.
@@ -45,27 +54,26 @@ function near(crossings: Crossing[], rightM: number, reachM: number): Crossing[]
   return crossings.filter((crossing) => Math.abs(crossing.rightM - rightM) <= reachM);
 }
 
-/** Adds the wide crossings where a lap's end is due. The others are on a neighbouring straight. */
-function withWideCrossings(marks: Crossing[], wide: Crossing[]): Crossing[] {
-  const lapM = median(pairs(marks, (from, to) => to.distanceM - from.distanceM)) ?? 0;
-  const leastApartM = Math.max(SHORTEST_LAP_M, lapM - SHORTEST_LAP_M);
-  const due = wide.filter(({ distanceM }) =>
-    marks.every((mark) => Math.abs(mark.distanceM - distanceM) >= leastApartM),
-  );
-  return firstOfEachVisit([...marks, ...due].sort((a, b) => a.timeMs - b.timeMs));
+function takeSameRoute(track: DrivenTrack, a: Crossing, b: Crossing): boolean {
+  return ROUTE_CHECKS_M.every((pastLineM) => {
+    const ofA = positionAtDistance(track, a.distanceM + pastLineM);
+    const ofB = positionAtDistance(track, b.distanceM + pastLineM);
+    return distanceBetweenM(ofA, ofB) <= SAME_ROUTE_M;
+  });
 }
 
 /** The crossings that end a lap: on the line's own straight, and all in one direction. */
-export function lapMarksAmong(crossings: Crossing[]): Crossing[] {
+export function lapMarksAmong(crossings: Crossing[], track: DrivenTrack): Crossing[] {
   const nearest = nearestAtSpeed(crossings);
   if (!nearest) return [];
 
   const sameWay = crossings.filter(({ backwards }) => backwards === nearest.backwards);
   const laneM = median(near(sameWay, nearest.rightM, RACING_LANE_M), ({ rightM }) => rightM) ?? 0;
-  const marks = firstOfEachVisit(near(sameWay, laneM, RACING_LANE_M));
-  const leastKmh = pitSpeedKmh(marks);
-  const wide = near(sameWay, laneM, TRACK_WIDTH_M).filter(
-    ({ rightM, speedKmh }) => Math.abs(rightM - laneM) > RACING_LANE_M && speedKmh >= leastKmh,
-  );
-  return withWideCrossings(marks, wide);
+  const inLane = near(sameWay, laneM, RACING_LANE_M);
+  const leastKmh = pitSpeedKmh(inLane);
+  const isOnTrack = (crossing: Crossing): boolean =>
+    inLane.includes(crossing) ||
+    (crossing.speedKmh >= leastKmh &&
+      inLane.slice(0, ROUTES_TO_COMPARE).some((usual) => takeSameRoute(track, crossing, usual)));
+  return firstOfEachVisit(near(sameWay, laneM, TRACK_WIDTH_M).filter(isOnTrack));
 }

@@ -1,3 +1,4 @@
+import { bisectLeft } from 'd3-array';
 import type { Position } from '../../../domain/records/circuit';
 import { distanceBetweenM } from '../geo';
 import { inSlices, type Pause } from '../pause';
@@ -21,6 +22,11 @@ export interface DrivenTrack extends GpsTrack {
 
 export function positionOfFix({ lat, lon }: GpsTrack, fix: number): Position {
   return { lat: lat[fix], lon: lon[fix] };
+}
+
+export function positionAtDistance(track: DrivenTrack, distanceM: number): Position {
+  const lastFix = track.distanceM.length - 1;
+  return positionOfFix(track, bisectLeft(track.distanceM, distanceM, 0, lastFix));
 }
 
 /** Adds up speed rather than positions, whose noise would lengthen the way. */
