@@ -1,0 +1,74 @@
+import { readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
+import type { Course } from '../../domain/records/circuit';
+import { bundledCircuits } from '../../src/circuits/bundledCircuits';
+import type { Circuit } from '../../src/circuits/circuit';
+import { nearestCircuit } from '../../src/circuits/nearby';
+import { Failure } from '../../src/lib/errors';
+import { readRecording } from '../../src/telemetry/formats/readRecording';
+import { centreOf } from '../../src/telemetry/laps/centreOf';
+import { findLaps } from '../../src/telemetry/laps/findLaps';
+import type { JudgedLap } from '../../src/telemetry/laps/judgeLaps';
+import { decodeLapSamples, encodeLapSamples } from '../../src/telemetry/laps/lapFile';
+import type { LapSamples } from '../../src/telemetry/laps/lapSamples';
+import { sampleLap } from '../../src/telemetry/laps/sampleLap';
+import { courseFromLap } from '../../src/telemetry/layouts/course';
+import { neverPause } from '../../src/telemetry/pause';
+import type { Recording } from '../../src/telemetry/recording';
+
+export interface SampledLap extends JudgedLap {
+  samples: LapSamples;
+}
+
+/** What a team's first import of a recording makes of it. */
+export interface Run {
+  fileName: string;
+  recording: Recording;
+  circuit: Circuit | null;
+  laps: JudgedLap[];
+  sampledLaps: SampledLap[];
+  /** Null without a valid lap that has GPS. */
+  course: Course | null;
+}
+
+async function storedSamples(recording: Recording, laps: JudgedLap[]): Promise<SampledLap[]> {
+  const sampledLaps: SampledLap[] = [];
+  for (const lap of laps) {
+    const samples = await sampleLap(recording, lap, neverPause);
+    if (!samples) continue;
+    sampledLaps.push({
+      ...lap,
+      samples: decodeLapSamples(await encodeLapSamples(samples, neverPause)),
+    });
+  }
+  return sampledLaps;
+}
+
+export async function runOf(
+  fileName: string,
+  recording: Recording,
+  ignoreLoggerLaps = false,
+): Promise<Run> {
+  const centre = centreOf(recording);
+  const circuit = centre && nearestCircuit(bundledCircuits(), centre);
+  const knownLine = circuit?.shape()?.startLine;
+  const startLines = knownLine ? [knownLine] : [];
+  const { laps, startLine } = await findLaps(
+    recording,
+    { startLines, ignoreLoggerLaps },
+    neverPause,
+  );
+  const sampledLaps = await storedSamples(recording, laps);
+  const firstValid = sampledLaps.find(({ valid }) => valid);
+  const course = firstValid ? courseFromLap(firstValid.samples, startLine) : null;
+  return { fileName, recording, circuit, laps, sampledLaps, course };
+}
+
+export async function readRun(path: string, ignoreLoggerLaps = false): Promise<Run> {
+  const bytes = await readFile(path).catch((cause: unknown) => {
+    throw new Failure('storage', `There is no readable file at ${path}.`, { cause });
+  });
+  const name = basename(path);
+  const recording = await readRecording({ name, bytes: new Uint8Array(bytes) }, neverPause);
+  return runOf(name, recording, ignoreLoggerLaps);
+}
