@@ -2,6 +2,7 @@
 export const queryKeys = {
   teamRecords: (teamId: string) => ['records', 'team', teamId] as const,
   personalRecords: () => ['records', 'personal'] as const,
+  removal: (target: object | null) => ['removal', target] as const,
   lapSamples: (sampleKey: string) => ['lapSamples', sampleKey] as const,
   recording: (rawKey: string) => ['recording', rawKey] as const,
   comparison: (inputs: object) => ['comparison', inputs] as const,

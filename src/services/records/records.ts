@@ -8,7 +8,7 @@ export interface Records {
   /** The same array for as long as no record of this kind changes. */
   list<Kind extends RecordKind>(kind: Kind): readonly RecordOf<Kind>[];
   get<Kind extends RecordKind>(kind: Kind, id: string | null): RecordOf<Kind> | undefined;
-  /** The records whose `field` holds `value`, from an index. */
+  /** The records whose `field` holds `value`, from an index, in no set order. */
   where<Kind extends RecordKind>(
     kind: Kind,
     field: keyof RecordOf<Kind> & string,
@@ -16,4 +16,6 @@ export interface Records {
   ): readonly RecordOf<Kind>[];
   /** Whether the server has yet to confirm this record as it is shown. */
   isPending(kind: RecordKind, id: string): boolean;
+  /** Whether the record was handed over by a team-mate and hasn't reached the server yet. */
+  isLocalCopy(kind: RecordKind, id: string): boolean;
 }

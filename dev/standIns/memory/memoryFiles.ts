@@ -1,0 +1,55 @@
+import type { FileStorage, Services } from '../../../src/services/services';
+
+/** Files in a map, by path. An upload is a real multipart request through `fetch`. */
+export function memoryFiles(
+  fetch: Services['fetch'],
+  contents = new Map<string, Uint8Array>(),
+): FileStorage {
+  const pathsIn = (folder: string): string[] =>
+    [...contents.keys()].filter((path) => path.startsWith(`${folder}/`));
+
+  async function read(path: string): Promise<Uint8Array<ArrayBuffer>> {
+    const bytes = contents.get(path);
+    if (!bytes) throw new Error(`No such file: ${path}`);
+    return new Uint8Array(bytes);
+  }
+
+  return {
+    read,
+    write: async (path, bytes) => void contents.set(path, new Uint8Array(bytes)),
+    sizeOf: async (path) => contents.get(path)?.length ?? null,
+
+    async append(path, bytes) {
+      const start = contents.get(path) ?? new Uint8Array();
+      const whole = new Uint8Array(start.length + bytes.length);
+      whole.set(start);
+      whole.set(bytes, start.length);
+      contents.set(path, whole);
+    },
+
+    async move(fromPath, toPath) {
+      const bytes = await read(fromPath);
+      contents.delete(fromPath);
+      contents.set(toPath, bytes);
+    },
+
+    list: async (folder) =>
+      pathsIn(folder)
+        .map((path) => path.slice(folder.length + 1))
+        .filter((name) => !name.includes('/')),
+
+    async remove(path) {
+      for (const each of [path, ...pathsIn(path)]) contents.delete(each);
+    },
+
+    async upload(path, { url, headers, signal, onProgress }) {
+      const bytes = await read(path);
+      const body = new FormData();
+      body.append('file', new Blob([bytes]), path.split('/').at(-1));
+      onProgress(0, bytes.length);
+      const response = await fetch(url, { method: 'POST', headers, body, signal });
+      onProgress(bytes.length, bytes.length);
+      return { status: response.status, body: await response.text() };
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { teamRecordCalls } from '../api/recordCalls';
+import { createFetchAhead } from '../files/fetchAhead';
+import { createRecordFiles, type RecordFiles } from '../files/recordFiles';
+import { createUploads, type Uploads } from '../files/uploads';
+import { openRecordBook } from '../records/recordBook';
+import type { Shelf } from '../shelf';
+import type { Link } from '../sync/exchange';
+import type { UserContext } from './userContext';
+
+/** All that the phone keeps of one team. */
+export interface TeamData extends Link {
+  teamId: string;
+  files: RecordFiles;
+  uploads: Uploads;
+  fetchAhead(): Promise<void>;
+  /** Whatever else is kept on this shelf or in this folder goes with the team. */
+  shelf: Shelf;
+  folder: string;
+  /** Aborts when the team is dropped, the user signs out or the app stops. */
+  closed: AbortSignal;
+  erase(): Promise<void>;
+}
+
+export async function openTeamData(context: UserContext, teamId: string): Promise<TeamData> {
+  const { services, api, senderId, nowMs } = context;
+  const lifetime = new AbortController();
+  const closed = lifetime.signal;
+  context.closed.addEventListener('abort', () => lifetime.abort());
+
+  const shelf = context.shelf.within(`teams/${teamId}`, closed);
+  const folder = `${context.folder}/${teamId}`;
+  const files = createRecordFiles(services.files, api, `${folder}/files`, closed);
+  const book = await openRecordBook({ ...context, shelf, files });
+
+  return {
+    teamId,
+    shelf,
+    folder,
+    closed,
+    files,
+    book,
+    nowMs,
+    calls: teamRecordCalls(api, senderId, teamId),
+    uploads: createUploads({ teamId, api, book, files }),
+    fetchAhead: createFetchAhead(book, files),
+    async erase() {
+      lifetime.abort();
+      await shelf.wipe();
+      await services.files.remove(folder);
+    },
+  };
+}

@@ -1,0 +1,116 @@
+import { Failure } from '../../lib/errors';
+import type { Services } from '../services';
+import { failureOf, readReply } from './replies';
+
+const CALL_TIMEOUT_MS = 15_000;
+// An upload looks still while the system's send buffer drains, which takes long on a weak signal.
+const TRANSFER_STALL_MS = 60_000;
+
+export interface Call {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  body?: object;
+}
+
+export interface Upload {
+  path: string;
+  filePath: string;
+  onProgress: (fractionSent: number) => void;
+}
+
+/** The only way to the server. Whatever goes wrong rejects with a `Failure`. */
+export interface Transport {
+  call<Reply>(call: Call, token?: string): Promise<Reply>;
+  upload(upload: Upload, token: string): Promise<void>;
+  download(path: string, token: string): Promise<Uint8Array>;
+}
+
+function bearer(token: string | undefined): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+async function readBytes(response: Response, onChunk: () => void): Promise<Uint8Array> {
+  const reader = response.body?.getReader();
+  const chunks: Uint8Array[] = [];
+  for (let part = await reader?.read(); part?.value; part = await reader?.read()) {
+    chunks.push(part.value);
+    onChunk();
+  }
+
+  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Requests under way are cut when `closed` aborts. */
+export function createTransport(
+  services: Pick<Services, 'apiUrl' | 'fetch' | 'files'>,
+  closed = new AbortController().signal,
+): Transport {
+  /** Cuts the request once it has shown no sign of life for `limitMs`. */
+  async function watched<Result>(
+    limitMs: number,
+    request: (signal: AbortSignal, onSignOfLife: () => void) => Promise<Result>,
+  ): Promise<Result> {
+    if (closed.aborted) throw new Failure('signedOut');
+    const controller = new AbortController();
+    const cut = (): void => controller.abort();
+    let timer: ReturnType<typeof setTimeout> | undefined = setTimeout(cut, limitMs);
+    closed.addEventListener('abort', cut);
+    try {
+      return await request(controller.signal, () => {
+        clearTimeout(timer);
+        timer &&= setTimeout(cut, limitMs);
+      });
+    } catch (cause) {
+      if (closed.aborted) throw new Failure('signedOut');
+      if (controller.signal.aborted) throw new Failure('timeout');
+      throw cause instanceof Failure ? cause : new Failure('offline', undefined, { cause });
+    } finally {
+      clearTimeout(timer);
+      timer = undefined;
+      closed.removeEventListener('abort', cut);
+    }
+  }
+
+  return {
+    call: ({ method, path, body }, token) =>
+      watched(CALL_TIMEOUT_MS, async (signal) => {
+        const response = await services.fetch(services.apiUrl + path, {
+          method,
+          signal,
+          headers: { ...bearer(token), ...(body && { 'Content-Type': 'application/json' }) },
+          body: body && JSON.stringify(body),
+        });
+        return readReply(response.status, await response.text());
+      }),
+
+    upload: ({ path, filePath, onProgress }, token) =>
+      watched(TRANSFER_STALL_MS, async (signal, onSignOfLife) => {
+        const { status, body } = await services.files.upload(filePath, {
+          url: services.apiUrl + path,
+          headers: bearer(token),
+          signal,
+          onProgress: (sentBytes, totalBytes) => {
+            onSignOfLife();
+            if (totalBytes > 0) onProgress(sentBytes / totalBytes);
+          },
+        });
+        readReply(status, body);
+      }),
+
+    download: (path, token) =>
+      watched(TRANSFER_STALL_MS, async (signal, onSignOfLife) => {
+        const headers = bearer(token);
+        const response = await services.fetch(services.apiUrl + path, { signal, headers });
+        if (!response.ok) throw failureOf(response.status, await response.text());
+        // Our server never sends a page, so this is a hotspot's, and must not be kept as the file.
+        if (response.headers.get('Content-Type')?.includes('html')) throw new Failure('offline');
+        return readBytes(response, onSignOfLife);
+      }),
+  };
+}

@@ -1,0 +1,68 @@
+import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '../../../domain/files';
+import { Failure, isFailure } from '../../lib/errors';
+import type { ApiClient } from '../api/client';
+import { downloadFile } from '../api/fileCalls';
+import type { FileStorage } from '../services';
+import { writeToPhone } from '../shelf';
+
+const NOT_HERE_MESSAGE = 'This isn’t on the phone yet. Connect to the internet to fetch it.';
+
+/** The recordings, lap samples and attachments of one team's records, by storage key. */
+export interface RecordFiles {
+  /** From the phone, or else from the server, and then it is kept. */
+  read(storageKey: string): Promise<Uint8Array>;
+  /** Puts a file in place for a record that is about to be saved. */
+  store(storageKey: string, bytes: Uint8Array): Promise<void>;
+  /** Null when the file isn't on the phone. */
+  sizeOf(storageKey: string): Promise<number | null>;
+  /** The storage keys of the files on the phone. */
+  list(): Promise<string[]>;
+  remove(storageKeys: readonly string[]): Promise<void>;
+  pathOf(storageKey: string): string;
+}
+
+export function createRecordFiles(
+  files: FileStorage,
+  api: ApiClient,
+  folder: string,
+  closed: AbortSignal,
+): RecordFiles {
+  const downloads = new Map<string, Promise<Uint8Array>>();
+  const pathOf = (storageKey: string): string => `${folder}/${storageKey}`;
+
+  async function store(storageKey: string, bytes: Uint8Array): Promise<void> {
+    if (bytes.length > MAX_FILE_BYTES) throw new Failure('invalid', FILE_TOO_LARGE_MESSAGE);
+    await writeToPhone(closed, () => files.write(pathOf(storageKey), bytes));
+  }
+
+  async function download(storageKey: string): Promise<Uint8Array> {
+    try {
+      const bytes = await downloadFile(api, storageKey);
+      // A full phone can still show what it has just fetched.
+      await store(storageKey, bytes).catch(() => undefined);
+      return bytes;
+    } catch (error) {
+      throw isFailure(error, 'offline') ? new Failure('offline', NOT_HERE_MESSAGE) : error;
+    } finally {
+      downloads.delete(storageKey);
+    }
+  }
+
+  return {
+    pathOf,
+    store,
+    sizeOf: (storageKey) => files.sizeOf(pathOf(storageKey)),
+    list: () => files.list(folder),
+
+    async read(storageKey) {
+      if ((await files.sizeOf(pathOf(storageKey))) !== null) return files.read(pathOf(storageKey));
+      const underWay = downloads.get(storageKey) ?? download(storageKey);
+      downloads.set(storageKey, underWay);
+      return underWay;
+    },
+
+    async remove(storageKeys) {
+      for (const storageKey of storageKeys) await files.remove(pathOf(storageKey));
+    },
+  };
+}

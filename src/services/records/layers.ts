@@ -1,0 +1,82 @@
+import type { TaggedRecord } from '../../../domain/records/kinds';
+import type { Write } from '../../../domain/sync';
+import type { Shelf } from '../shelf';
+import { keyOf, recordsIn, storageKeysOf } from './keys';
+import { localOnlyRecords, type LocalCopy } from './localCopies';
+import { withWrites } from './overlay';
+import type { QueuedEdit } from './queuedEdit';
+import type { Records } from './records';
+import { ServerCopy } from './serverCopy';
+import { snapshotOf } from './snapshot';
+import { StoredList } from './storedList';
+import { tablesOf, versionsIn, withRecords, type Tables } from './tables';
+
+/** How an import ended. It is kept, across restarts, until it is dismissed. */
+export interface ImportReceipt {
+  /** The session's id. */
+  id: string;
+  outcome: 'applied' | 'duplicate' | 'refused';
+  /** Why it was refused. */
+  message: string | null;
+  /** A refused import's recording stays on the phone under this key. */
+  rawKey: string;
+  lapIds: string[];
+}
+
+/** All that the phone stores of one set of records. */
+export interface Layers {
+  copies: StoredList<LocalCopy>;
+  server: ServerCopy;
+  queue: StoredList<QueuedEdit>;
+  receipts: StoredList<ImportReceipt>;
+}
+
+/** The layers as one, which is what the screens show. */
+export interface Shown {
+  tables: Tables;
+  records: Records;
+}
+
+export async function openLayers(shelf: Shelf): Promise<Layers> {
+  const [copies, server, queue, receipts] = await Promise.all([
+    StoredList.open<LocalCopy>(shelf.within('copies')),
+    ServerCopy.open(shelf.within('server')),
+    StoredList.open<QueuedEdit>(shelf.within('queue')),
+    StoredList.open<ImportReceipt>(shelf.within('receipts')),
+  ]);
+  return { copies, server, queue, receipts };
+}
+
+function shownOf(tables: Tables, { copies, server, queue }: Layers): Shown {
+  const pendingKeys = new Set(queue.items.flatMap((edit) => edit.writes.map(keyOf)));
+  const localCopyKeys = new Set(localOnlyRecords(copies.items, server.tables).map(keyOf));
+  return { tables, records: snapshotOf(tables, pendingKeys, localCopyKeys) };
+}
+
+/** Lays the queue over the server's copy and the local ones. Unchanged kinds keep their table. */
+export async function flatten(layers: Layers, before = layers.server.tables): Promise<Shown> {
+  const { copies, server, queue } = layers;
+  let tables = withRecords(server.tables, localOnlyRecords(copies.items, server.tables));
+  for (const edit of queue.items) tables = await withWrites(tables, edit.writes);
+
+  const reused = tablesOf((kind) => (before[kind].equals(tables[kind]) ? before : tables)[kind]);
+  return shownOf(reused, layers);
+}
+
+/** `flatten` for the usual case, one more edit at the end of the queue. */
+export async function flattenOnto(shown: Shown, writes: Write[], layers: Layers): Promise<Shown> {
+  return shownOf(await withWrites(shown.tables, writes), layers);
+}
+
+/** The files of these records that no layer needs any more. */
+export function unneededFiles(layers: Layers, records: readonly TaggedRecord[]): string[] {
+  const { copies, server, queue, receipts } = layers;
+  const held = [
+    ...versionsIn(server.tables, records),
+    ...copies.items.flatMap((copy) => copy.records),
+    ...queue.items.flatMap((edit) => recordsIn(edit.writes)),
+  ];
+  const refused = receipts.items.filter(({ outcome }) => outcome === 'refused');
+  const needed = new Set([...storageKeysOf(held), ...refused.map(({ rawKey }) => rawKey)]);
+  return storageKeysOf(records).filter((storageKey) => !needed.has(storageKey));
+}

@@ -1,0 +1,100 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { TaggedRecord } from '../../../domain/records/kinds';
+import type { Write } from '../../../domain/sync';
+import type { RecordFiles } from '../files/recordFiles';
+import type { Shelf } from '../shelf';
+import { takeTurns } from '../turns';
+import { recordsIn, storageKeysOf } from './keys';
+import {
+  flatten,
+  flattenOnto,
+  openLayers,
+  unneededFiles,
+  type ImportReceipt,
+  type Layers,
+  type Shown,
+} from './layers';
+import { importedSessionOf, type QueuedEdit } from './queuedEdit';
+import type { Records } from './records';
+
+export interface BookState {
+  records: Records;
+  queue: readonly QueuedEdit[];
+  /** An import is either in the queue or here, never in both. */
+  receipts: readonly ImportReceipt[];
+}
+
+export interface BookOptions {
+  shelf: Shelf;
+  files: Pick<RecordFiles, 'sizeOf' | 'remove'>;
+  newId: () => string;
+  nowMs: () => number;
+  /** Called with a sentence about an edit that didn't take effect. */
+  onNotice: (message: string) => Promise<void>;
+}
+
+/** The inside of a record book: its stored layers, changed by one piece of work at a time. */
+export class Ledger {
+  readonly state: StoreApi<BookState>;
+  readonly inTurn = takeTurns();
+  /** Behind the server copy's while a pull is under way, so that half a sync is never shown. */
+  shownCursor: number | null;
+
+  private constructor(
+    readonly options: BookOptions,
+    readonly layers: Layers,
+    public shown: Shown,
+  ) {
+    this.shownCursor = layers.server.cursor;
+    this.state = createStore(() => this.currentState());
+  }
+
+  static async open(options: BookOptions): Promise<Ledger> {
+    const layers = await openLayers(options.shelf);
+    return new Ledger(options, layers, await flatten(layers));
+  }
+
+  /** Stores a new edit, then shows it. */
+  async enqueue(writes: Write[], uploads: QueuedEdit['uploads'] = []): Promise<void> {
+    const { newId, nowMs } = this.options;
+    const edit = { id: newId(), madeAtMs: nowMs(), writes, uploads };
+    await this.layers.queue.put({ ...edit, uploadedCount: 0, uploadRounds: 1, answer: null });
+    this.shown = await flattenOnto(this.shown, writes, this.layers);
+    this.publish();
+  }
+
+  /** Leaves only `writes` in a queued edit, and drops an edit that is left with none. */
+  async reduceEdit(edit: QueuedEdit, writes: Write[]): Promise<void> {
+    const storageKeys = storageKeysOf(recordsIn(writes));
+    const uploads = edit.uploads.filter(({ storageKey }) => storageKeys.includes(storageKey));
+    if (writes.length === 0) await this.layers.queue.remove(edit.id);
+    else await this.layers.queue.put({ ...edit, writes, uploads, uploadedCount: 0 });
+    await this.releaseFiles(recordsIn(edit.writes));
+  }
+
+  /** Removes the files of records that have left a layer, unless another still needs them. */
+  releaseFiles(records: readonly TaggedRecord[]): Promise<void> {
+    return this.options.files.remove(unneededFiles(this.layers, records));
+  }
+
+  /** Shows the layers as they are now. */
+  async redraw(): Promise<void> {
+    this.shown = await flatten(this.layers, this.shown.tables);
+    this.shownCursor = this.layers.server.cursor;
+    this.publish();
+  }
+
+  publish(): void {
+    this.state.setState(this.currentState());
+  }
+
+  private currentState(): BookState {
+    const { queue, receipts } = this.layers;
+    const underWay = new Set(queue.items.map((edit) => importedSessionOf(edit)?.id));
+    return {
+      records: this.shown.records,
+      queue: queue.items,
+      receipts: receipts.items.filter(({ id }) => !underWay.has(id)),
+    };
+  }
+}

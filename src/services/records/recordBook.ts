@@ -1,0 +1,69 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { RecordKey } from '../../../domain/records/kinds';
+import type { Removal } from '../../../domain/removal';
+import type { ChangePage } from '../../../domain/sync';
+import type { Draft } from './drafts';
+import { addLocalCopy, discardLocalCopy, removeRecord, saveDrafts } from './editing';
+import { Ledger, type BookOptions, type BookState } from './ledger';
+import type { QueuedEdit } from './queuedEdit';
+import { dismissReceipt } from './receipts';
+import type { Records } from './records';
+import { settle, takePage } from './settling';
+import { removalFrom } from './tables';
+
+/** One set of records on this phone: a team's, or the user's own. Nothing here needs a network. */
+export interface RecordBook {
+  state: StoreApi<BookState>;
+  records(): Records;
+  /** Whether the phone knows nothing yet, as opposed to knowing that there is nothing. */
+  isBlank(): boolean;
+
+  /** Validates the drafts and saves them as one edit. Store their files first. */
+  save(drafts: readonly Draft[]): Promise<void>;
+  remove(target: RecordKey): Promise<void>;
+  previewRemoval(target: RecordKey): Promise<Removal>;
+
+  /** Shows a handed-over session until the server has it. Store its files first. */
+  addLocalCopy(sessionId: string, drafts: readonly Draft[]): Promise<void>;
+  /** Notes on the session stay queued, for when it reaches the server. */
+  discardLocalCopy(sessionId: string): Promise<void>;
+  /** For a refused import, this also removes its recording and the notes that wait for it. */
+  dismissReceipt(sessionId: string): Promise<void>;
+
+  // For sync.
+  cursor(): number;
+  takePage(page: ChangePage): Promise<void>;
+  /** Notes how far a queued edit has come, unless it has been withdrawn meanwhile. */
+  amend(editId: string, change: (edit: QueuedEdit) => Partial<QueuedEdit>): Promise<void>;
+  settle(): Promise<void>;
+}
+
+export async function openRecordBook(options: BookOptions): Promise<RecordBook> {
+  const ledger = await Ledger.open(options);
+  const { inTurn, state } = ledger;
+  const { copies, server, queue } = ledger.layers;
+
+  return {
+    state,
+    records: () => state.getState().records,
+    isBlank: () => server.cursor === null && queue.items.length + copies.items.length === 0,
+
+    save: (drafts) => inTurn(() => saveDrafts(ledger, drafts)),
+    remove: (target) => inTurn(() => removeRecord(ledger, target)),
+    previewRemoval: (target) => removalFrom(ledger.shown.tables, target),
+
+    addLocalCopy: (sessionId, drafts) => inTurn(() => addLocalCopy(ledger, sessionId, drafts)),
+    discardLocalCopy: (sessionId) => inTurn(() => discardLocalCopy(ledger, sessionId)),
+    dismissReceipt: (sessionId) => inTurn(() => dismissReceipt(ledger, sessionId)),
+
+    cursor: () => server.cursor ?? 0,
+    takePage: (page) => inTurn(() => takePage(ledger, page)),
+    amend: (editId, change) =>
+      inTurn(async () => {
+        const edit = queue.find(editId);
+        if (edit) await queue.put({ ...edit, ...change(edit) });
+        ledger.publish();
+      }),
+    settle: () => inTurn(() => settle(ledger)),
+  };
+}

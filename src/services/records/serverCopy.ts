@@ -1,0 +1,80 @@
+import { group, sum } from 'd3-array';
+import { RECORD_KINDS, type RecordKind } from '../../../domain/records/kinds';
+import type { Change } from '../../../domain/sync';
+import type { Shelf } from '../shelf';
+import { Pages } from './pages';
+import { Table } from './table';
+import { changesByKind, emptyTables, tablesOf, withChanges, type Row, type Tables } from './tables';
+
+/** Written after the pages that it counts, so it never claims more than the phone has. */
+interface Position {
+  cursor: number;
+  pageCount: number;
+}
+
+/** The records as the server last told them, and how far its changes have been read. */
+export class ServerCopy {
+  tables: Tables = emptyTables();
+  /** Null until the server has been read once. */
+  cursor: number | null = null;
+  private readonly pagesByKind = new Map<RecordKind, Pages>();
+
+  private constructor(private readonly shelf: Shelf) {}
+
+  /** A copy with a damaged or missing page opens empty, and the next sync fills it again. */
+  static async open(shelf: Shelf): Promise<ServerCopy> {
+    const position = await shelf.read<Position>('position');
+    const stored = await shelf.within('pages').entries<Row[]>();
+    const readable = stored.flatMap(([name, rows]) => {
+      const [kind, number] = name.split('/');
+      return rows ? [{ kind, number: Number(number), rows }] : [];
+    });
+
+    const copy = new ServerCopy(shelf);
+    if (!position || readable.length < Math.max(position.pageCount, stored.length)) {
+      await shelf.wipe();
+      return copy;
+    }
+
+    readable.sort((a, b) => a.number - b.number);
+    const byKind = group(readable, (page) => page.kind);
+    copy.tables = tablesOf((kind) => copy.restore(kind, byKind.get(kind) ?? []));
+    copy.cursor = position.cursor;
+    return copy;
+  }
+
+  /** Stores the changes, and only then shows them. Taking the same ones twice does no harm. */
+  async take(changes: readonly Change[], cursor: number): Promise<void> {
+    const tables = withChanges(this.tables, changes);
+    const changedPages: Record<string, Row[]> = {};
+    for (const [kind, rows] of changesByKind(changes)) {
+      const pages = this.pagesOf(kind);
+      for (const page of new Set([...rows.keys()].map((id) => pages.place(id)))) {
+        const rowsOnPage = pages.idsOn(page).map((id) => tables[kind].get(id));
+        changedPages[`${kind}/${page}`] = rowsOnPage.filter((row) => row !== undefined);
+      }
+    }
+
+    const pageCount = sum(RECORD_KINDS, (kind) => this.pagesOf(kind).count);
+    await this.shelf.within('pages').write(changedPages);
+    await this.shelf.write({ position: { cursor, pageCount } satisfies Position });
+    this.tables = tables;
+    this.cursor = cursor;
+  }
+
+  private restore(kind: RecordKind, pages: { number: number; rows: Row[] }[]): Table<Row> {
+    const rowsById = new Map<string, Row>();
+    for (const { number, rows } of pages) {
+      for (const row of rows) rowsById.set(row.id, row);
+      const ids = rows.map((row) => row.id);
+      this.pagesOf(kind).restore(number, ids);
+    }
+    return Table.of(rowsById);
+  }
+
+  private pagesOf(kind: RecordKind): Pages {
+    const pages = this.pagesByKind.get(kind) ?? new Pages(kind);
+    this.pagesByKind.set(kind, pages);
+    return pages;
+  }
+}

@@ -1,0 +1,56 @@
+import type { User } from '../../domain/accounts';
+import { openTeams, type Teams } from './account/teams';
+import type { UserContext } from './account/userContext';
+import type { ApiClient } from './api/client';
+import { personalRecordCalls } from './api/recordCalls';
+import { openRecordBook, type RecordBook } from './records/recordBook';
+import { Shelf } from './shelf';
+import { openNotices, type Notices } from './sync/notices';
+import { openSync, type Sync } from './sync/sync';
+
+/** All that the phone keeps and does for one signed-in user. */
+export interface Workspace {
+  user: User;
+  api: ApiClient;
+  teams: Teams;
+  /** Settings, favorites and saved views. */
+  personal: RecordBook;
+  sync: Sync;
+  notices: Notices;
+  /** Removes the user's records and files from the phone. */
+  erase(): Promise<void>;
+}
+
+type Basics = Pick<UserContext, 'services' | 'user' | 'api' | 'closed' | 'nowMs'>;
+
+const NO_FILES = { sizeOf: async () => null, remove: async () => undefined };
+
+/** Reads only the phone, so it works offline. */
+export async function openWorkspace(basics: Basics): Promise<Workspace> {
+  const { services, user, api, closed, nowMs } = basics;
+  const folder = `users/${user.id}`;
+  const shelf = new Shelf(services.storage).within(folder, closed);
+  const newId = (): string => services.crypto.newId();
+  const notices = await openNotices(shelf, newId);
+
+  const storedSenderId = await shelf.read<string>('senderId');
+  const senderId = storedSenderId ?? newId();
+  if (!storedSenderId) await shelf.write({ senderId });
+
+  const context = { ...basics, shelf, folder, senderId, newId, onNotice: notices.add };
+  const personal = await openRecordBook({
+    ...context,
+    shelf: shelf.within('personal'),
+    files: NO_FILES,
+  });
+  const teams = await openTeams(context);
+  const personalLink = { book: personal, calls: personalRecordCalls(api, senderId), nowMs };
+  const sync = await openSync(context, personalLink, teams);
+
+  async function erase(): Promise<void> {
+    await shelf.wipe();
+    await services.files.remove(folder);
+  }
+
+  return { user, api, teams, personal, sync, notices, erase };
+}
