@@ -12,6 +12,11 @@ export interface Edit {
   id: string;
   /** How long ago the edit was made. The server dates it by its own clock. */
   ageMs: number;
+  /**
+   * Names the queue that the edit comes from. A queue is sent in order, so its later edit beats its
+   * earlier one even where a slow request or a changed clock makes the ages say otherwise.
+   */
+  senderId?: string;
   writes: Write[];
 }
 

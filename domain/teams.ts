@@ -48,3 +48,9 @@ export interface Team {
   inviteCode: string | null;
   inviteRoles: JoinableRole[];
 }
+
+/** What an invite code offers, shown before joining. */
+export interface Invitation {
+  teamName: string;
+  roles: JoinableRole[];
+}

@@ -1,0 +1,42 @@
+import { RECORD_KINDS } from '../../../domain/records/kinds';
+import type { Change, ChangePage } from '../../../domain/sync';
+import type { Database, Stores } from '../dependencies';
+import type { Scope, Stamp } from './recordStores';
+
+// About 250 kB of laps, which a weak mobile signal still carries within the app's timeout.
+const CHANGES_PER_PAGE = 1000;
+
+/** A record has one stamp, so a page names it once and the order within the page is free. */
+async function changesOf({ records }: Stores, scope: Scope, stamps: Stamp[]): Promise<Change[]> {
+  const changes: Change[] = stamps
+    .filter(({ removed }) => removed)
+    .map(({ kind, id }) => ({ action: 'remove', kind, id }));
+
+  for (const kind of RECORD_KINDS) {
+    const ids = stamps.filter((stamp) => stamp.kind === kind && !stamp.removed).map(({ id }) => id);
+    if (ids.length === 0) continue;
+    for (const tagged of await records.get(scope, kind, ids)) {
+      changes.push({ action: 'put', ...tagged });
+    }
+  }
+  return changes;
+}
+
+/** All that one edit changed shares a change number, so no page ends inside an edit. */
+export async function readChanges(
+  database: Database,
+  scope: Scope,
+  after: number,
+): Promise<ChangePage> {
+  const lastNumber = await database.feed.lastNumber(scope);
+  if (lastNumber <= after) return { changes: [], cursor: lastNumber, hasMore: false };
+
+  return database.snapshot(async (stores) => {
+    const stamps = await stores.feed.listStampsAfter(scope, after, CHANGES_PER_PAGE);
+    const pageEnd = stamps.at(-1)?.changeNumber ?? after;
+    const hasMore = stamps.length >= CHANGES_PER_PAGE;
+    // An edit that changed nothing has a number but no stamp, and its sender waits for that number.
+    const cursor = hasMore ? pageEnd : Math.max(pageEnd, lastNumber);
+    return { changes: await changesOf(stores, scope, stamps), cursor, hasMore };
+  });
+}
