@@ -25,9 +25,12 @@ const config: ExpoConfig = {
     allowBackup: false,
     // Libraries ask for these on behalf of features that the app doesn't use.
     blockedPermissions: [
+      'android.permission.CHANGE_WIFI_MULTICAST_STATE',
       'android.permission.CHANGE_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -55,6 +58,11 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    './plugins/withHttpsServer.ts',
+    './plugins/withLoggerNetwork.ts',
+    './plugins/withOpenWith.ts',
+    './plugins/withRoomForRecords.ts',
+    './plugins/withoutIosBackup.ts',
   ],
 };
 
