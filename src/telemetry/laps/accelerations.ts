@@ -1,6 +1,6 @@
 import { headingDeg, planeAround, RADIANS_PER_DEGREE, toPoint } from '../geo';
 import type { GpsTrack } from '../recording';
-import { GPS_GAP_MS, KMH_PER_MPS, positionOfFix, STANDING_KMH } from './odometer';
+import { GPS_GAP_MS, KMH_PER_MPS, positionOfFix, STANDING_KMH } from './drivenTrack';
 
 /**
  * A change is measured from this long before a fix to this long after. That evens out a receiver's

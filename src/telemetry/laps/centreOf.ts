@@ -1,7 +1,7 @@
 import { max, median, range } from 'd3-array';
 import type { Position } from '../../../domain/records/circuit';
 import type { GpsTrack, Recording } from '../recording';
-import { DRIVING_KMH } from './odometer';
+import { DRIVING_KMH } from './drivenTrack';
 
 /** Enough to see every lap of a long day, and few enough to take a few milliseconds. */
 const MOST_FIXES = 2000;

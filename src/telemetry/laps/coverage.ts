@@ -1,5 +1,7 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 import type { GpsTrack, LapSpan } from '../recording';
+import { SHORTEST_LAP_M, type DrivenTrack } from './drivenTrack';
+import { interpolate } from './interpolate';
 
 /** Some exports stop at the last fix before the line. The path is carried on for this long. */
 export const CARRY_ON_MS = 500;
@@ -19,15 +21,29 @@ export function fixesOf(gps: GpsTrack, lap: LapSpan): { from: number; to: number
   };
 }
 
-/** Whether the fixes follow the lap from its start to its end. */
-export function coversLap({ timeMs }: GpsTrack, lap: LapSpan): boolean {
+/** Whether there are fixes from the lap's start to its end. */
+export function coversLap(
+  { timeMs }: GpsTrack,
+  lap: LapSpan,
+  longestGapMs = LONGEST_BRIDGED_GAP_MS,
+): boolean {
   if (timeMs.length < 2 || timeMs[0] > lap.startMs + CARRY_ON_MS) return false;
 
   let fix = bisectRight(timeMs, lap.startMs + CARRY_ON_MS) - 1;
   while (timeMs[fix] < endOfLapMs(lap) - CARRY_ON_MS) {
-    const furthest = bisectRight(timeMs, timeMs[fix] + LONGEST_BRIDGED_GAP_MS) - 1;
+    const furthest = bisectRight(timeMs, timeMs[fix] + longestGapMs) - 1;
     if (furthest === fix) return false;
     fix = furthest;
   }
   return true;
+}
+
+export function lengthOfLapM(track: DrivenTrack, lap: LapSpan): number {
+  const [fromM, toM] = interpolate(track.timeMs, track.distanceM, [lap.startMs, endOfLapMs(lap)]);
+  return toM - fromM;
+}
+
+/** Whether the fixes go round with the kart. Under a roof, they can stay on one spot. */
+export function followsLap(track: DrivenTrack, lap: LapSpan): boolean {
+  return coversLap(track, lap) && lengthOfLapM(track, lap) >= SHORTEST_LAP_M;
 }

@@ -2,7 +2,7 @@ import { bisectLeft, bisectRight } from 'd3-array';
 import type { StartLine } from '../../../domain/records/circuit';
 import { planeAround, RADIANS_PER_DEGREE } from '../geo';
 import { inSlices, type Pause } from '../pause';
-import { DRIVING_KMH, GPS_GAP_MS, type DrivenTrack } from './odometer';
+import { DRIVING_KMH, GPS_GAP_MS, type DrivenTrack } from './drivenTrack';
 
 /** The line reaches this far to either side of its point, which may lie at the track's edge. */
 const LINE_REACH_M = 20;

@@ -4,21 +4,14 @@ import { headingDeg, planeAround, toPoint } from '../geo';
 import type { Pause } from '../pause';
 import type { GpsTrack } from '../recording';
 import { findCrossings } from './crossings';
-import { interpolate } from './interpolate';
+import { DRIVING_KMH, positionAtTime, type DrivenTrack } from './drivenTrack';
 import { RACING_LANE_M } from './lapMarks';
-import { DRIVING_KMH, type DrivenTrack } from './odometer';
 
 /** The driving direction at a moment is taken from this long before it to this long after. */
 const HEADING_REACH_MS = 200;
 
 /** Whichever way a kart passes a point, it is within 30° of one of these or of its opposite. */
 const TRIAL_HEADINGS_DEG = [0, 60, 120];
-
-export function positionAtTime(gps: GpsTrack, atMs: number): Position {
-  const [lat] = interpolate(gps.timeMs, gps.lat, [atMs]);
-  const [lon] = interpolate(gps.timeMs, gps.lon, [atMs]);
-  return { lat, lon };
-}
 
 /** The line where the kart was at these moments. A few false ones among them don't move it. */
 export function lineDrivenAt(gps: GpsTrack, momentsMs: number[]): StartLine {

@@ -1,11 +1,11 @@
 import type { StartLine } from '../../../domain/records/circuit';
 import { stageOf, type Pause } from '../pause';
-import type { GpsTrack, LapSpan, Recording } from '../recording';
-import { coversLap, endOfLapMs } from './coverage';
+import type { LapSpan, Recording } from '../recording';
+import { endOfLapMs, followsLap } from './coverage';
 import { lineDrivenAt } from './drivenLine';
+import { withOdometer, type DrivenTrack } from './drivenTrack';
 import { timeByGps } from './gpsLaps';
 import { judgeLaps, type JudgedLap } from './judgeLaps';
-import { withOdometer, type DrivenTrack } from './odometer';
 
 interface LapOptions {
   /** The circuit's known lines, one for each layout, the preferred one first. */
@@ -21,11 +21,11 @@ export interface FoundLaps {
 }
 
 /** The logger may have timed at a magnetic strip, so its marks say more than its stored line. */
-function lineOfLoggerLaps(laps: JudgedLap[], gps: GpsTrack): StartLine | null {
+function lineOfLoggerLaps(laps: JudgedLap[], track: DrivenTrack): StartLine | null {
   const marksMs = laps
-    .filter((lap) => lap.kind === 'full' && lap.invalidReason !== 'cut' && coversLap(gps, lap))
+    .filter((lap) => lap.kind === 'full' && lap.invalidReason !== 'cut' && followsLap(track, lap))
     .flatMap((lap) => [lap.startMs, endOfLapMs(lap)]);
-  return marksMs.length > 0 ? lineDrivenAt(gps, marksMs) : null;
+  return marksMs.length > 0 ? lineDrivenAt(track, marksMs) : null;
 }
 
 function timeByLogger(spans: LapSpan[], track: DrivenTrack | null): FoundLaps {

@@ -1,17 +1,18 @@
-import { greatest, pairs, sort } from 'd3-array';
+import { greatest, sort } from 'd3-array';
 import type { StartLine } from '../../../domain/records/circuit';
+import { lapsBetween } from '../formats/cleaning/lapSpans';
 import { closeLap } from '../layouts/closeLap';
 import { loopOf } from '../layouts/course';
 import { resampleLoop } from '../layouts/metrePath';
 import { lineOnLongestStraight } from '../layouts/straights';
 import type { Pause } from '../pause';
 import type { LapSpan, Recording } from '../recording';
-import { coversLap, fixesOf } from './coverage';
 import { fixesOnTrack } from './centreOf';
+import { coversLap, fixesOf } from './coverage';
 import { findCrossings } from './crossings';
 import { lineDrivenAt, lineThrough } from './drivenLine';
+import type { DrivenTrack } from './drivenTrack';
 import { lapMarksAmong } from './lapMarks';
-import type { DrivenTrack } from './odometer';
 
 /** The loop is looked for from several moments of the driving, as one may be in the pit lane. */
 const TRIAL_SHARES = [0.5, 0.15, 0.85, 0.03];
@@ -35,10 +36,6 @@ async function timeAt(track: DrivenTrack, line: StartLine, pause: Pause): Promis
   return { line: { ...line, heading }, marksMs: marks.map(({ timeMs }) => timeMs) };
 }
 
-function fullLapsBetween(marksMs: number[]): LapSpan[] {
-  return pairs(marksMs, (startMs, endMs) => ({ kind: 'full', startMs, timeMs: endMs - startMs }));
-}
-
 /** The timing at some point of the loop that the kart went round. */
 async function findLoop(track: DrivenTrack, pause: Pause): Promise<Timing | undefined> {
   const fixes = fixesOnTrack(track);
@@ -54,8 +51,8 @@ async function findLoop(track: DrivenTrack, pause: Pause): Promise<Timing | unde
 
 /** A line on the longest straight of a middling lap, which has neither a cut nor a pit stop. */
 function lineForLoop(track: DrivenTrack, { marksMs }: Timing): StartLine | null {
-  const laps = fullLapsBetween(marksMs).filter(
-    (lap) => lap.timeMs <= LONGEST_LAP_MS && coversLap(track, lap),
+  const laps = lapsBetween(marksMs, Infinity).filter(
+    (lap) => lap.kind === 'full' && lap.timeMs <= LONGEST_LAP_MS && coversLap(track, lap),
   );
   if (laps.length === 0) return null;
 
@@ -110,12 +107,6 @@ export async function timeByGps(
   const timing = await timeAtBestLine(track, lines, pause);
   if (!timing || timing.marksMs.length < 2) return null;
 
-  const { line, marksMs } = timing;
-  const lastMarkMs = marksMs[marksMs.length - 1];
-  const spans: LapSpan[] = [
-    { kind: 'out', startMs: 0, timeMs: marksMs[0] },
-    ...fullLapsBetween(marksMs),
-    { kind: 'in', startMs: lastMarkMs, timeMs: Math.round(recording.durationMs) - lastMarkMs },
-  ];
-  return { spans: spans.filter(({ timeMs }) => timeMs > 0), startLine: line };
+  const spans = lapsBetween(timing.marksMs, recording.durationMs);
+  return { spans: spans.filter(({ timeMs }) => timeMs > 0), startLine: timing.line };
 }

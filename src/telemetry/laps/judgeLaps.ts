@@ -1,12 +1,25 @@
 import { min } from 'd3-array';
 import type { Lap } from '../../../domain/records/session';
 import type { LapSpan } from '../recording';
-import { findCutLaps } from './cutLaps';
-import type { DrivenTrack } from './odometer';
+import { coversLap, followsLap } from './coverage';
+import { cutByDistance } from './cutByDistance';
+import { cutByTime } from './cutByTime';
+import { GPS_GAP_MS, type DrivenTrack } from './drivenTrack';
 
 const SLOWEST_VALID_PERCENT = 107;
 
 export interface JudgedLap extends LapSpan, Pick<Lap, 'number' | 'valid' | 'invalidReason'> {}
+
+/** Goes by distance where the path shows it, and by time for laps with a gap or without GPS. */
+function findCutLaps(laps: LapSpan[], track: DrivenTrack | null): LapSpan[] {
+  if (!track || !laps.some((lap) => followsLap(track, lap))) return cutByTime(laps);
+
+  const isMeasurable = (lap: LapSpan): boolean => coversLap(track, lap, GPS_GAP_MS);
+  return [
+    ...cutByDistance(laps.filter(isMeasurable), track),
+    ...cutByTime(laps).filter((lap) => !isMeasurable(lap)),
+  ];
+}
 
 /** Numbers the laps, from 0 for an out-lap, and says which of them count. */
 export function judgeLaps(spans: LapSpan[], track: DrivenTrack | null): JudgedLap[] {

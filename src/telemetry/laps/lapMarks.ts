@@ -1,10 +1,7 @@
 import { least, median } from 'd3-array';
 import { distanceBetweenM } from '../geo';
 import type { Crossing } from './crossings';
-import { positionAtDistance, type DrivenTrack } from './odometer';
-
-/** The smallest ovals are longer than this. */
-export const SHORTEST_LAP_M = 80;
+import { positionAtDistance, SHORTEST_LAP_M, type DrivenTrack } from './drivenTrack';
 
 /** Most laps cross the line within this distance of each other's middle. */
 export const RACING_LANE_M = 5;

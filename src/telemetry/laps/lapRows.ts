@@ -1,13 +1,16 @@
 import { bisectLeft, bisectRight } from 'd3-array';
 import type { GpsTrack, LapSpan } from '../recording';
 import { CARRY_ON_MS, endOfLapMs } from './coverage';
-import { GPS_GAP_MS } from './odometer';
+import { GPS_GAP_MS } from './drivenTrack';
 
 /** Keeps every fix of a 25 Hz receiver. Files with more rows only interpolate between fixes. */
 const SHORTEST_STEP_MS = 35;
 
-/** Between a slow receiver's fixes, rows are this far apart, for the sake of the other sensors. */
+/** Between a slow receiver's fixes, rows are about this far apart, for the sake of the other sensors. */
 const USUAL_STEP_MS = 100;
+
+/** A lap with a long stop in it gets fewer rows a second, which keeps its file small. */
+const MOST_ROWS = 4000;
 
 /** Smoothing at the lap's ends needs the fixes of this long before and after it. */
 const MARGIN_MS = 1000;
@@ -17,11 +20,12 @@ export function fixesAround(gps: GpsTrack, lap: LapSpan): GpsTrack {
   const { timeMs } = gps;
   const first = Math.max(0, bisectRight(timeMs, lap.startMs - MARGIN_MS) - 1);
   const last = bisectLeft(timeMs, endOfLapMs(lap) + MARGIN_MS, 0, timeMs.length - 1);
+  const stepMs = Math.max(SHORTEST_STEP_MS, lap.timeMs / MOST_ROWS);
   const kept: number[] = [];
   for (let fix = first, dueMs = -Infinity; fix <= last; fix++) {
-    if (timeMs[fix] < dueMs) continue;
+    if (timeMs[fix] < dueMs && fix < last) continue;
     kept.push(fix);
-    dueMs = timeMs[fix] + SHORTEST_STEP_MS;
+    dueMs = timeMs[fix] + stepMs;
   }
 
   function keptOf(values: ArrayLike<number>): Float64Array {
@@ -42,10 +46,10 @@ export function fixesAround(gps: GpsTrack, lap: LapSpan): GpsTrack {
 export function rowTimesMs({ timeMs }: GpsTrack, lap: LapSpan): Float64Array {
   const fixesMs = timeMs.map((atMs) => Math.round(atMs - lap.startMs));
   const rowsMs = fixesMs[0] <= CARRY_ON_MS ? [0] : [fixesMs[0]];
+  const usualStepMs = Math.max(USUAL_STEP_MS, lap.timeMs / MOST_ROWS);
   for (let fix = 1; fix < fixesMs.length; fix++) {
     const stepMs = fixesMs[fix] - fixesMs[fix - 1];
-    const parts =
-      stepMs > USUAL_STEP_MS && stepMs <= GPS_GAP_MS ? Math.round(stepMs / USUAL_STEP_MS) : 1;
+    const parts = stepMs > GPS_GAP_MS ? 1 : Math.max(1, Math.floor(stepMs / usualStepMs));
     for (let part = 1; part <= parts; part++) {
       const rowMs = fixesMs[fix - 1] + Math.round((stepMs * part) / parts);
       if (rowMs > 0 && rowMs < lap.timeMs) rowsMs.push(rowMs);

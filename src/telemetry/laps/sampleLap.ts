@@ -3,16 +3,15 @@ import { CHANNELS } from '../channels';
 import { neverPause, stageOf, type Pause } from '../pause';
 import type { GpsTrack, LapSpan, RecordedChannel, Recording } from '../recording';
 import { accelerationsOf } from './accelerations';
-import { CARRY_ON_MS, coversLap, endOfLapMs, fixesOf } from './coverage';
+import { CARRY_ON_MS, endOfLapMs, fixesOf, followsLap } from './coverage';
+import { withOdometer } from './drivenTrack';
 import { interpolate } from './interpolate';
 import { fixesAround, rowTimesMs } from './lapRows';
 import type { LapSamples, SampledChannel } from './lapSamples';
-import { withOdometer } from './odometer';
 
-/** A full lap is compared from line to line. Of an out-lap or in-lap, any part is worth showing. */
-function canBeCharted(gps: GpsTrack, lap: LapSpan): boolean {
+function hasFixes(gps: GpsTrack, lap: LapSpan): boolean {
   const { from, to } = fixesOf(gps, lap);
-  return to - from >= 2 && (lap.kind !== 'full' || coversLap(gps, lap));
+  return to - from >= 2;
 }
 
 function reportsDuring({ timeMs }: RecordedChannel, lap: LapSpan): boolean {
@@ -35,9 +34,12 @@ export async function sampleLap(
   lap: LapSpan,
   pause: Pause = neverPause,
 ): Promise<LapSamples | null> {
-  if (!recording.gps || !canBeCharted(recording.gps, lap)) return null;
+  if (!recording.gps || !hasFixes(recording.gps, lap)) return null;
 
   const track = await withOdometer(fixesAround(recording.gps, lap), stageOf(pause, 0, 0.2));
+  // A full lap is compared from line to line. Of an out-lap or in-lap, any part is worth showing.
+  if (lap.kind === 'full' && !followsLap(track, lap)) return null;
+
   const { lonG, latG } = accelerationsOf(track);
   await pause(0.3);
 

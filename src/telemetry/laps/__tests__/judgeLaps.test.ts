@@ -19,6 +19,17 @@ describe('with GPS', () => {
     ]);
   });
 
+  it('accepts a line that shortens a little with each lap', async () => {
+    const laps = [200, 200, 200, 200, 195, 190, 185, 185].map((x) => [
+      { x: 0, y: 100 },
+      { x, y: 100 },
+      { x, y: -100 },
+      START,
+    ]);
+
+    expect(await verdicts(drive(START, ...laps))).not.toContain('cut');
+  });
+
   it('tells which of only two laps was cut', async () => {
     expect(await verdicts(drive(START, SHORT_CUT, LAP, LAP))).toEqual(['cut', 'valid']);
   });

@@ -8,7 +8,7 @@ import { at, withoutFixes } from './drives';
 const run = simulateRun({ lapTimesMs: [52_310], gpsNoiseM: 0 });
 const [outLap, lap] = run.loggerLaps;
 const endMs = lap.startMs + lap.timeMs;
-const TWO_SECONDS = { kind: 'full', startMs: 1000, timeMs: 2000 };
+const TWO_SECONDS = { kind: 'in', startMs: 1000, timeMs: 2000 };
 
 /** Four seconds of fixes, from a function of the time in seconds. */
 function moving(rateHz, stateAt) {
@@ -55,6 +55,12 @@ describe('rows', () => {
 
   it('thin a 100 Hz file to 25 a second', async () => {
     expect((await sampleLap(moving(100, turningRight), TWO_SECONDS)).timeMs).toHaveLength(51);
+  });
+
+  it('are fewer a second in a lap of ten minutes', async () => {
+    const slowRun = simulateRun({ lapTimesMs: [52_000, 600_000], rateHz: 25 });
+
+    expect((await sampleLap(slowRun, slowRun.loggerLaps[2])).timeMs.length).toBeLessThan(4000);
   });
 
   it('keep the detail of a sensor that is faster than the GPS', async () => {
@@ -114,6 +120,12 @@ describe('missing fixes', () => {
   it('leave an out-lap the part after the first fix', async () => {
     expect((await sampleLap(withoutFixes(run, 0, 19_950), outLap)).timeMs[0]).toBe(20_000);
   });
+});
+
+it('has no samples for a lap whose fixes never leave one spot', async () => {
+  const underRoof = moving(10, () => ({ x: 0, y: 0, mps: 0, courseDeg: 0 }));
+
+  expect(await sampleLap(underRoof, { ...TWO_SECONDS, kind: 'full' })).toBeNull();
 });
 
 describe('channels', () => {

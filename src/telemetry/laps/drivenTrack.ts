@@ -3,6 +3,7 @@ import type { Position } from '../../../domain/records/circuit';
 import { distanceBetweenM } from '../geo';
 import { inSlices, type Pause } from '../pause';
 import type { GpsTrack } from '../recording';
+import { interpolate } from './interpolate';
 
 export const KMH_PER_MPS = 3.6;
 
@@ -15,6 +16,9 @@ export const DRIVING_KMH = 10;
 /** A receiver that stands still reports up to this speed. */
 export const STANDING_KMH = 4;
 
+/** The smallest ovals are longer than this. */
+export const SHORTEST_LAP_M = 80;
+
 /** A track with the distance driven up to each fix. */
 export interface DrivenTrack extends GpsTrack {
   distanceM: Float64Array;
@@ -22,6 +26,12 @@ export interface DrivenTrack extends GpsTrack {
 
 export function positionOfFix({ lat, lon }: GpsTrack, fix: number): Position {
   return { lat: lat[fix], lon: lon[fix] };
+}
+
+export function positionAtTime(gps: GpsTrack, atMs: number): Position {
+  const [lat] = interpolate(gps.timeMs, gps.lat, [atMs]);
+  const [lon] = interpolate(gps.timeMs, gps.lon, [atMs]);
+  return { lat, lon };
 }
 
 export function positionAtDistance(track: DrivenTrack, distanceM: number): Position {
