@@ -1,0 +1,81 @@
+/** Where things are in an XRK file. Each `…At` is a position in its bytes. */
+export interface XrkIndex {
+  bytes: Uint8Array;
+  view: DataView;
+  /** By the file's channel number. */
+  channels: (XrkChannel | undefined)[];
+  groups: (XrkGroup | undefined)[];
+  /** The payloads of the other tagged records, by tag. */
+  payloads: Map<string, Payload[]>;
+}
+
+export interface Payload {
+  at: number;
+  length: number;
+}
+
+export interface XrkChannel {
+  definitionAt: number;
+  /** Bytes in one sample. */
+  width: number;
+  recordsAt: number[];
+  /** How many more samples than records there are, because a burst holds several. */
+  extraSamples: number;
+}
+
+/** Channels that are sampled together, into one record. */
+export interface XrkGroup {
+  members: number[];
+  /** Bytes in one sample of every member. Null until the first record needs it. */
+  width: number | null;
+  recordsAt: number[];
+}
+
+const CHANNEL_BYTES = 73;
+
+function defineChannel({ bytes, view, channels }: XrkIndex, { at, length }: Payload): void {
+  const width = bytes[at + 72];
+  if (length < CHANNEL_BYTES || width === 0) return;
+  const number = view.getUint16(at, true);
+  // The table can recur and rename a channel, which keeps its samples.
+  channels[number] = {
+    recordsAt: [],
+    extraSamples: 0,
+    ...channels[number],
+    definitionAt: at,
+    width,
+  };
+}
+
+function defineGroup({ view, groups }: XrkIndex, { at, length }: Payload): void {
+  if (length < 4) return;
+  const number = view.getUint16(at, true);
+  const count = Math.min(view.getUint16(at + 2, true), Math.floor((length - 4) / 2));
+  const members = Array.from({ length: count }, (_, n) => view.getUint16(at + 4 + 2 * n, true));
+  groups[number] = { recordsAt: [], ...groups[number], members, width: null };
+}
+
+export function addPayload(index: XrkIndex, tag: string, payload: Payload): void {
+  if (tag === 'CHS') return defineChannel(index, payload);
+  if (tag === 'GRP') return defineGroup(index, payload);
+  const payloads = index.payloads.get(tag);
+  if (payloads) payloads.push(payload);
+  else index.payloads.set(tag, [payload]);
+}
+
+export function payloadsOf(index: XrkIndex, tag: string): Payload[] {
+  return index.payloads.get(tag) ?? [];
+}
+
+/** A member that the channel table lacks takes no bytes. */
+export function widthOfMembers({ channels }: XrkIndex, members: number[]): number {
+  return members.reduce((width, member) => width + (channels[member]?.width ?? 0), 0);
+}
+
+/** Text that ends at a NUL. */
+export function textOf({ bytes }: XrkIndex, { at, length }: Payload): string {
+  return new TextDecoder()
+    .decode(bytes.subarray(at, at + length))
+    .split('\0')[0]
+    .trim();
+}

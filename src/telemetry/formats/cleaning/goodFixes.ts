@@ -1,0 +1,114 @@
+import { median } from 'd3-array';
+import type { Position } from '../../../../domain/records/circuit';
+import { Failure } from '../../../lib/errors';
+import { stageOf, type Pause } from '../../pause';
+import type { GpsTrack } from '../../recording';
+import { convertInPlace, inSteps, spreadRows } from '../arrays';
+import { kmhPerUnit, pathSpeedKmh } from './speed';
+import type { Timeline } from './timeline';
+
+/** About 100 km: no circuit is as wide. */
+const VENUE_DEG = 1;
+/** About 50 m of GPS error, and then several times what a kart can cover. */
+const JUMP_DEG = 0.0005;
+const JUMP_DEG_PER_MS = 0.000004;
+/** Faster than anything on a circuit, in any unit of speed. */
+const IMPOSSIBLE_SPEED = 500;
+
+/** GPS columns as the file has them. */
+export interface RawFixes {
+  timeline: Timeline;
+  lat: Float64Array;
+  lon: Float64Array;
+  speed?: Float64Array;
+  /** Empty when the file doesn't say. */
+  speedUnit: string;
+  courseDeg?: Float64Array;
+  satellites?: Float64Array;
+}
+
+/** A receiver without a fix reports 0, 0. */
+export function isOnEarth({ lat, lon }: Position): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Math.hypot(lat, lon) > VENUE_DEG;
+}
+
+function venueOf(positions: Position[]): Position | null {
+  const onEarth = positions.filter(isOnEarth);
+  const lat = median(onEarth, (position) => position.lat);
+  const lon = median(onEarth, (position) => position.lon);
+  if (lat !== undefined && lon !== undefined) return { lat, lon };
+
+  const strange = positions.filter((position) => Math.hypot(position.lat, position.lon) > 90);
+  if (strange.length <= positions.length / 2) return null;
+  throw new Failure(
+    'invalid',
+    `The positions in this file, such as ${strange[0].lat}, ${strange[0].lon}, aren’t degrees of latitude and longitude. Export it again, and don’t save it from a spreadsheet.`,
+  );
+}
+
+async function fixesAround(venue: Position, raw: RawFixes, pause: Pause): Promise<GpsTrack> {
+  const { lat: rawLat, lon: rawLon, speed, courseDeg: course, satellites } = raw;
+  const { rows, timeMs: rowTimesMs } = raw.timeline;
+  const [timeMs, lat, lon] = [0, 1, 2].map(() => new Float64Array(rows.length));
+  const [speedKmh, courseDeg] = [0, 1].map(() => new Float32Array(rows.length));
+  let kept = 0;
+
+  await inSteps(rows.length, pause, (from, to) => {
+    for (let n = from; n < to; n++) {
+      const row = rows[n];
+      const northDeg = rawLat[row] - (kept ? lat[kept - 1] : venue.lat);
+      const eastDeg = rawLon[row] - (kept ? lon[kept - 1] : venue.lon);
+      const reachDeg = kept
+        ? JUMP_DEG + JUMP_DEG_PER_MS * (rowTimesMs[n] - timeMs[kept - 1])
+        : VENUE_DEG;
+      const isInReach = northDeg * northDeg + eastDeg * eastDeg < reachDeg * reachDeg;
+      const rowSpeed = speed ? speed[row] : 0;
+      const hasFix = rawLat[row] !== 0 && satellites?.[row] !== 0;
+      if (!(isInReach && hasFix && rowSpeed >= 0 && rowSpeed < IMPOSSIBLE_SPEED)) continue;
+
+      timeMs[kept] = rowTimesMs[n];
+      lat[kept] = rawLat[row];
+      lon[kept] = rawLon[row];
+      speedKmh[kept] = rowSpeed;
+      if (course) courseDeg[kept] = compassDeg(course[row], kept ? courseDeg[kept - 1] : 0);
+      kept++;
+    }
+  });
+  return {
+    timeMs: timeMs.subarray(0, kept),
+    lat: lat.subarray(0, kept),
+    lon: lon.subarray(0, kept),
+    speedKmh: speedKmh.subarray(0, kept),
+    courseDeg: course ? courseDeg.subarray(0, kept) : null,
+  };
+}
+
+/** Some files count from −180°, and some leave the course out at a standstill. */
+function compassDeg(courseDeg: number, previousDeg: number): number {
+  if (courseDeg >= 0 && courseDeg <= 360) return courseDeg;
+  return courseDeg < 0 && courseDeg >= -360 ? courseDeg + 360 : previousDeg;
+}
+
+/** Leaves out rows without a fix and fixes that jump off the path. Null when none are left. */
+export async function goodFixes(raw: RawFixes, pause: Pause): Promise<GpsTrack | null> {
+  const positionAt = (row: number): Position => ({ lat: raw.lat[row], lon: raw.lon[row] });
+  const someRows = spreadRows(raw.lat.length);
+  const venue = venueOf(someRows.map(positionAt));
+  if (!venue) return null;
+
+  const [speed, courseDeg, satellites] = [raw.speed, raw.courseDeg, raw.satellites].map((column) =>
+    someRows.some((row) => column?.[row]) ? column : undefined,
+  );
+  const live = { ...raw, speed, courseDeg, satellites };
+  const track = await fixesAround(venue, live, stageOf(pause, 0, 0.8));
+  if (track.timeMs.length < 2) return null;
+
+  const lastStage = stageOf(pause, 0.8, 1);
+  if (speed) {
+    const scale = kmhPerUnit(raw.speedUnit, track);
+    if (scale !== 1) await convertInPlace(track.speedKmh, lastStage, (value) => value * scale);
+  } else {
+    await convertInPlace(track.speedKmh, lastStage, (_, fix) => pathSpeedKmh(track, fix));
+  }
+  return track;
+}

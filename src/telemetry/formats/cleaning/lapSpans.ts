@@ -1,0 +1,49 @@
+import { pairs } from 'd3-array';
+import type { Pause } from '../../pause';
+import type { LapSpan } from '../../recording';
+import { inSteps } from '../arrays';
+import { checkLapCount } from '../limits';
+import { endOf, type Timeline } from './timeline';
+
+/** Rounding the ends, not the length, keeps laps chained exactly. */
+export function lapSpan(kind: LapSpan['kind'], startMs: number, endMs: number): LapSpan {
+  return { kind, startMs: Math.round(startMs), timeMs: Math.round(endMs) - Math.round(startMs) };
+}
+
+/** An out-lap up to the first crossing of the line, full laps, and an in-lap after the last. */
+export function lapsBetween(crossingsMs: number[], endMs: number): LapSpan[] {
+  if (crossingsMs.length === 0) return [];
+  checkLapCount(crossingsMs.length);
+  return [
+    lapSpan('out', 0, crossingsMs[0]),
+    ...pairs(crossingsMs, (fromMs, toMs) => lapSpan('full', fromMs, toMs)),
+    lapSpan('in', crossingsMs[crossingsMs.length - 1], endMs),
+  ];
+}
+
+/** Each change in a column of lap numbers is a crossing. Lap 0 is time that wasn't a lap. */
+export async function lapsFromNumbers(
+  lapNumbers: Float64Array | undefined,
+  timeline: Timeline,
+  pause: Pause,
+): Promise<LapSpan[]> {
+  if (!lapNumbers) return [];
+  const { rows, timeMs } = timeline;
+  const starts: { lapNumber: number; atMs: number }[] = [];
+  let current = NaN;
+  await inSteps(rows.length, pause, (from, to) => {
+    for (let n = from; n < to; n++) {
+      const lapNumber = lapNumbers[rows[n]];
+      if (lapNumber === current || (n > 0 && Number.isNaN(lapNumber))) continue;
+      const beganOnRepeatedTime = n > 0 && lapNumbers[rows[n] - 1] === lapNumber;
+      starts.push({ lapNumber, atMs: timeMs[beganOnRepeatedTime ? n - 1 : n] });
+      checkLapCount(starts.length);
+      current = lapNumber;
+    }
+  });
+
+  const crossingsMs = starts.slice(1).map(({ atMs }) => atMs);
+  return lapsBetween(crossingsMs, endOf(timeline)).map((lap, n) =>
+    lap.kind === 'full' && starts[n].lapNumber === 0 ? { ...lap, kind: 'out' } : lap,
+  );
+}

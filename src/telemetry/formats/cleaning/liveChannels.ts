@@ -1,0 +1,84 @@
+import { CHANNELS } from '../../channels';
+import { stageOf, type Pause } from '../../pause';
+import type { RecordedChannel } from '../../recording';
+import { inSteps } from '../arrays';
+import { customSensor, knownSensor } from './sensorNames';
+import type { Timeline } from './timeline';
+import { conversionFrom, type Conversion } from './units';
+
+/** No sensor reads this much. It also rules out the infinities that stand for "no sensor". */
+const LARGEST_VALUE = 1e9;
+
+export interface RawSamples {
+  timeline: Timeline;
+  values: Float32Array | Float64Array;
+}
+
+/** A channel as the file has it. It is read on demand, so that only one is in memory twice. */
+export interface RawSensor {
+  name: string;
+  unit: string;
+  read: (pause: Pause) => RawSamples | Promise<RawSamples>;
+}
+
+type Samples = Pick<RecordedChannel, 'timeMs' | 'values'>;
+
+async function finiteSamples(
+  { timeline: { rows, timeMs: rowTimesMs }, values: rawValues }: RawSamples,
+  { scale, offset }: Conversion,
+  pause: Pause,
+): Promise<Samples> {
+  const timeMs = new Float64Array(rows.length);
+  const values = new Float32Array(rows.length);
+  let kept = 0;
+  await inSteps(rows.length, pause, (from, to) => {
+    for (let n = from; n < to; n++) {
+      const value = rawValues[rows[n]];
+      if (value < LARGEST_VALUE && value > -LARGEST_VALUE) {
+        timeMs[kept] = rowTimesMs[n];
+        values[kept++] = value * scale + offset;
+      }
+    }
+  });
+  if (kept === rows.length) return { timeMs: rowTimesMs, values };
+  return { timeMs: timeMs.slice(0, kept), values: values.slice(0, kept) };
+}
+
+async function everChanges(values: Float32Array, pause: Pause): Promise<boolean> {
+  let changes = false;
+  await inSteps(values.length, pause, (from, to) => {
+    for (let n = from; n < to && !changes; n++) changes = values[n] !== values[0];
+  });
+  return changes;
+}
+
+async function liveChannel(
+  { name, unit, read }: RawSensor,
+  takenKeys: string[],
+  pause: Pause,
+): Promise<RecordedChannel | null> {
+  const conversion = conversionFrom(unit);
+  const info = [knownSensor(name, conversion.unit), customSensor(name, conversion.unit)].find(
+    (candidate) => candidate && !takenKeys.includes(candidate.key),
+  );
+  if (!info) return null;
+
+  const raw = await read(stageOf(pause, 0, 0.6));
+  const samples = await finiteSamples(raw, conversion, stageOf(pause, 0.6, 0.9));
+  // Water can hold one temperature for a whole run, but an unplugged sensor reads 0 or less.
+  const holdsSteady = info.key in CHANNELS && samples.values[0] > 0;
+  const isLive = holdsSteady || (await everChanges(samples.values, stageOf(pause, 0.9, 1)));
+  return isLive ? { ...info, ...samples } : null;
+}
+
+/** Leaves out dead sensors. Of two live ones of a kind, the first gets the app's key. */
+export async function liveChannels(sensors: RawSensor[], pause: Pause): Promise<RecordedChannel[]> {
+  const channels: RecordedChannel[] = [];
+  for (const [n, sensor] of sensors.entries()) {
+    const takenKeys = channels.map(({ key }) => key);
+    const stage = stageOf(pause, n / sensors.length, (n + 1) / sensors.length);
+    const channel = await liveChannel(sensor, takenKeys, stage);
+    if (channel) channels.push(channel);
+  }
+  return channels;
+}
