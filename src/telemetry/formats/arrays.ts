@@ -1,30 +1,15 @@
 import { range, sum } from 'd3-array';
-import type { Pause } from '../pause';
+import { inSlices, type Pause } from '../pause';
 
-/** The slowest loops take about 2 µs a row on a phone. */
-const ROWS_PER_STEP = 2048;
 const SPREAD_ROWS = 256;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-
-/** Runs `work` over `count` rows, a few milliseconds' worth at a time. */
-export async function inSteps(
-  count: number,
-  pause: Pause,
-  work: (from: number, to: number) => void,
-): Promise<void> {
-  for (let from = 0; from < count; from += ROWS_PER_STEP) {
-    const to = Math.min(count, from + ROWS_PER_STEP);
-    work(from, to);
-    await pause(to / count);
-  }
-}
 
 export async function convertInPlace(
   values: Float32Array | Float64Array,
   pause: Pause,
   convert: (value: number, row: number) => number,
 ): Promise<void> {
-  await inSteps(values.length, pause, (from, to) => {
+  await inSlices(values.length, pause, (from, to) => {
     for (let row = from; row < to; row++) values[row] = convert(values[row], row);
   });
 }

@@ -36,7 +36,9 @@ export function spelledDate(dayText: string, timeText: string): Date | null {
 
 /** Unix milliseconds for ISO 8601 text, also with a space for the T or a decimal comma. */
 export function isoToMs(text: string): number {
-  return Date.parse(text.trim().toUpperCase().replace(' ', 'T').replace(',', '.'));
+  const iso = text.trim().toUpperCase().replace(' ', 'T').replace(',', '.');
+  // Engines differ in what else they take for a date.
+  return iso[10] === 'T' ? Date.parse(iso) : NaN;
 }
 
 /** The moment with this time of day that is nearest to `nearMs`. */

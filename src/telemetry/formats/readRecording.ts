@@ -4,23 +4,46 @@ import { stageOf, type Pause } from '../pause';
 import type { Recording, RecordingFile } from '../recording';
 import { isAimCsv, readAimCsv } from './aim/readAimCsv';
 import { isXrk, readXrk } from './aim/readXrk';
+import { isAlfanoCsv, readAlfanoCsv } from './alfano/readAlfanoCsv';
+import { isAlfanoMember, isAlfanoZip, readAlfanoZip } from './alfano/readAlfanoZip';
 import { inflate, isZlib } from './archives/inflate';
+import { damagedArchive, isZip, unzip } from './archives/unzip';
+import { isRaceChronoCsv, readRaceChronoCsv } from './raceChrono/readRaceChronoCsv';
+import { isRcz, isRczMember, readRcz } from './raceChrono/readRcz';
+import { isPlainCsv, readPlainCsv } from './readPlainCsv';
+import { isRaceBoxCsv, readRaceBoxCsv } from './readRaceBoxCsv';
 import { openTable } from './tables/table';
-import { notARecording, refuseOtherFormats } from './unsupported';
+import { notARecording, otherZip, refuseOtherFormats } from './unsupported';
+import { isVbo, readVbo } from './vbo/readVbo';
 
 /** Unpacking is this much of the work of reading an archive. */
 const UNPACKING_SHARE = 0.75;
 
 async function readXrz(packed: Uint8Array, pause: Pause): Promise<Recording> {
   const bytes = await inflate(packed, stageOf(pause, 0, UNPACKING_SHARE));
-  if (!isXrk(bytes)) throw notARecording();
+  if (!isXrk(bytes)) throw bytes.length === 0 ? damagedArchive() : notARecording();
   return readXrk(bytes, 'AiM XRZ', stageOf(pause, UNPACKING_SHARE, 1));
 }
 
-async function readText({ bytes }: RecordingFile, pause: Pause): Promise<Recording> {
+async function readZip(packed: Uint8Array, pause: Pause): Promise<Recording> {
+  const isWanted = (name: string): boolean => isAlfanoMember(name) || isRczMember(name);
+  const members = await unzip(packed, isWanted, stageOf(pause, 0, UNPACKING_SHARE));
+  const reading = stageOf(pause, UNPACKING_SHARE, 1);
+  if (isAlfanoZip(members)) return readAlfanoZip(members, reading);
+  if (isRcz(members)) return readRcz(members, reading);
+  throw otherZip(members.map(({ name }) => name));
+}
+
+async function readText({ name, bytes }: RecordingFile, pause: Pause): Promise<Recording> {
   const table = openTable(bytes);
+  await pause(0);
+  if (isVbo(table)) return readVbo(openTable(bytes, ' '), pause);
   if (isAimCsv(table)) return readAimCsv(table, pause);
+  if (isAlfanoCsv(table)) return readAlfanoCsv(table, name, pause);
+  if (isRaceBoxCsv(table)) return readRaceBoxCsv(table, pause);
+  if (isRaceChronoCsv(table)) return readRaceChronoCsv(table, pause);
   refuseOtherFormats(table.topText);
+  if (isPlainCsv(table)) return readPlainCsv(table, pause);
   throw notARecording();
 }
 
@@ -31,5 +54,6 @@ export async function readRecording(file: RecordingFile, pause: Pause): Promise<
   if (bytes.length > MAX_FILE_BYTES) throw new Failure('invalid', FILE_TOO_LARGE_MESSAGE);
   if (isXrk(bytes)) return readXrk(bytes, 'AiM XRK', pause);
   if (isZlib(bytes)) return readXrz(bytes, pause);
+  if (isZip(bytes)) return readZip(bytes, pause);
   return readText(file, pause);
 }

@@ -10,12 +10,12 @@ import {
   findColumn,
   findRow,
   headerOf,
-  isDataRow,
   requireColumn,
   rowWith,
   valuesAfter,
   type Header,
 } from '../tables/header';
+import { isDataRow } from '../tables/headings';
 import { readLog, tableStages, timeLog } from '../tables/readLog';
 import type { Table } from '../tables/table';
 

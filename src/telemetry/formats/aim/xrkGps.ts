@@ -1,7 +1,7 @@
 import { median } from 'd3-array';
 import { RADIANS_PER_DEGREE } from '../../geo';
-import { stageOf, type Pause } from '../../pause';
-import { convertInPlace, inSteps } from '../arrays';
+import { inSlices, stageOf, type Pause } from '../../pause';
+import { convertInPlace } from '../arrays';
 import { payloadsOf, type XrkIndex } from './xrkIndex';
 
 const FIX_BYTES = 56;
@@ -90,7 +90,7 @@ export async function xrkGps(index: XrkIndex, pause: Pause): Promise<XrkGps | nu
   const { view } = index;
   const payloads = payloadsOf(index, index.payloads.has('GPS') ? 'GPS' : 'GPS1');
   const fixesAt: number[] = [];
-  await inSteps(payloads.length, stageOf(pause, 0, 0.1), (from, to) => {
+  await inSlices(payloads.length, stageOf(pause, 0, 0.1), (from, to) => {
     for (const { at, length } of payloads.slice(from, to)) {
       if (length >= FIX_BYTES && hasFix(index, at)) fixesAt.push(at);
     }
@@ -100,7 +100,7 @@ export async function xrkGps(index: XrkIndex, pause: Pause): Promise<XrkGps | nu
   const clockMs = await readClock(view, fixesAt, stageOf(pause, 0.1, 0.3));
   const column = (): Float64Array => new Float64Array(fixesAt.length);
   const motion = { lat: column(), lon: column(), speed: column(), courseDeg: column() };
-  await inSteps(fixesAt.length, stageOf(pause, 0.3, 1), (from, to) => {
+  await inSlices(fixesAt.length, stageOf(pause, 0.3, 1), (from, to) => {
     for (let row = from; row < to; row++) readMotion(view, fixesAt[row], motion, row);
   });
 

@@ -1,6 +1,5 @@
 import { ascending, sum } from 'd3-array';
-import { stageOf, type Pause } from '../../pause';
-import { inSteps } from '../arrays';
+import { inSlices, stageOf, type Pause } from '../../pause';
 import type { RawSamples, RawSensor } from '../cleaning/liveChannels';
 import { isSensor } from '../cleaning/sensorNames';
 import { timelineOf } from '../cleaning/timeline';
@@ -66,11 +65,12 @@ async function readSamples(
   const { bytes, view } = index;
   const clockMs = new Float64Array(sampleCount);
   const values = new Float32Array(sampleCount);
+  let record = 0;
   let filled = 0;
 
-  await inSteps(recordsAt.length, stageOf(pause, 0, 0.7), (from, to) => {
-    for (let record = from; record < to; record++) {
-      const at = recordsAt[record];
+  await inSlices(sampleCount, stageOf(pause, 0, 0.7), (_, to) => {
+    while (filled < to) {
+      const at = recordsAt[record++];
       const kind = bytes[at + 1];
       const firstMs = recordClockMs(index, at);
       const count = kind === BURST ? view.getUint16(at + 8, true) : 1;

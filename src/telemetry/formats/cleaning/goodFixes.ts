@@ -1,9 +1,9 @@
 import { median } from 'd3-array';
 import type { Position } from '../../../../domain/records/circuit';
 import { Failure } from '../../../lib/errors';
-import { stageOf, type Pause } from '../../pause';
+import { inSlices, stageOf, type Pause } from '../../pause';
 import type { GpsTrack } from '../../recording';
-import { convertInPlace, inSteps, spreadRows } from '../arrays';
+import { convertInPlace, spreadRows } from '../arrays';
 import { kmhPerUnit, pathSpeedKmh } from './speed';
 import type { Timeline } from './timeline';
 
@@ -53,7 +53,7 @@ async function fixesAround(venue: Position, raw: RawFixes, pause: Pause): Promis
   const [speedKmh, courseDeg] = [0, 1].map(() => new Float32Array(rows.length));
   let kept = 0;
 
-  await inSteps(rows.length, pause, (from, to) => {
+  await inSlices(rows.length, pause, (from, to) => {
     for (let n = from; n < to; n++) {
       const row = rows[n];
       const northDeg = rawLat[row] - (kept ? lat[kept - 1] : venue.lat);
@@ -105,7 +105,7 @@ export async function goodFixes(raw: RawFixes, pause: Pause): Promise<GpsTrack |
 
   const lastStage = stageOf(pause, 0.8, 1);
   if (speed) {
-    const scale = kmhPerUnit(raw.speedUnit, track);
+    const scale = kmhPerUnit(raw.speedUnit, track, track.speedKmh);
     if (scale !== 1) await convertInPlace(track.speedKmh, lastStage, (value) => value * scale);
   } else {
     await convertInPlace(track.speedKmh, lastStage, (_, fix) => pathSpeedKmh(track, fix));

@@ -1,7 +1,6 @@
 import { pairs } from 'd3-array';
-import type { Pause } from '../../pause';
+import { inSlices, type Pause } from '../../pause';
 import type { LapSpan } from '../../recording';
-import { inSteps } from '../arrays';
 import { checkLapCount } from '../limits';
 import { endOf, type Timeline } from './timeline';
 
@@ -31,7 +30,7 @@ export async function lapsFromNumbers(
   const { rows, timeMs } = timeline;
   const starts: { lapNumber: number; atMs: number }[] = [];
   let current = NaN;
-  await inSteps(rows.length, pause, (from, to) => {
+  await inSlices(rows.length, pause, (from, to) => {
     for (let n = from; n < to; n++) {
       const lapNumber = lapNumbers[rows[n]];
       if (lapNumber === current || (n > 0 && Number.isNaN(lapNumber))) continue;

@@ -1,7 +1,6 @@
 import { CHANNELS } from '../../channels';
-import { stageOf, type Pause } from '../../pause';
+import { inSlices, stageOf, type Pause } from '../../pause';
 import type { RecordedChannel } from '../../recording';
-import { inSteps } from '../arrays';
 import { customSensor, knownSensor } from './sensorNames';
 import type { Timeline } from './timeline';
 import { conversionFrom, type Conversion } from './units';
@@ -31,7 +30,7 @@ async function finiteSamples(
   const timeMs = new Float64Array(rows.length);
   const values = new Float32Array(rows.length);
   let kept = 0;
-  await inSteps(rows.length, pause, (from, to) => {
+  await inSlices(rows.length, pause, (from, to) => {
     for (let n = from; n < to; n++) {
       const value = rawValues[rows[n]];
       if (value < LARGEST_VALUE && value > -LARGEST_VALUE) {
@@ -46,7 +45,7 @@ async function finiteSamples(
 
 async function everChanges(values: Float32Array, pause: Pause): Promise<boolean> {
   let changes = false;
-  await inSteps(values.length, pause, (from, to) => {
+  await inSlices(values.length, pause, (from, to) => {
     for (let n = from; n < to && !changes; n++) changes = values[n] !== values[0];
   });
   return changes;

@@ -17,6 +17,8 @@ const HIDDEN_LABELS = [
   /^gps|^(lat|lon|long|lng|speed|heading|bearing|height|sats|satellites|fixtype|[hvp]dop)$/,
   /^(latitude|longitude|altitude|distance|vertvel|solutiontype)|precision|accuracy|^hacc|calc$/,
   /^(lateralg|longitudinalg|latg|lateralgrip)$/,
+  // An Alfano 7's readings between two rows.
+  /^(speedgps|lat|lon|rpm\d)\d\dhz$/,
 ];
 
 /** Whether a channel is something that the kart did. `unit` is the app's. */

@@ -15,8 +15,10 @@ const MIN_MOVING_FIXES = 5;
 const UNIT_TOLERANCE = 0.2;
 const POSSIBLE_UNITS = ['km/h', 'mph', 'm/s'];
 
+type Path = Pick<GpsTrack, 'timeMs' | 'lat' | 'lon'>;
+
 /** The speed at which the positions move around one fix. */
-export function pathSpeedKmh({ timeMs, lat, lon }: GpsTrack, fix: number): number {
+export function pathSpeedKmh({ timeMs, lat, lon }: Path, fix: number): number {
   const lastFix = timeMs.length - 1;
   const stepMs = fix < lastFix ? timeMs[fix + 1] - timeMs[fix] : timeMs[fix] - timeMs[fix - 1];
   const reach = Math.min(MAX_HALF_CHORD_FIXES, Math.ceil(HALF_CHORD_MS / stepMs));
@@ -29,10 +31,10 @@ export function pathSpeedKmh({ timeMs, lat, lon }: GpsTrack, fix: number): numbe
   return (3600 * chordM) / (timeMs[to] - timeMs[from]);
 }
 
-function kmhPerUnitFromPath(track: GpsTrack): number {
-  const ratios = spreadRows(track.timeMs.length)
-    .map((fix) => ({ pathKmh: pathSpeedKmh(track, fix), logged: track.speedKmh[fix] }))
-    .filter(({ pathKmh }) => pathKmh > MOVING_KMH)
+function kmhPerUnitFromPath(path: Path, speeds: ArrayLike<number>): number {
+  const ratios = spreadRows(path.timeMs.length)
+    .map((fix) => ({ pathKmh: pathSpeedKmh(path, fix), logged: speeds[fix] }))
+    .filter(({ pathKmh, logged }) => pathKmh > MOVING_KMH && logged > 0)
     .map(({ pathKmh, logged }) => pathKmh / logged);
   const ratio = median(ratios);
   // A kart that never moved is as slow in one unit as in another.
@@ -48,9 +50,9 @@ function kmhPerUnitFromPath(track: GpsTrack): number {
   );
 }
 
-/** What to multiply a track's speeds by: from the stated unit, or else from the whole path. */
-export function kmhPerUnit(statedUnit: string, track: GpsTrack): number {
-  if (statedUnit === '') return kmhPerUnitFromPath(track);
+/** What to multiply a path's speeds by: from the stated unit, or else from the whole path. */
+export function kmhPerUnit(statedUnit: string, path: Path, speeds: ArrayLike<number>): number {
+  if (statedUnit === '') return kmhPerUnitFromPath(path, speeds);
   const { unit, scale } = conversionFrom(statedUnit);
   if (unit === 'km/h') return scale;
   throw new Failure(

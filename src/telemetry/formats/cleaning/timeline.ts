@@ -1,5 +1,4 @@
-import type { Pause } from '../../pause';
-import { inSteps } from '../arrays';
+import { inSlices, type Pause } from '../../pause';
 
 /** After a longer step, the rows that follow must bear the new time out. */
 const USUAL_STEP_MS = 250;
@@ -56,7 +55,7 @@ export async function timelineOf(
   let restartedRows = 0;
   let lastMs = -Infinity;
 
-  await inSteps(count, pause, (from, to) => {
+  await inSlices(count, pause, (from, to) => {
     for (let row = first + from, end = first + to; row < end; row++) {
       const rowMs = clockMs[row] - zeroMs;
       const stepMs = rowMs - lastMs;

@@ -18,11 +18,15 @@ export function isTimeOfDay(column: Column): boolean {
   return mostMatch(column, TIME_OF_DAY);
 }
 
-function timeOfDayToMs(cell: string): number {
+/** Reads `h:mm:ss.sss`, with or without the hours and the minutes. */
+export function clockToMs(cell: string): number {
   const parts = cell.replace(',', '.').split(':');
-  return parts.length < 2
-    ? NaN
-    : Math.round(1000 * parts.reduce((seconds, part) => seconds * 60 + Number(part), 0));
+  return Math.round(1000 * parts.reduce((seconds, part) => seconds * 60 + parseFloat(part), 0));
+}
+
+/** Null for a clock that doesn't count Unix time. */
+export function dateOnClock(clockMs: number): Date | null {
+  return clockMs > UNIX_MS ? new Date(clockMs) : null;
 }
 
 function msPerUnit(column: Column, usualUnit: string): number {
@@ -48,7 +52,7 @@ function msPerUnit(column: Column, usualUnit: string): number {
 export function asClock(column: Column, usualUnit: 's' | '' = 's'): Column {
   if (column.firstCells.length === 0) return column;
   if (mostMatch(column, ISO_TIME)) return { ...column, read: isoToMs };
-  if (isTimeOfDay(column)) return { ...column, read: timeOfDayToMs };
+  if (isTimeOfDay(column)) return { ...column, read: clockToMs };
   const { read } = column;
   const scale = msPerUnit(column, usualUnit);
   return { ...column, read: (cell) => Math.round(read(cell) * scale) };

@@ -1,16 +1,10 @@
 import { Failure } from '../../../lib/errors';
 import { labelOf } from '../cleaning/sensorNames';
+import { headingOf, isDataRow, type Heading } from './headings';
 import { decimalMarkOf, numberReader, type CellReader } from './numbers';
 import type { Table } from './table';
 
-/** More rows than any format has above its column names. */
-const MAX_PREAMBLE_ROWS = 400;
 const SAMPLE_ROWS = 20;
-
-export interface Heading {
-  name: string;
-  unit: string;
-}
 
 export interface Column extends Heading {
   index: number;
@@ -25,20 +19,9 @@ export interface Header {
   firstDataRow: number;
 }
 
-const startsWithNumber = (cell: string): boolean => /^[+\-−]?[.,]?\d/.test(cell);
-
-export function isDataRow(row: string[] | undefined): boolean {
-  const cells = row?.filter(Boolean) ?? [];
-  return cells.filter(startsWithNumber).length >= cells.length / 2;
-}
-
 /** The first of the top rows whose labels pass `test`, or −1. */
-export function findRow({ topRows }: Table, test: (labels: string[]) => boolean): number {
-  return topRows
-    .slice(0, MAX_PREAMBLE_ROWS)
-    .findIndex(
-      (row) => !startsWithNumber(row.find(Boolean) ?? '') && test(row.filter(Boolean).map(labelOf)),
-    );
+export function findRow({ topLabels }: Table, test: (labels: string[]) => boolean): number {
+  return topLabels.findIndex(test);
 }
 
 /** The first of the top rows that has all of these labels, or −1. */
@@ -50,12 +33,6 @@ export function rowWith(table: Table, ...wanted: string[]): number {
 export function valuesAfter(table: Table, key: string): string[] {
   const row = findRow(table, (labels) => labels[0] === key);
   return row < 0 ? [] : table.topRows[row].filter(Boolean).slice(1);
-}
-
-/** Splits “Speed (km/h)” or “Speed [km/h]”. */
-export function headingOf(cell: string): Heading {
-  const [brackets = '', unit = ''] = /[([]([^()[\]]*)[)\]]/.exec(cell) ?? [];
-  return { name: cell.replace(brackets, '').trim(), unit: unit.trim() };
 }
 
 /** A column that doesn't show its own decimal mark takes that of the others. */
@@ -74,9 +51,14 @@ export function headerOf(table: Table, headings: Heading[], firstDataRow: number
   return { columns, firstDataRow };
 }
 
-/** The header of a table whose data follows one row of headings. */
+/** The header of a table with one row of headings, and perhaps one of units under it. */
 export function headerAt(table: Table, namesRow: number): Header {
-  return headerOf(table, table.topRows[namesRow].map(headingOf), namesRow + 1);
+  const [names, next] = table.topRows.slice(namesRow, namesRow + 2);
+  const units = isDataRow(next) || next[0] === names[0] ? [] : next;
+  const headings = names
+    .map(headingOf)
+    .map(({ name, unit }, index) => ({ name, unit: unit || (units[index] ?? '') }));
+  return headerOf(table, headings, namesRow + (units.length > 0 ? 2 : 1));
 }
 
 /** The column with the first of these labels that the header has. */

@@ -31,7 +31,7 @@ function readWithPoint(cell: string): number {
   const value = +cell;
   // A blank cell converts to 0 too.
   if (value || (value === 0 && cell.includes('0'))) return value;
-  return readFormatted(cell, THOUSANDS_BY_COMMA, ',');
+  return cell === '' ? NaN : readFormatted(cell, THOUSANDS_BY_COMMA, ',');
 }
 
 function readWithComma(cell: string): number {

@@ -11,10 +11,7 @@ const MAX_OVERFULL_SHARE = 0.1;
 function readColumn(rows: string[][], { index, read }: Column): Float64Array {
   const count = rows.length;
   const values = new Float64Array(count);
-  for (let row = 0; row < count; row++) {
-    const cell = rows[row][index];
-    values[row] = cell ? read(cell) : NaN;
-  }
+  for (let row = 0; row < count; row++) values[row] = read(rows[row][index] ?? '');
   return values;
 }
 

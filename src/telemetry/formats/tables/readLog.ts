@@ -5,7 +5,8 @@ import { lapsFromNumbers } from '../cleaning/lapSpans';
 import { isSensor } from '../cleaning/sensorNames';
 import { timelineOf, type Timeline } from '../cleaning/timeline';
 import { conversionFrom } from '../cleaning/units';
-import type { Column, Header, Heading } from './header';
+import type { Column, Header } from './header';
+import type { Heading } from './headings';
 import { readColumns } from './readColumns';
 import type { Table } from './table';
 

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { labelsIn } from './headings';
 
 /** Decoding and parsing this much takes a phone about 5 ms. Every format's header fits in it. */
 const SLICE_BYTES = 32 * 1024;
@@ -9,6 +10,8 @@ export interface Table {
   topText: string;
   /** The rows of `topText` with their cells trimmed, and without the empty ones. */
   topRows: string[][];
+  /** For finding a row among `topRows`, however its words are spelled. */
+  topLabels: string[][];
   /** What follows the top. */
   rest: Uint8Array;
   delimiter: string;
@@ -76,5 +79,6 @@ export function openTable(bytes: Uint8Array, knownDelimiter?: string): Table {
   const topRows = parseRows(topText, { delimiter, newline })
     .map((row) => row.map((cell) => cell.trim()))
     .filter((row) => row.some(Boolean));
-  return { topText, topRows, rest: bytes.subarray(top.length), delimiter, newline };
+  const topLabels = topRows.map(labelsIn);
+  return { topText, topRows, topLabels, rest: bytes.subarray(top.length), delimiter, newline };
 }
