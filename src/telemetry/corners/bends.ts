@@ -1,4 +1,5 @@
 import { stretchesWhere } from '../layouts/stretches';
+import { trackScale } from '../layouts/trackScale';
 
 /** A bend begins where the path gets tighter than this. */
 const BEND_RADIUS_M = 200;
@@ -11,14 +12,13 @@ export interface Bend {
 }
 
 function rightHandBends(curvature: Float64Array): Bend[] {
-  return stretchesWhere(curvature, (value) => value > 1 / BEND_RADIUS_M).map(
-    ({ fromM, lengthM }) => ({
-      fromM,
-      curvature: new Float64Array(lengthM).map(
-        (_, metre) => curvature[(fromM + metre) % curvature.length],
-      ),
-    }),
-  );
+  const radiusM = BEND_RADIUS_M * trackScale(curvature.length);
+  return stretchesWhere(curvature, (value) => value > 1 / radiusM).map(({ fromM, lengthM }) => ({
+    fromM,
+    curvature: new Float64Array(lengthM).map(
+      (_, metre) => curvature[(fromM + metre) % curvature.length],
+    ),
+  }));
 }
 
 export function bendsOf(curvature: Float64Array): Bend[] {

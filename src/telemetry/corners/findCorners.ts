@@ -1,10 +1,11 @@
 import { RADIANS_PER_DEGREE } from '../geo';
 import { curvatureOf } from '../layouts/curvature';
 import type { MetrePath } from '../layouts/metrePath';
+import { trackScale } from '../layouts/trackScale';
 import { bendsOf, type Bend } from './bends';
 
 /** A bend that turns less is a kink, which drivers don't count. */
-const LEAST_TURN_RAD = 28 * RADIANS_PER_DEGREE;
+const LEAST_TURN_RAD = 30 * RADIANS_PER_DEGREE;
 
 /** A bend that never gets tighter than this is a curved straight. */
 const WIDEST_CORNER_RADIUS_M = 75;
@@ -17,6 +18,10 @@ const OPENING_SHARE = 0.55;
 
 /** Two apexes closer than this are driven as one corner, like a hairpin that is drawn square. */
 const LEAST_APEX_GAP_M = 25;
+
+/** Apexes this far apart are two corners even where the racing line hardly opens between them. */
+const FAR_APEX_GAP_M = 48;
+const FAR_OPENING_SHARE = 0.75;
 
 function turnRad({ curvature }: Bend): number {
   return curvature.reduce((sum, value) => sum + value, 0);
@@ -50,29 +55,33 @@ function openings({ curvature }: Bend): number[] {
   return metres.sort((a, b) => curvature[a] - curvature[b]);
 }
 
-function partsTwoCorners(bend: Bend, metre: number): boolean {
+function partsTwoCorners(bend: Bend, metre: number, scale: number): boolean {
   const [first, second] = cutAt(bend, metre);
+  const gapM = (apexM(second) - apexM(first)) / scale;
+  const share = gapM >= FAR_APEX_GAP_M ? FAR_OPENING_SHARE : OPENING_SHARE;
   return (
-    bend.curvature[metre] < OPENING_SHARE * Math.min(peakOf(first), peakOf(second)) &&
-    Math.min(turnRad(first), turnRad(second)) >= LEAST_HALF_TURN_RAD &&
-    apexM(second) - apexM(first) >= LEAST_APEX_GAP_M
+    gapM >= LEAST_APEX_GAP_M &&
+    bend.curvature[metre] < share * Math.min(peakOf(first), peakOf(second)) &&
+    Math.min(turnRad(first), turnRad(second)) >= LEAST_HALF_TURN_RAD
   );
 }
 
-function splitIntoCorners(bend: Bend): Bend[] {
-  const cutM = openings(bend).find((metre) => partsTwoCorners(bend, metre));
-  return cutM === undefined ? [bend] : cutAt(bend, cutM).flatMap(splitIntoCorners);
+function splitIntoCorners(bend: Bend, scale: number): Bend[] {
+  const cutM = openings(bend).find((metre) => partsTwoCorners(bend, metre, scale));
+  if (cutM === undefined) return [bend];
+  return cutAt(bend, cutM).flatMap((half) => splitIntoCorners(half, scale));
 }
 
-function isCorner(bend: Bend): boolean {
-  return turnRad(bend) >= LEAST_TURN_RAD && peakOf(bend) >= 1 / WIDEST_CORNER_RADIUS_M;
+function isCorner(bend: Bend, scale: number): boolean {
+  return turnRad(bend) >= LEAST_TURN_RAD && 1 / peakOf(bend) <= WIDEST_CORNER_RADIUS_M * scale;
 }
 
 /** How far along the path each corner that a driver would count lies, in driving order. */
 export function findCornerMetres(path: MetrePath): number[] {
+  const scale = trackScale(path.lengthM);
   return bendsOf(curvatureOf(path))
-    .flatMap(splitIntoCorners)
-    .filter(isCorner)
+    .flatMap((bend) => splitIntoCorners(bend, scale))
+    .filter((bend) => isCorner(bend, scale))
     .map((corner) => Math.round(apexM(corner)) % path.lengthM)
     .sort((a, b) => a - b);
 }

@@ -1,12 +1,12 @@
 import simplify from 'simplify-js';
 import type { Corner, Course, Loop, Position, StartLine } from '../../../domain/records/circuit';
-import { Failure } from '../../lib/errors';
 import { findCornerMetres } from '../corners/findCorners';
 import { closeLap } from './closeLap';
 import {
   lineAt,
   metreOfLine,
   nearestMetre,
+  notALoop,
   pointAt,
   positionAt,
   resampleLoop,
@@ -15,15 +15,14 @@ import {
   type MetrePath,
 } from './metrePath';
 
-/** How far a stored path may stray from the driven one. It leaves a kart track about 150 points. */
+/** How far a stored path may stray from the driven one. It leaves a kart track about 250 points. */
 const PATH_TOLERANCE_M = 0.1;
 
 /** The limits of a layout record. */
 const MOST_PATH_POINTS = 2000;
-const LONGEST_COURSE_M = 100_000;
 const MOST_CORNERS = 200;
 
-interface Positions {
+export interface Positions {
   lat: ArrayLike<number>;
   lon: ArrayLike<number>;
 }
@@ -56,8 +55,8 @@ export function numberCorners(path: MetrePath, metres: number[], startM = 0): Co
 
 /** The course that follows `path` from `startM`, with corners at the given metres of that path. */
 export function courseAlong(path: MetrePath, startM: number, cornersM: number[]): Course {
-  const loop = path.lengthM <= LONGEST_COURSE_M ? compactLoop(path, startM) : [];
-  if (loop.length < 3) throw new Failure('invalid', 'These positions don’t go round a circuit.');
+  const loop = compactLoop(path, startM);
+  if (loop.length < 3) throw notALoop();
   return {
     path: loop,
     lengthM: resampleLoop(loop).lengthM,
@@ -68,6 +67,7 @@ export function courseAlong(path: MetrePath, startM: number, cornersM: number[])
 
 /** The course that a lap drove. It starts where the lap passed `startLine`, or where it began. */
 export function courseFromLap(lap: Positions, startLine?: StartLine | null): Course {
+  if (lap.lat.length < 3) throw notALoop();
   const path = resampleLoop(closeLap(loopOf(lap)));
   return courseAlong(path, startLine ? metreOfLine(path, startLine) : 0, findCornerMetres(path));
 }

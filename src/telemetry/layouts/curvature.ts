@@ -1,4 +1,5 @@
 import { wrapMetre, type MetrePath } from './metrePath';
+import { trackScale } from './trackScale';
 
 /** Headings are taken over twice this distance, so that one stray fix doesn't turn the path. */
 const CHORD_REACH_M = 3;
@@ -42,5 +43,6 @@ export function smoothRound(values: Float64Array, reach: number): Float64Array {
 /** Radians turned at each metre, which is one over the radius. Positive in a right-hand corner. */
 export function curvatureOf(path: MetrePath): Float64Array {
   const turns = turnsRad(headingsRad(path));
-  return smoothRound(smoothRound(turns, SMOOTHING_REACH_M), SMOOTHING_REACH_M);
+  const reachM = Math.round(SMOOTHING_REACH_M * trackScale(path.lengthM));
+  return smoothRound(smoothRound(turns, reachM), reachM);
 }

@@ -1,6 +1,9 @@
 import type { Course, Position } from '../../../domain/records/circuit';
 import { cornerMetres, courseAlong, numberCorners } from './course';
-import { nearestMetre, resampleLoop } from './metrePath';
+import { nearestMetre, resampleLoop, wrapMetre } from './metrePath';
+
+/** A tap this close to a corner means that corner, not a new one. */
+const LEAST_CORNER_GAP_M = 6;
 
 /** The same course from the point nearest to `tap`. Its corners stay put and are renumbered. */
 export function moveStartLine(course: Course, tap: Position): Course {
@@ -15,13 +18,13 @@ export function reverseCourse(course: Course): Course {
   return courseAlong(path, 0, cornerMetres(path, course.corners));
 }
 
-function withCornersNear(course: Course, positions: Position[]): Course {
-  const path = resampleLoop(course.path);
-  return { ...course, corners: numberCorners(path, cornerMetres(path, positions)) };
-}
-
 export function addCorner(course: Course, tap: Position): Course {
-  return withCornersNear(course, [...course.corners, tap]);
+  const path = resampleLoop(course.path);
+  const takenM = cornerMetres(path, course.corners);
+  const tapM = nearestMetre(path, tap);
+  const gapsM = takenM.flatMap((metre) => [metre - tapM, tapM - metre]);
+  if (gapsM.some((gapM) => wrapMetre(gapM, path.lengthM) < LEAST_CORNER_GAP_M)) return course;
+  return { ...course, corners: numberCorners(path, [...takenM, tapM]) };
 }
 
 export function removeCorner(course: Course, n: number): Course {
@@ -29,6 +32,8 @@ export function removeCorner(course: Course, n: number): Course {
   return { ...course, corners: kept.map((corner, index) => ({ ...corner, n: index + 1 })) };
 }
 
+/** A corner that would land on top of another stays where it was. */
 export function moveCorner(course: Course, n: number, tap: Position): Course {
-  return addCorner(removeCorner(course, n), tap);
+  const moved = addCorner(removeCorner(course, n), tap);
+  return moved.corners.length === course.corners.length ? moved : course;
 }

@@ -1,5 +1,7 @@
 import type { Course } from '../../../domain/records/circuit';
-import { lineAt, metreOfLine, resampleLoop, type MetrePath } from './metrePath';
+import type { Point } from '../geo';
+import { resampleLoop, type MetrePath } from './metrePath';
+import { trackScale } from './trackScale';
 
 /** A racing line is up to this much shorter than the middle of the track. */
 const LENGTH_TOLERANCE = 0.1;
@@ -9,46 +11,49 @@ const MOST_OFFSET_M = 20;
 
 /** With the offset removed, two lines round one course stay within a track's width of each other. */
 const MOST_GAP_M = 10;
+const MOST_GAP_ON_CAR_CIRCUIT_M = 16;
 
-const STEP_M = 4;
-
-function meanOf(values: Float64Array): number {
-  let sum = 0;
-  for (let index = 0; index < values.length; index++) sum += values[index];
-  return sum / values.length;
+function centreOf({ x, y, lengthM }: MetrePath): Point {
+  const centre = { x: 0, y: 0 };
+  for (let metre = 0; metre < lengthM; metre++) {
+    centre.x += x[metre] / lengthM;
+    centre.y += y[metre] / lengthM;
+  }
+  return centre;
 }
 
-/** Walks once round `path` while a follower keeps as close as it can, going only forward on `other`. */
-export function widestGapM(path: MetrePath, other: MetrePath): number {
-  const squaredGap = (metre: number, otherM: number): number => {
-    const eastM = path.x[metre] - other.x[otherM % other.lengthM];
-    const northM = path.y[metre] - other.y[otherM % other.lengthM];
-    return eastM * eastM + northM * northM;
-  };
-  let followerM = metreOfLine(other, lineAt(path, 0));
-  let widest = 0;
-  for (let metre = 0; metre < path.lengthM; metre += STEP_M) {
-    while (squaredGap(metre, followerM + 1) < squaredGap(metre, followerM)) followerM++;
-    widest = Math.max(widest, squaredGap(metre, followerM));
+/**
+ * Whether `other` passes close to every point of `path`, in order. It gets two laps to do so,
+ * because the two can start anywhere. Driven the other way, it would need a lap for every few points.
+ */
+function follows(other: MetrePath, path: MetrePath, offset: Point): boolean {
+  const mostGapM = Math.min(
+    MOST_GAP_M * Math.max(1, trackScale(path.lengthM)),
+    MOST_GAP_ON_CAR_CIRCUIT_M,
+  );
+  let metre = 0;
+  let otherM = 0;
+  while (metre < path.lengthM && otherM < 2 * other.lengthM + mostGapM) {
+    const eastM = other.x[otherM % other.lengthM] - path.x[metre] - offset.x;
+    const northM = other.y[otherM % other.lengthM] - path.y[metre] - offset.y;
+    if (eastM * eastM + northM * northM <= mostGapM * mostGapM) metre++;
+    else otherM++;
   }
-  return Math.sqrt(widest);
+  return metre === path.lengthM;
 }
 
 /** Whether two courses take the same way round in the same direction, wherever their lines are. */
 export function coursesMatch(a: Course, b: Course): boolean {
-  if (Math.abs(a.lengthM - b.lengthM) > LENGTH_TOLERANCE * Math.max(a.lengthM, b.lengthM))
-    return false;
+  const longerM = Math.max(a.lengthM, b.lengthM);
+  if (Math.abs(a.lengthM - b.lengthM) > LENGTH_TOLERANCE * longerM) return false;
 
   const first = resampleLoop(a.path);
   const second = resampleLoop(b.path, first.plane);
-  const eastM = meanOf(second.x) - meanOf(first.x);
-  const northM = meanOf(second.y) - meanOf(first.y);
-  if (Math.hypot(eastM, northM) > MOST_OFFSET_M) return false;
-
-  const moved = {
-    ...second,
-    x: second.x.map((x) => x - eastM),
-    y: second.y.map((y) => y - northM),
-  };
-  return widestGapM(first, moved) <= MOST_GAP_M && widestGapM(moved, first) <= MOST_GAP_M;
+  const [from, to] = [centreOf(first), centreOf(second)];
+  const offset = { x: to.x - from.x, y: to.y - from.y };
+  return (
+    Math.hypot(offset.x, offset.y) <= MOST_OFFSET_M &&
+    follows(second, first, offset) &&
+    follows(first, second, { x: -offset.x, y: -offset.y })
+  );
 }

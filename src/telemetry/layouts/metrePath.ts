@@ -1,4 +1,5 @@
 import type { Loop, Position, StartLine } from '../../../domain/records/circuit';
+import { Failure } from '../../lib/errors';
 import {
   headingDeg,
   planeAround,
@@ -15,6 +16,12 @@ const HEADING_REACH_M = 4;
 /** Seven decimals of a degree are about a centimetre. */
 const POSITION_DECIMALS = 7;
 
+/** No circuit is longer. One stray fix on another continent would otherwise fill the memory. */
+const LONGEST_LOOP_M = 100_000;
+
+/** A path passes a line only within 45° of its heading, which rules out a bridge over it. */
+const LEAST_ALIGNMENT = Math.SQRT1_2;
+
 /** A closed loop on a plane. Point `m` lies `m` metres along it, and the last joins the first. */
 export interface MetrePath {
   plane: Plane;
@@ -22,6 +29,10 @@ export interface MetrePath {
   y: Float64Array;
   /** Whole metres, and so the number of points. */
   lengthM: number;
+}
+
+export function notALoop(): Failure {
+  return new Failure('invalid', 'These positions don’t go round a circuit.');
 }
 
 function firstPosition([[lat, lon]]: Loop): Position {
@@ -43,6 +54,8 @@ export function resampleLoop(loop: Loop, plane = planeAround(firstPosition(loop)
   const points = [...loop, loop[0]].map((pair) => toPoint(plane, { lat: pair[0], lon: pair[1] }));
   const alongM = distancesAlongM(points);
   const lengthM = Math.max(1, Math.round(alongM[loop.length]));
+  if (lengthM > LONGEST_LOOP_M) throw notALoop();
+
   const stepM = alongM[loop.length] / lengthM;
   const x = new Float64Array(lengthM).fill(points[0].x);
   const y = new Float64Array(lengthM).fill(points[0].y);
@@ -122,6 +135,6 @@ export function metreOfLine(path: MetrePath, line: StartLine): number {
   const north = Math.cos(line.heading * RADIANS_PER_DEGREE);
   return nearestWhere(path, line, (metre) => {
     const next = (metre + 1) % lengthM;
-    return (x[next] - x[metre]) * east + (y[next] - y[metre]) * north > 0;
+    return (x[next] - x[metre]) * east + (y[next] - y[metre]) * north > LEAST_ALIGNMENT;
   });
 }

@@ -3,6 +3,7 @@ import type { StartLine } from '../../../domain/records/circuit';
 import { curvatureOf } from './curvature';
 import { lineAt, type MetrePath } from './metrePath';
 import { stretchesWhere, type Stretch } from './stretches';
+import { trackScale } from './trackScale';
 
 /** A kart takes a wider bend than this with the wheel all but straight. */
 const STRAIGHT_RADIUS_M = 90;
@@ -11,7 +12,8 @@ const STRAIGHT_RADIUS_M = 90;
 const SHORTEST_STRAIGHT_M = 10;
 
 export function straightsOf(path: MetrePath): Stretch[] {
-  const isStraight = (curvature: number): boolean => Math.abs(curvature) < 1 / STRAIGHT_RADIUS_M;
+  const radiusM = STRAIGHT_RADIUS_M * trackScale(path.lengthM);
+  const isStraight = (curvature: number): boolean => Math.abs(curvature) < 1 / radiusM;
   return stretchesWhere(curvatureOf(path), isStraight).filter(
     ({ lengthM }) => lengthM >= SHORTEST_STRAIGHT_M,
   );

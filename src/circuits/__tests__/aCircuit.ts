@@ -1,0 +1,10 @@
+export const aCircuit = (fields) => ({
+  id: fields.name,
+  country: null,
+  region: '',
+  centre: null,
+  lengthM: null,
+  custom: true,
+  shape: () => null,
+  ...fields,
+});

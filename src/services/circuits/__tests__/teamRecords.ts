@@ -1,0 +1,18 @@
+import { aLayout } from '../../../../test/builders';
+import { anOval, at, courseRound } from '../../../../test/tracks';
+import { reverseCourse } from '../../../telemetry/layouts/editCourse';
+import { recordsOf } from '../../records/snapshot';
+
+export const recordsWith = (byKind) =>
+  recordsOf(
+    Object.entries(byKind).flatMap(([kind, records]) =>
+      records.map((record) => ({ kind, record })),
+    ),
+  );
+
+const learntOn = (day, course) => aLayout({ ...course, createdAt: `2026-06-0${day}T12:00:00Z` });
+
+export const full = learntOn(1, courseRound(anOval()));
+export const fullFromOtherPhone = learntOn(2, courseRound(anOval(202), at(30, 50)));
+export const reversed = learntOn(3, reverseCourse(full));
+export const short = learntOn(4, courseRound(anOval(120)));
