@@ -21,7 +21,7 @@ export interface StandInOptions {
 }
 
 /** A download gets as far as `atByte`. Then the logger closes the connection, or goes silent. */
-export interface Fault {
+interface Fault {
   kind: 'drop' | 'stall';
   atByte: number;
 }
