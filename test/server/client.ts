@@ -56,3 +56,18 @@ export async function signInAgain({ api, email }) {
   const answer = await client(api).post('/auth/login', { email, password: PASSWORD });
   return signedInWith(api, accepted(answer));
 }
+
+/** Matches an answer that refuses with this status, and names this field if one is given. */
+export function refusal(status, field) {
+  return { status, body: { message: expect.any(String), field } };
+}
+
+/** Calls that a proxy passes on from this network address. */
+export const from = (api, address) => client(api, { 'x-forwarded-for': address });
+
+/** The statuses of `count` calls made one after another. */
+export async function statusesOf(count, call) {
+  const statuses = [];
+  for (let index = 0; index < count; index++) statuses.push((await call(index)).status);
+  return statuses;
+}

@@ -19,11 +19,15 @@ const editSchema = z.object({
   id: idSchema,
   ageMs: z.number().min(0),
   senderId: idSchema.optional(),
-  writes: z.array(z.unknown()).min(1).max(MAX_WRITES, `Save at most ${MAX_WRITES} records at once`),
+  writes: z
+    .array(z.unknown())
+    .min(1)
+    .max(MAX_WRITES, `Save at most ${MAX_WRITES} records at once`)
+    // Counted first, so that a million bad writes don't cost a million error reports.
+    .pipe(z.array(writeSchema)),
 });
 
-function parseWrite(input: unknown): Write {
-  const write = writeSchema.parse(input);
+function parseRecordOf(write: z.infer<typeof writeSchema>): Write {
   if (write.action === 'remove') return write;
   const record = recordSchemas[write.kind].parse(write.record);
   return { action: write.action, ...tagRecord(write.kind, record) };
@@ -31,5 +35,5 @@ function parseWrite(input: unknown): Write {
 
 export function parseEdit(input: unknown): Edit {
   const edit = editSchema.parse(input);
-  return { ...edit, writes: edit.writes.map(parseWrite) };
+  return { ...edit, writes: edit.writes.map(parseRecordOf) };
 }
