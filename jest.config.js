@@ -8,7 +8,11 @@ const transformIgnorePatterns = [
   ...otherIgnored,
 ];
 
+const transformModules = { '\\.mjs$': 'babel-jest' };
+
 const phone = (os, testMatch) => ({
+  displayName: os,
+  transform: transformModules,
   preset: `jest-expo/${os}`,
   testMatch,
   testEnvironment: '<rootDir>/test/jest/phoneEnvironment.js',
@@ -21,6 +25,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      transform: { '\\.[jt]sx?$': 'babel-jest', ...transformModules },
       testMatch: ['<rootDir>/**/*.test.ts'],
       transformIgnorePatterns,
     },
