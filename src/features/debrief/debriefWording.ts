@@ -7,10 +7,11 @@ import type {
   Finding,
   SpeedCause,
 } from '../../telemetry/insights/insights';
+import { LEAST_LOSS_MS } from '../../telemetry/insights/noiseFloors';
 
 const DISTANCE_PHRASES: Record<DistanceCause['kind'], (distance: string) => string> = {
   brakesEarlier: (distance) => `brake ${distance} earlier`,
-  slowsEarlier: (distance) => `start slowing ${distance} earlier`,
+  slowsEarlier: (distance) => `slow down ${distance} earlier`,
   longerLine: (distance) => `take a line that is ${distance} longer`,
 };
 
@@ -37,20 +38,25 @@ function whatDiffers({ causes, fasterLapNumber }: Finding, unit: SpeedUnit): str
   return `${withOneVerb}${than}`;
 }
 
-export function debriefHeadline({ personalBest, findings }: Debrief): string {
+function inSeconds(timeMs: number): string {
+  return `${(timeMs / 1000).toFixed(2)} s`;
+}
+
+export function debriefHeadline({ personalBest, gapMs, findings }: Debrief): string {
   if (personalBest) {
     return findings.length > 0
       ? 'A personal best! Your other laps show where there is even more time.'
-      : 'A personal best, with nothing clear to gain in any corner.';
+      : 'A personal best! No corner has clear time to gain.';
   }
-  return findings.length > 0
-    ? 'Here is where you can gain the most time.'
+  if (findings.length > 0) return 'Here is where you can gain the most time.';
+  return gapMs >= LEAST_LOSS_MS
+    ? `No corner stands out. The ${inSeconds(gapMs)} to the reference is spread round the lap.`
     : 'Nothing to gain: you keep up with the reference in every corner.';
 }
 
 /** "Turn 4, 0.18 s" */
 export function findingTitle({ corner, lossMs }: Finding): string {
-  return `Turn ${corner}, ${(lossMs / 1000).toFixed(2)} s`;
+  return `Turn ${corner}, ${inSeconds(lossMs)}`;
 }
 
 /** "You brake 6 m earlier and are 3 km/h slower at the apex." */

@@ -1,7 +1,7 @@
 import { CHANNELS } from '../channels';
 import { channelByMetre } from './channelByMetre';
 import type { AlignedLap, ComparedLap, CornerResult, CornerStretch, Span } from './comparison';
-import { lowestMetre, peakMetre } from './series';
+import { lowestMetre } from './series';
 
 /** The apex is the slowest place within this distance of the corner point. */
 const APEX_REACH_M = 60;
@@ -21,13 +21,23 @@ function apexOf({ speedKmh }: AlignedLap, { fromM, toM, pointM }: CornerStretch)
   );
 }
 
+/** The speed peak from which the kart slowed to the apex. An earlier one belongs to another bend. */
+function lastPeakM(speedKmh: Float64Array, runUp: Span): number {
+  let peakM = runUp.toM;
+  for (let metre = runUp.toM; metre >= runUp.fromM; metre--) {
+    if (speedKmh[metre] > speedKmh[peakM]) peakM = metre;
+    if (speedKmh[metre] < speedKmh[peakM] - MOST_SCRUB_KMH) break;
+  }
+  return peakM;
+}
+
 /** `runUp` reaches from the previous apex to this one. */
 function entryOf(
   { speedKmh }: AlignedLap,
   brakingZones: Span[],
   runUp: Span,
 ): Pick<CornerResult, 'approach' | 'entryM'> {
-  const peakM = peakMetre(speedKmh, runUp.fromM, runUp.toM);
+  const peakM = lastPeakM(speedKmh, runUp);
   const zone = brakingZones.find(({ fromM, toM }) => toM > peakM && fromM < runUp.toM);
   if (zone) return { approach: 'brake', entryM: Math.max(zone.fromM, runUp.fromM) };
 

@@ -45,11 +45,13 @@ function pointReader(
   });
 }
 
-function rowsEvery(stepM: number, distanceM: Float32Array): number[] {
+function rowsEvery(stepM: number, { distanceM, lat, lon }: LapSamples): number[] {
   const rows: number[] = [];
   let nextM = -Infinity;
   for (let row = 0; row < distanceM.length; row++) {
     if (distanceM[row] < nextM) continue;
+    // A logger that is faster than its receiver repeats the last position.
+    if (row > 0 && lat[row] === lat[row - 1] && lon[row] === lon[row - 1]) continue;
     rows.push(row);
     nextM = distanceM[row] + stepM;
   }
@@ -91,7 +93,7 @@ export function followCourse(
 ): Progress {
   const { distanceM } = samples;
   const pointAt = pointReader(ruler, samples, offset);
-  const rows = rowsEvery(stepM, distanceM);
+  const rows = rowsEvery(stepM, samples);
   const matches: Match[] = [];
   let last: Match | undefined;
   let searchAtM = -Infinity;

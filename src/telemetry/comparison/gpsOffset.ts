@@ -3,11 +3,11 @@ import type { LapSamples } from '../laps/lapSamples';
 import { followCourse, OFF_COURSE_M, type Match } from './followCourse';
 import type { Ruler } from './ruler';
 
-/** About a hundred places round a kart track are plenty for fitting two numbers. */
-const STEP_M = 10;
+/** This many places round the lap are plenty for fitting two numbers. */
+const PLACES = 100;
 
 /** Each round trusts only the places this near the path, so that a trip over the grass drops out. */
-const TRUSTED_REACHES_M = [OFF_COURSE_M, 10, 5];
+const TRUSTED_REACHES_M = [OFF_COURSE_M, 10, 5, 5];
 
 /** Below this, the places all lie along one direction and say nothing about the other. */
 const LEAST_DETERMINANT = 1;
@@ -38,7 +38,7 @@ function fitShift({ forwardX, forwardY, lengthM }: Ruler, matches: Match[]): Poi
 export function gpsOffsetOf(ruler: Ruler, samples: LapSamples): Point {
   let offset: Point = { x: 0, y: 0 };
   for (const reachM of TRUSTED_REACHES_M) {
-    const { matches } = followCourse(ruler, samples, offset, STEP_M);
+    const { matches } = followCourse(ruler, samples, offset, ruler.lengthM / PLACES);
     const trusted = matches.filter(({ sideM }) => Math.abs(sideM) <= reachM);
     const shift = fitShift(ruler, trusted);
     offset = { x: offset.x + shift.x, y: offset.y + shift.y };

@@ -28,3 +28,8 @@ export function peakMetre(values: Float64Array, fromM: number, toM: number): num
   }
   return peakM;
 }
+
+/** A median by the engine's own sort, several times faster than d3's without a JIT. */
+export function middleValue(values: Float32Array): number {
+  return values.slice().sort()[Math.floor(values.length / 2)];
+}

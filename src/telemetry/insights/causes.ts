@@ -1,14 +1,9 @@
 import { sort } from 'd3-array';
-import { valuesAtRows } from '../comparison/series';
-import {
-  lostBetweenMs,
-  mostSlowerKmh,
-  slowerByKmh,
-  type CornerPair,
-  type Pass,
-} from './cornerPair';
-import type { Cause } from './insights';
-import { LEAST_BRAKING_GAP_M, LEAST_LINE_GAP_M, LEAST_SPEED_GAP_KMH } from './noiseFloors';
+import { lostBetweenMs, mostSlowerKmh, slowerByKmh, type CornerPair } from './cornerPair';
+import { earlierBraking } from './earlierBraking';
+import type { Cause, SpeedCause } from './insights';
+import { longerLineM } from './longerLine';
+import { LEAST_LINE_GAP_M, LEAST_SPEED_GAP_KMH } from './noiseFloors';
 
 /** As much as a driver can keep in mind for one corner. */
 const MOST_CAUSES = 2;
@@ -16,8 +11,8 @@ const MOST_CAUSES = 2;
 /** A difference is a cause only if its part of the corner holds this share of the loss. */
 const LEAST_LOSS_SHARE = 0.25;
 
-/** Speed is nearly level round its peak, so a lift is placed where this much of it has gone. */
-const SLOWED_KMH = 2;
+/** Nearer the apex than this, a lower speed only repeats the apex's. */
+const PAST_APEX_M = 15;
 
 /** This far down the straight, speed still comes from the exit more than from the engine. */
 const EXIT_CARRY_M = 40;
@@ -28,36 +23,22 @@ interface Suspect {
   lossMs: number;
 }
 
+function speedCause(kind: SpeedCause['kind'], speedKmh: number): Cause | null {
+  return speedKmh >= LEAST_SPEED_GAP_KMH ? { kind, speedKmh } : null;
+}
+
 function apexGapKmh({ own, faster }: CornerPair): number {
   return faster.corner.apexKmh - own.corner.apexKmh;
 }
 
-function slowingPointM({ lap, corner }: Pass): number {
-  const entry = lap.speedKmh.subarray(corner.entryM, corner.apexM + 1);
-  return (
-    corner.entryM + entry.findLastIndex((speedKmh) => speedKmh >= corner.entryKmh - SLOWED_KMH)
-  );
-}
-
-function brakingCause(pair: CornerPair): Cause | null {
-  const { own, faster } = pair;
-  const approaches = [own.corner.approach, faster.corner.approach];
-  if (approaches.includes('flat')) return null;
-
-  const slowsEarlierM = slowingPointM(faster) - slowingPointM(own);
-  const brakesEarlierM = approaches.includes('lift') ? 0 : faster.corner.entryM - own.corner.entryM;
-  // Gentle braking crosses the lonG threshold almost anywhere, so the speed trace has to agree.
-  if (brakesEarlierM >= LEAST_BRAKING_GAP_M && slowsEarlierM >= brakesEarlierM / 2) {
-    return { kind: 'brakesEarlier', distanceM: brakesEarlierM };
-  }
-  if (slowsEarlierM >= LEAST_BRAKING_GAP_M)
-    return { kind: 'slowsEarlier', distanceM: slowsEarlierM };
-  return null;
+/** Parts the way in from the way out. The driver's own apex won't do, as a slow exit moves it. */
+function middleM({ stretch, faster }: CornerPair): number {
+  return faster.corner.approach === 'flat' ? stretch.pointM : faster.corner.apexM;
 }
 
 function entryCause(pair: CornerPair): Cause | null {
-  const { fromM, apexM } = pair.own.corner;
-  const speedKmh = mostSlowerKmh(pair, fromM, apexM);
+  const { fromM } = pair.stretch;
+  const speedKmh = mostSlowerKmh(pair, fromM, middleM(pair));
   if (speedKmh < LEAST_SPEED_GAP_KMH) return null;
 
   const arrivalKmh = slowerByKmh(pair, fromM);
@@ -65,62 +46,48 @@ function entryCause(pair: CornerPair): Cause | null {
     return { kind: 'slowerArrival', speedKmh: arrivalKmh };
   }
   const exceedsApexGap = speedKmh - apexGapKmh(pair) >= LEAST_SPEED_GAP_KMH;
-  return brakingCause(pair) ?? (exceedsApexGap ? { kind: 'slowerEntry', speedKmh } : null);
+  return earlierBraking(pair) ?? (exceedsApexGap ? { kind: 'slowerEntry', speedKmh } : null);
 }
 
 function entrySuspect(pair: CornerPair): Suspect {
-  const { fromM, apexM } = pair.own.corner;
-  return { cause: entryCause(pair), lossMs: lostBetweenMs(pair, fromM, apexM) };
+  return {
+    cause: entryCause(pair),
+    lossMs: lostBetweenMs(pair, pair.stretch.fromM, middleM(pair)),
+  };
 }
 
 function apexSuspect(pair: CornerPair): Suspect {
-  const { entryM, apexM, exitM, approach } = pair.own.corner;
-  const speedKmh = apexGapKmh(pair);
+  const { fromM, entryM, apexM, exitM, approach } = pair.own.corner;
+  const turnInM = Math.max(fromM, Math.round((entryM + apexM) / 2));
   return {
-    cause:
-      approach !== 'flat' && speedKmh >= LEAST_SPEED_GAP_KMH
-        ? { kind: 'slowerApex', speedKmh }
-        : null,
-    lossMs: lostBetweenMs(pair, Math.round((entryM + apexM) / 2), exitM),
+    cause: approach === 'flat' ? null : speedCause('slowerApex', apexGapKmh(pair)),
+    lossMs: lostBetweenMs(pair, turnInM, exitM),
   };
 }
 
 function exitSuspect(pair: CornerPair): Suspect {
-  const { apexM, toM } = pair.own.corner;
-  const carriedM = Math.min(toM, Math.max(apexM, pair.stretch.straightM) + EXIT_CARRY_M);
-  const exitMs = lostBetweenMs(pair, apexM, carriedM);
-  const exitKmh = mostSlowerKmh(pair, apexM, carriedM);
-  const straightKmh = mostSlowerKmh(pair, carriedM, toM);
-  const lossMs = lostBetweenMs(pair, apexM, toM);
-  if (exitMs > 0 && exitKmh >= LEAST_SPEED_GAP_KMH)
-    return { cause: { kind: 'slowerExit', speedKmh: exitKmh }, lossMs };
+  const { straightM, toM } = pair.stretch;
+  const fromM = middleM(pair);
+  const carriedM = Math.min(toM, Math.max(fromM, straightM) + EXIT_CARRY_M);
+  const exit = speedCause(
+    'slowerExit',
+    mostSlowerKmh(pair, Math.min(toM, fromM + PAST_APEX_M), carriedM),
+  );
+  if (exit && lostBetweenMs(pair, fromM, carriedM) > 0) {
+    return { cause: exit, lossMs: lostBetweenMs(pair, fromM, toM) };
+  }
   return {
-    cause:
-      straightKmh >= LEAST_SPEED_GAP_KMH ? { kind: 'slowerStraight', speedKmh: straightKmh } : null,
-    lossMs: lossMs - exitMs,
+    cause: speedCause('slowerStraight', mostSlowerKmh(pair, carriedM, toM)),
+    lossMs: lostBetweenMs(pair, carriedM, toM),
   };
 }
 
-function drivenM({ lap, corner }: Pass): number {
-  const byMetre = valuesAtRows(
-    lap.samples.distanceM,
-    lap.rows.subarray(corner.fromM, corner.toM + 1),
-  );
-  let totalM = 0;
-  for (let metre = 1; metre < byMetre.length; metre++) {
-    const stepM = byMetre[metre] - byMetre[metre - 1];
-    // At the lap's own timing line the odometer stops or starts again.
-    totalM += stepM > 0 ? stepM : 1;
-  }
-  return totalM;
-}
-
-function lineSuspect({ own, faster }: CornerPair): Suspect {
-  const ownM = drivenM(own);
-  const distanceM = ownM - drivenM(faster);
+function lineSuspect(pair: CornerPair): Suspect {
+  const { fromM, toM, timeMs } = pair.own.corner;
+  const distanceM = longerLineM(pair);
   return {
     cause: distanceM >= LEAST_LINE_GAP_M ? { kind: 'longerLine', distanceM } : null,
-    lossMs: (own.corner.timeMs * distanceM) / ownM,
+    lossMs: (timeMs * distanceM) / (toM - fromM),
   };
 }
 

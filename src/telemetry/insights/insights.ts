@@ -26,6 +26,8 @@ export interface Finding {
 export interface Debrief {
   /** The session's best lap is itself the reference, so its own other laps are the measure. */
   personalBest: boolean;
+  /** How much slower than the reference the lap is. */
+  gapMs: number;
   /** Up to three, the largest loss first. */
   findings: Finding[];
 }

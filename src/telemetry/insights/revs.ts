@@ -1,6 +1,7 @@
 import { bisectLeft, bisectRight, greatest, least, range } from 'd3-array';
 import { CHANNELS } from '../channels';
 import type { ComparedLap } from '../comparison/comparison';
+import { middleValue } from '../comparison/series';
 import { wrapMetre, type MetrePath } from '../layouts/metrePath';
 import { straightsOf } from '../layouts/straights';
 import type { Revs } from './insights';
@@ -15,8 +16,7 @@ const APEX_REACH_M = 10;
 function steadyRpm(timeMs: Float64Array, rpm: Float32Array, row: number): number {
   const from = bisectLeft(timeMs, timeMs[row] - SPIKE_MS);
   const to = bisectRight(timeMs, timeMs[row] + SPIKE_MS);
-  const readings = rpm.slice(from, to).sort();
-  return readings[Math.floor(readings.length / 2)];
+  return middleValue(rpm.subarray(from, to));
 }
 
 /** The two engine speeds that gearing is chosen by. */

@@ -61,7 +61,11 @@ export async function sessionInsights(
   const laps = measured.map(({ lap }) => lap);
   return {
     lapNumber: best.number,
-    debrief: { personalBest, findings: findingsOf(best.lap, rivals, baseline.stretches) },
+    debrief: {
+      personalBest,
+      gapMs: best.lap.lapTimeMs - baseline.reference.lapTimeMs,
+      findings: findingsOf(best.lap, rivals, baseline.stretches),
+    },
     possibleLap: possibleLapOf(laps),
     mostVariedCorner: mostVariedCornerOf(laps),
     revs: revsOf(best.lap, baseline.ruler),
