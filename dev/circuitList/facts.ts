@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { bundledCircuits } from '../../src/circuits/bundledCircuits';
 
 const positionSchema = z.object({ lat: z.number(), lon: z.number() });
 
@@ -18,4 +20,15 @@ const factSchema = z.object({
 });
 export type CircuitFacts = z.infer<typeof factSchema>;
 
-export const factsFileSchema = z.array(factSchema);
+export function readFacts(file: string): CircuitFacts[] {
+  return z.array(factSchema).parse(JSON.parse(readFileSync(file, 'utf8')));
+}
+
+/** The facts that the bundled list holds, from which its corners can be worked out afresh. */
+export function bundledFacts(): CircuitFacts[] {
+  return bundledCircuits().map((circuit) => {
+    const osmId = circuit.id.replace(/^osm-(\w+)-/, '$1/');
+    const shape = circuit.shape() ?? { outline: null, directionKnown: false, startLine: null };
+    return factSchema.parse({ ...circuit, ...shape, osmId });
+  });
+}

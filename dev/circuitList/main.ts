@@ -1,19 +1,14 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { inNameOrder } from '../../src/circuits/browse';
 import { countryNames } from './countryNames';
-import { factsFileSchema } from './facts';
+import { bundledFacts, readFacts } from './facts';
 import { packCircuit } from './packCircuit';
 
 const FOLDER = join(__dirname, '../../src/circuits');
 
-const factsFile = process.argv[2];
-if (!factsFile) {
-  console.error('Usage: npx tsx dev/circuitList/main.ts FACTS.json');
-  process.exit(1);
-}
-
-const facts = factsFileSchema.parse(JSON.parse(readFileSync(factsFile, 'utf8')));
+const factsFile = process.argv.at(2);
+const facts = factsFile ? readFacts(factsFile) : bundledFacts();
 
 // One circuit a line keeps the file small and its changes readable.
 const rows = inNameOrder(facts).map((circuit) => JSON.stringify(packCircuit(circuit)));

@@ -1,5 +1,5 @@
 /** Letters that Unicode doesn't take apart into a plain letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
+const PLAIN_LETTERS: Record<string, string | undefined> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
@@ -14,16 +14,19 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
-const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
-const ACCENTS = /[\u0300-\u036f]/g;
-const SEPARATORS = /[\s!"&'(),./:«·»–—‘’“”„-]+/g;
+const ACCENT = /[\u0300-\u036f]/;
+const PUNCTUATION = `!"&'(),./:«·»-–—‘’“”„`;
+
+function plainCharacter(character: string): string {
+  if (ACCENT.test(character)) return '';
+  if (PUNCTUATION.includes(character)) return ' ';
+  return PLAIN_LETTERS[character] ?? character;
+}
 
 /** Text in lower case without accents or punctuation, as someone in a hurry would type it. */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter])
-    .replace(SEPARATORS, ' ');
+    .replace(/[^a-z ]/g, plainCharacter);
 }

@@ -9,6 +9,9 @@ const AT_CIRCUIT_M = 2000;
 /** Within this distance of its centre, a circuit is measured to its outline. */
 const OUTLINE_RANGE_M = 10_000;
 
+/** A team's own circuit wins over a listed one whose outline is no more than this much nearer. */
+const OWN_CIRCUIT_LEAD_M = 25;
+
 export interface CircuitDistance {
   circuit: Circuit;
   distanceM: number;
@@ -49,8 +52,10 @@ export function circuitsByDistance(
   return distancesTo(circuits, position).sort((a, b) => a.distanceM - b.distanceM);
 }
 
-/** The circuit that a position is at, if any is within 2 km. Of two equally near, the first. */
+/** The circuit that a position is at, if any is within 2 km. */
 export function nearestCircuit(circuits: readonly Circuit[], position: Position): Circuit | null {
-  const nearest = least(distancesTo(circuits, position), ({ distanceM }) => distanceM);
+  const nearest = least(distancesTo(circuits, position), ({ circuit, distanceM }) =>
+    circuit.custom ? distanceM - OWN_CIRCUIT_LEAD_M : distanceM,
+  );
   return nearest && nearest.distanceM <= AT_CIRCUIT_M ? nearest.circuit : null;
 }

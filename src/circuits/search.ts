@@ -32,7 +32,7 @@ function holdsAll(text: string, words: string[]): boolean {
  * a name's words come first, then those at the start of a place's, then those inside a word.
  */
 export function searchCircuits(circuits: readonly Circuit[], query: string): Circuit[] {
-  const words = foldText(query).split(' ').filter(Boolean);
+  const words = foldText(query).split(/\s+/).filter(Boolean);
   const wordStarts = words.map((word) => ` ${word}`);
   const byName: Circuit[] = [];
   const byPlace: Circuit[] = [];

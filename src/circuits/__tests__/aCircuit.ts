@@ -4,7 +4,7 @@ export const aCircuit = (fields) => ({
   region: '',
   centre: null,
   lengthM: null,
-  custom: true,
+  custom: false,
   shape: () => null,
   ...fields,
 });

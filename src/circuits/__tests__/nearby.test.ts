@@ -28,6 +28,13 @@ it('picks the track that a position is on, though its neighbour’s centre is ne
   expect(nearestCircuit([rentalTrack, mainTrack], at(0, 30))).toBe(mainTrack);
 });
 
+it('prefers the team’s own circuit to the listed one that it lies on', () => {
+  const outline = shifted(anOval(400), () => [5, 0]);
+  const own = { ...mainTrack, custom: true, shape: () => ({ outline }) };
+
+  expect(nearestCircuit([mainTrack, own], at(0, 30))).toBe(own);
+});
+
 it('lists circuits nearest first, with their distances', () => {
   expect(circuitsByDistance([unmapped, mainTrack], at(-500, 0))).toEqual([
     { circuit: mainTrack, distanceM: expect.closeTo(500, 0) },

@@ -4,7 +4,7 @@ import type { Session } from '../../../domain/records/session';
 import { coursesMatch } from '../../telemetry/layouts/matchCourses';
 import type { Records } from '../records/records';
 
-/** For each of a circuit's stored layouts, by id and oldest first, the layout that it is read as. */
+/** By the id of each of a circuit's stored layouts, oldest first: the one that it is read as. */
 type Leaders = Map<string, Layout>;
 
 /** Keyed by the list of layouts, which stays the same array until one of them changes. */

@@ -37,11 +37,12 @@ function canBeCompared(lap: Lap): boolean {
   return lap.kind === 'full' && lap.sampleKey !== null;
 }
 
-function bestLapOf(records: Records, session: Session): Lap | undefined {
+/** The session's fastest valid lap with samples. */
+export function bestLapOf(records: Records, session: Session): Lap | undefined {
   let best: Lap | undefined;
   for (const lap of records.where('lap', 'sessionId', session.id)) {
-    const isFaster = !best || lap.timeMs < best.timeMs;
-    if (isFaster && canBeCompared(lap) && isValidLap(records, lap)) best = lap;
+    if (best && lap.timeMs >= best.timeMs) continue;
+    if (canBeCompared(lap) && isValidLap(records, lap)) best = lap;
   }
   return best;
 }

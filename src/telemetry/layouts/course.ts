@@ -72,7 +72,7 @@ export function courseFromLap(lap: Positions, startLine?: StartLine | null): Cou
   return courseAlong(path, startLine ? metreOfLine(path, startLine) : 0, findCornerMetres(path));
 }
 
-/** The course round an outline from the point nearest to `tap`, in the outline's order or against it. */
+/** The course round an outline from the point nearest to `tap`, in either direction. */
 export function courseFromOutline(outline: Loop, tap: Position, reversed = false): Course {
   const path = resampleLoop(reversed ? [...outline].reverse() : outline);
   return courseAlong(path, nearestMetre(path, tap), findCornerMetres(path));

@@ -4,7 +4,7 @@ import { trackScale } from './trackScale';
 /** Headings are taken over twice this distance, so that one stray fix doesn't turn the path. */
 const CHORD_REACH_M = 3;
 
-/** Wide enough to round off a mapped outline's vertices, narrow enough to keep a chicane's halves. */
+/** Wide enough to round off an outline's vertices, narrow enough to keep a chicane's halves. */
 const SMOOTHING_REACH_M = 5;
 
 function headingsRad({ x, y, lengthM }: MetrePath): Float64Array {

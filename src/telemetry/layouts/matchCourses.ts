@@ -9,7 +9,7 @@ const LENGTH_TOLERANCE = 0.1;
 /** Two receivers, or a receiver and a map, disagree by less than this about where a track is. */
 const MOST_OFFSET_M = 20;
 
-/** With the offset removed, two lines round one course stay within a track's width of each other. */
+/** With the offset removed, two lines round one course are at most a track's width apart. */
 const MOST_GAP_M = 10;
 const MOST_GAP_ON_CAR_CIRCUIT_M = 16;
 
@@ -24,7 +24,7 @@ function centreOf({ x, y, lengthM }: MetrePath): Point {
 
 /**
  * Whether `other` passes close to every point of `path`, in order. It gets two laps to do so,
- * because the two can start anywhere. Driven the other way, it would need a lap for every few points.
+ * because the two can start anywhere. Driven the other way, it would need many more.
  */
 function follows(other: MetrePath, path: MetrePath, offset: Point): boolean {
   const mostGapM = Math.min(

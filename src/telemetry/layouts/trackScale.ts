@@ -1,4 +1,4 @@
-/** The lengths of outdoor kart tracks, for which the radii and distances in these folders are set. */
+/** The lengths of outdoor kart tracks, for which the rules' radii and distances are set. */
 const SHORTEST_KART_TRACK_M = 400;
 const LONGEST_KART_TRACK_M = 1800;
 
