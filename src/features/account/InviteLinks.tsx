@@ -1,0 +1,3 @@
+export function InviteLinks(): null {
+  return null;
+}

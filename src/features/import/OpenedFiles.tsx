@@ -1,0 +1,3 @@
+export function OpenedFiles(): null {
+  return null;
+}

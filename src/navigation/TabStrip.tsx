@@ -1,0 +1,72 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '../components/ui';
+import { useTheme } from '../theme/ThemeProvider';
+import { size, space } from '../theme/tokens';
+
+const TABS = [
+  { name: 'Sessions', icon: 'stopwatch' },
+  { name: 'Garage', icon: 'construct' },
+  { name: 'Circuits', icon: 'map' },
+  { name: 'Team', icon: 'people' },
+  { name: 'Settings', icon: 'settings' },
+] as const;
+
+// Any larger, and five labels don't fit across a small phone.
+const MAX_LABEL_SCALE = 1.3;
+
+export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.strip,
+        {
+          backgroundColor: colors.card,
+          borderColor: colors.hairline,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ name, icon }) => {
+          const isOpen = state.routes[state.index].name === name;
+          const color = isOpen ? 'accent' : 'soft';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={name}
+              aria-selected={isOpen}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon name={isOpen ? icon : `${icon}-outline`} color={color} size={24} />
+              <Text
+                variant="caption"
+                color={color}
+                medium={isOpen}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { borderTopWidth: size.hairline, alignItems: 'center' },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.readableWidth },
+  tab: {
+    flex: 1,
+    minHeight: size.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+  },
+});

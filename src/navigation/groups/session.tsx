@@ -1,0 +1,8 @@
+import { SessionScreen } from '../../screens/session/SessionScreen';
+import { Stack } from '../stack';
+
+export const sessionScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Session" component={SessionScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,3 @@
+export type CircuitsRoutes = {
+  Circuit: { circuitId: string };
+};

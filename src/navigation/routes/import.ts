@@ -1,0 +1,5 @@
+export type ImportRoutes = {
+  Loggers: undefined;
+  LoggerSetup: undefined;
+  Import: { loggerId?: string };
+};

@@ -1,0 +1,3 @@
+export type OverviewRoutes = {
+  Driver: { driverId: string };
+};

@@ -1,0 +1,3 @@
+export type SessionRoutes = {
+  Session: { sessionId: string };
+};
