@@ -1,6 +1,6 @@
-import { bisectLeft, bisectRight } from 'd3-array';
+import { bisectLeft, bisector, bisectRight } from 'd3-array';
 import type { GpsTrack, LapSpan } from '../recording';
-import { SHORTEST_LAP_M, type DrivenTrack } from './drivenTrack';
+import { SHORTEST_LAP_M, type DrivenTrack, type Gap } from './drivenTrack';
 import { interpolate } from './interpolate';
 
 /** Some exports stop at the last fix before the line. The path is carried on for this long. */
@@ -8,6 +8,9 @@ export const CARRY_ON_MS = 500;
 
 /** In a longer gap, a kart takes corners that nothing can reconstruct. */
 const LONGEST_BRIDGED_GAP_MS = 10_000;
+
+const byGapStart = bisector((gap: Gap) => gap.fromMs);
+const byGapEnd = bisector((gap: Gap) => gap.toMs);
 
 export function endOfLapMs({ startMs, timeMs }: LapSpan): number {
   return startMs + timeMs;
@@ -23,19 +26,18 @@ export function fixesOf(gps: GpsTrack, lap: LapSpan): { from: number; to: number
 
 /** Whether there are fixes from the lap's start to its end. */
 export function coversLap(
-  { timeMs }: GpsTrack,
+  { timeMs, gaps }: DrivenTrack,
   lap: LapSpan,
   longestGapMs = LONGEST_BRIDGED_GAP_MS,
 ): boolean {
-  if (timeMs.length < 2 || timeMs[0] > lap.startMs + CARRY_ON_MS) return false;
-
-  let fix = bisectRight(timeMs, lap.startMs + CARRY_ON_MS) - 1;
-  while (timeMs[fix] < endOfLapMs(lap) - CARRY_ON_MS) {
-    const furthest = bisectRight(timeMs, timeMs[fix] + longestGapMs) - 1;
-    if (furthest === fix) return false;
-    fix = furthest;
-  }
-  return true;
+  const fromMs = lap.startMs + CARRY_ON_MS;
+  const toMs = endOfLapMs(lap) - CARRY_ON_MS;
+  const gapsInLap = gaps.slice(byGapEnd.right(gaps, fromMs), byGapStart.left(gaps, toMs));
+  return (
+    timeMs[0] <= fromMs &&
+    timeMs[timeMs.length - 1] >= toMs &&
+    gapsInLap.every((gap) => gap.toMs - gap.fromMs <= longestGapMs)
+  );
 }
 
 export function lengthOfLapM(track: DrivenTrack, lap: LapSpan): number {

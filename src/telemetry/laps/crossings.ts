@@ -46,8 +46,9 @@ function drivesThrough(track: DrivenTrack, crossing: Crossing, pastLineM: Metres
   const { distanceM } = track;
   const before = Math.max(0, bisectRight(distanceM, crossing.distanceM - APPROACH_M) - 1);
   const after = bisectLeft(distanceM, crossing.distanceM + APPROACH_M, 0, distanceM.length - 1);
+  const recordedM = (fix: number): number => Math.abs(distanceM[fix] - crossing.distanceM);
   const wayToM = (fix: number): number =>
-    crossing.speedKmh >= DRIVING_KMH ? Math.abs(distanceM[fix] - crossing.distanceM) : APPROACH_M;
+    crossing.speedKmh >= DRIVING_KMH ? Math.min(APPROACH_M, recordedM(fix)) : APPROACH_M;
   const sign = crossing.backwards ? -1 : 1;
   return (
     -sign * pastLineM(before) >= LEAST_HEADWAY_SHARE * wayToM(before) &&

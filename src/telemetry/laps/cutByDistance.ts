@@ -5,9 +5,13 @@ import { endOfLapMs, lengthOfLapM } from './coverage';
 import { positionAtTime, SHORTEST_LAP_M, type DrivenTrack } from './drivenTrack';
 import { upperMedian } from './upperMedian';
 
-/** A session's honest laps are within 1% of their usual length. A cut saves more than both of these. */
+/** A tidy lap is about 1% shorter than the usual one. A cut saves more than both of these. */
 const CUT_SHARE = 0.02;
 const CUT_M = 15;
+
+/** Until this many laps agree on the length, it may be that of a scrappy lap, which adds 4%. */
+const LAPS_THAT_SET_A_LENGTH = 3;
+const UNSURE_CUT_SHARE = 0.05;
 
 /** A lap ends where it began, give or take the track's width and a mark that came late. */
 const MOST_OPENING_M = 40;
@@ -15,21 +19,23 @@ const MOST_OPENING_M = 40;
 /** A lap with a lower share of the usual mean speed had a spin or a stop, which adds distance. */
 const LEAST_PACE_SHARE = 0.9;
 
-interface MeasuredLap {
-  timeMs: number;
+export interface MeasuredLap {
+  span: LapSpan;
   lengthM: number;
+  /** Whether it went somewhere and came back. */
+  isLoop: boolean;
 }
 
-function isLoop(track: DrivenTrack, lap: LapSpan): boolean {
-  const start = positionAtTime(track, lap.startMs);
-  const end = positionAtTime(track, endOfLapMs(lap));
-  return (
-    lengthOfLapM(track, lap) >= SHORTEST_LAP_M && distanceBetweenM(start, end) <= MOST_OPENING_M
-  );
+export function measureLap(track: DrivenTrack, span: LapSpan): MeasuredLap {
+  const lengthM = lengthOfLapM(track, span);
+  const start = positionAtTime(track, span.startMs);
+  const end = positionAtTime(track, endOfLapMs(span));
+  const isLoop = lengthM >= SHORTEST_LAP_M && distanceBetweenM(start, end) <= MOST_OPENING_M;
+  return { span, lengthM, isLoop };
 }
 
 function usualLengthM(laps: MeasuredLap[]): number {
-  const paceOf = ({ lengthM, timeMs }: MeasuredLap): number => lengthM / timeMs;
+  const paceOf = ({ lengthM, span }: MeasuredLap): number => lengthM / span.timeMs;
   const leastPace = LEAST_PACE_SHARE * upperMedian(laps.map(paceOf));
   const lengthsM = laps.filter((lap) => paceOf(lap) >= leastPace).map(({ lengthM }) => lengthM);
   const middleM = upperMedian(lengthsM);
@@ -37,13 +43,17 @@ function usualLengthM(laps: MeasuredLap[]): number {
   const halvesM = lengthsM.filter(
     (lengthM) => Math.abs(2 * lengthM - middleM) < CUT_SHARE * middleM,
   );
-  return halvesM.length > lengthsM.length / 3 ? upperMedian(halvesM) : middleM;
+  return halvesM.length >= lengthsM.length / 3 ? upperMedian(halvesM) : middleM;
 }
 
 /** On a drying track, the line shortens a little with each lap. A cut shortens it in one step. */
 function shortestHonestLengthM(laps: MeasuredLap[]): number {
-  let honestM = usualLengthM(laps);
-  const cutM = Math.max(CUT_M, CUT_SHARE * honestM);
+  const usualM = usualLengthM(laps);
+  const agreeing = laps.filter(({ lengthM }) => Math.abs(lengthM / usualM - 1) <= CUT_SHARE / 2);
+  const share = agreeing.length >= LAPS_THAT_SET_A_LENGTH ? CUT_SHARE : UNSURE_CUT_SHARE;
+  const cutM = Math.max(CUT_M, share * usualM);
+
+  let honestM = usualM;
   for (const { lengthM } of sort(laps, (lap) => -lap.lengthM)) {
     if (honestM - lengthM <= cutM) honestM = Math.min(honestM, lengthM);
   }
@@ -51,11 +61,8 @@ function shortestHonestLengthM(laps: MeasuredLap[]): number {
 }
 
 /** The laps that end somewhere else than they began, or are clearly shorter than the others. */
-export function cutByDistance(laps: LapSpan[], track: DrivenTrack): LapSpan[] {
-  const loops = new Set(laps.filter((lap) => isLoop(track, lap)));
-  if (loops.size === 0) return laps;
-
-  const measured = [...loops].map((lap) => ({ ...lap, lengthM: lengthOfLapM(track, lap) }));
-  const leastM = shortestHonestLengthM(measured);
-  return laps.filter((lap) => !loops.has(lap) || lengthOfLapM(track, lap) < leastM);
+export function cutByDistance(laps: MeasuredLap[]): LapSpan[] {
+  const loops = laps.filter(({ isLoop }) => isLoop);
+  const leastM = loops.length > 0 ? shortestHonestLengthM(loops) : Infinity;
+  return laps.filter(({ isLoop, lengthM }) => !isLoop || lengthM < leastM).map(({ span }) => span);
 }

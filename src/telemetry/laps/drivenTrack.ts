@@ -19,9 +19,15 @@ export const STANDING_KMH = 4;
 /** The smallest ovals are longer than this. */
 export const SHORTEST_LAP_M = 80;
 
-/** A track with the distance driven up to each fix. */
+export interface Gap {
+  fromMs: number;
+  toMs: number;
+}
+
 export interface DrivenTrack extends GpsTrack {
+  /** The distance driven up to each fix. */
   distanceM: Float64Array;
+  gaps: Gap[];
 }
 
 export function positionOfFix({ lat, lon }: GpsTrack, fix: number): Position {
@@ -39,10 +45,11 @@ export function positionAtDistance(track: DrivenTrack, distanceM: number): Posit
   return positionOfFix(track, bisectLeft(track.distanceM, distanceM, 0, lastFix));
 }
 
-/** Adds up speed rather than positions, whose noise would lengthen the way. */
-export async function withOdometer(gps: GpsTrack, pause: Pause): Promise<DrivenTrack> {
+/** The distance comes from speed rather than positions, whose noise would lengthen the way. */
+export async function measureTrack(gps: GpsTrack, pause: Pause): Promise<DrivenTrack> {
   const { timeMs, speedKmh } = gps;
   const distanceM = new Float64Array(timeMs.length);
+  const gaps: Gap[] = [];
   await inSlices(timeMs.length, pause, (from, to) => {
     for (let fix = Math.max(1, from); fix < to; fix++) {
       const stepMs = timeMs[fix] - timeMs[fix - 1];
@@ -51,9 +58,10 @@ export async function withOdometer(gps: GpsTrack, pause: Pause): Promise<DrivenT
       if (stepMs > GPS_GAP_MS) {
         const straightM = distanceBetweenM(positionOfFix(gps, fix - 1), positionOfFix(gps, fix));
         stepM = Math.max(stepM, straightM);
+        gaps.push({ fromMs: timeMs[fix - 1], toMs: timeMs[fix] });
       }
       distanceM[fix] = distanceM[fix - 1] + stepM;
     }
   });
-  return { ...gps, distanceM };
+  return { ...gps, distanceM, gaps };
 }

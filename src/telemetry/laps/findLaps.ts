@@ -3,9 +3,12 @@ import { stageOf, type Pause } from '../pause';
 import type { LapSpan, Recording } from '../recording';
 import { endOfLapMs, followsLap } from './coverage';
 import { lineDrivenAt } from './drivenLine';
-import { withOdometer, type DrivenTrack } from './drivenTrack';
+import { measureTrack, type DrivenTrack } from './drivenTrack';
 import { timeByGps } from './gpsLaps';
 import { judgeLaps, type JudgedLap } from './judgeLaps';
+
+/** Enough to even out GPS drift and overtaking. */
+const LAPS_TO_PLACE_LINE = 30;
 
 interface LapOptions {
   /** The circuit's known lines, one for each layout, the preferred one first. */
@@ -24,14 +27,19 @@ export interface FoundLaps {
 function lineOfLoggerLaps(laps: JudgedLap[], track: DrivenTrack): StartLine | null {
   const marksMs = laps
     .filter((lap) => lap.kind === 'full' && lap.invalidReason !== 'cut' && followsLap(track, lap))
+    .slice(0, LAPS_TO_PLACE_LINE)
     .flatMap((lap) => [lap.startMs, endOfLapMs(lap)]);
   return marksMs.length > 0 ? lineDrivenAt(track, marksMs) : null;
 }
 
-function timeByLogger(spans: LapSpan[], track: DrivenTrack | null): FoundLaps {
+async function timeByLogger(
+  spans: LapSpan[],
+  track: DrivenTrack | null,
+  pause: Pause,
+): Promise<FoundLaps> {
   // A logger that never saw its line calls the whole recording an out-lap.
   const sawLine = spans.length > 1 || spans.at(0)?.kind === 'full';
-  const laps = sawLine ? judgeLaps(spans, track) : [];
+  const laps = sawLine ? await judgeLaps(spans, track, pause) : [];
   return { laps, startLine: track && lineOfLoggerLaps(laps, track) };
 }
 
@@ -41,14 +49,16 @@ export async function findLaps(
   { startLines = [], ignoreLoggerLaps = false }: LapOptions,
   pause: Pause,
 ): Promise<FoundLaps> {
-  const track = recording.gps && (await withOdometer(recording.gps, stageOf(pause, 0, 0.5)));
-  const byLogger = timeByLogger(recording.loggerLaps, track);
+  const track = recording.gps && (await measureTrack(recording.gps, stageOf(pause, 0, 0.4)));
+  const byLogger = await timeByLogger(recording.loggerLaps, track, stageOf(pause, 0.4, 0.5));
   const loggerWillDo = !ignoreLoggerLaps && byLogger.laps.some(({ kind }) => kind === 'full');
   if (loggerWillDo) return byLogger;
 
   const lines = byLogger.startLine ? [byLogger.startLine, ...startLines] : startLines;
   // There is no telling how many lines will be tried, so progress rests meanwhile.
   const byGps = track && (await timeByGps(recording, track, lines, () => pause(0.5)));
-  if (byGps) return { laps: judgeLaps(byGps.spans, track), startLine: byGps.startLine };
-  return ignoreLoggerLaps ? { laps: [], startLine: null } : byLogger;
+  if (!byGps) return ignoreLoggerLaps ? { laps: [], startLine: null } : byLogger;
+
+  const laps = await judgeLaps(byGps.spans, track, stageOf(pause, 0.5, 1));
+  return { laps, startLine: byGps.startLine };
 }

@@ -12,11 +12,14 @@ const TRACK_WIDTH_M = 12;
 /** The pit lane is driven at less than this share of the speed on the track. */
 const PIT_SPEED_SHARE = 0.7;
 
-/** Two passes down one straight are still close together at these distances from the line. */
-const ROUTE_CHECKS_M = [-150, -75, 75, 150];
+/**
+ * Two passes down one straight are close together at most of these distances from the line. Not at
+ * all of them, since a run's first comes from the pits and its last leads there.
+ */
+const ROUTE_CHECKS_M = [-200, -125, -50, 50, 125, 200];
 const SAME_ROUTE_M = 25;
 
-/** More than one, because a pass may come from the pits or lead into a spin. */
+/** More than one, because a pass may lead into the pits or a spin. */
 const ROUTES_TO_COMPARE = 3;
 
 /** Drops the crossings of a kart that lingers at the line or spins back over it. */
@@ -52,11 +55,12 @@ function near(crossings: Crossing[], rightM: number, reachM: number): Crossing[]
 }
 
 function takeSameRoute(track: DrivenTrack, a: Crossing, b: Crossing): boolean {
-  return ROUTE_CHECKS_M.every((pastLineM) => {
+  const together = ROUTE_CHECKS_M.filter((pastLineM) => {
     const ofA = positionAtDistance(track, a.distanceM + pastLineM);
     const ofB = positionAtDistance(track, b.distanceM + pastLineM);
     return distanceBetweenM(ofA, ofB) <= SAME_ROUTE_M;
   });
+  return together.length > ROUTE_CHECKS_M.length / 2;
 }
 
 /** The crossings that end a lap: on the line's own straight, and all in one direction. */

@@ -4,7 +4,7 @@ import { neverPause, stageOf, type Pause } from '../pause';
 import type { GpsTrack, LapSpan, RecordedChannel, Recording } from '../recording';
 import { accelerationsOf } from './accelerations';
 import { CARRY_ON_MS, endOfLapMs, fixesOf, followsLap } from './coverage';
-import { withOdometer } from './drivenTrack';
+import { measureTrack } from './drivenTrack';
 import { interpolate } from './interpolate';
 import { fixesAround, rowTimesMs } from './lapRows';
 import type { LapSamples, SampledChannel } from './lapSamples';
@@ -36,7 +36,7 @@ export async function sampleLap(
 ): Promise<LapSamples | null> {
   if (!recording.gps || !hasFixes(recording.gps, lap)) return null;
 
-  const track = await withOdometer(fixesAround(recording.gps, lap), stageOf(pause, 0, 0.2));
+  const track = await measureTrack(fixesAround(recording.gps, lap), stageOf(pause, 0, 0.2));
   // A full lap is compared from line to line. Of an out-lap or in-lap, any part is worth showing.
   if (lap.kind === 'full' && !followsLap(track, lap)) return null;
 

@@ -30,6 +30,12 @@ describe('with GPS', () => {
     expect(await verdicts(drive(START, ...laps))).not.toContain('cut');
   });
 
+  it('doesn’t take a tidy lap for a cut beside a single scrappy one', async () => {
+    const scrappy = [{ x: 0, y: 100 }, { x: 216, y: 100 }, { x: 216, y: -100 }, START];
+
+    expect(await verdicts(drive(START, LAP, scrappy, LAP))).toEqual(['valid', 'valid']);
+  });
+
   it('tells which of only two laps was cut', async () => {
     expect(await verdicts(drive(START, SHORT_CUT, LAP, LAP))).toEqual(['cut', 'valid']);
   });

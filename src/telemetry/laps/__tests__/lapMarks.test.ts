@@ -67,6 +67,16 @@ it('counts a lap that crosses wide at full speed', async () => {
   expect(await fullTimesMs(drive(START, LAP, lapThrough({ x: 8 }), LAP))).toHaveLength(2);
 });
 
+it('counts a last lap that crosses wide on its way to the pit entry', async () => {
+  const toThePits = [
+    { x: -8, y: -60 },
+    { x: -8, y: 60 },
+    { x: -40, y: 80, kmh: 20 },
+  ];
+
+  expect(await fullTimesMs(drive(START, LAP, LAP, toThePits))).toHaveLength(2);
+});
+
 it('makes no lap of a neighbouring straight that runs the same way', async () => {
   const lap = lapWithNeighbour(10);
 
