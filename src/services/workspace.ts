@@ -44,8 +44,8 @@ export async function openWorkspace(basics: Basics): Promise<Workspace> {
     files: NO_FILES,
   });
   const teams = await openTeams(context);
-  const personalLink = { book: personal, calls: personalRecordCalls(api, senderId), nowMs };
-  const sync = await openSync(context, personalLink, teams);
+  const calls = personalRecordCalls(api, senderId);
+  const sync = await openSync(context, { book: personal, calls, nowMs }, teams);
 
   async function erase(): Promise<void> {
     await shelf.wipe();

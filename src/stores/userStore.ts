@@ -21,13 +21,14 @@ export function createUserStore(account: Account): StoreApi<UserState> {
     const { list = null, currentId = null } = workspace?.teams.state.getState() ?? {};
     const team = list?.find(({ id }) => id === currentId) ?? null;
     const current = workspace && team && { team, data: workspace.teams.dataOf(team.id) };
+    const isNewSignIn = workspace !== null && workspace !== before?.lastWorkspace;
     return {
       status,
       workspace,
       teams: list,
       currentTeam: team,
       lastWorkspace: workspace ?? before?.lastWorkspace ?? null,
-      lastTeam: current ?? before?.lastTeam ?? null,
+      lastTeam: current ?? (isNewSignIn ? null : (before?.lastTeam ?? null)),
     };
   }
 

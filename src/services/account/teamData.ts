@@ -4,11 +4,11 @@ import { createRecordFiles, type RecordFiles } from '../files/recordFiles';
 import { createUploads, type Uploads } from '../files/uploads';
 import { openRecordBook } from '../records/recordBook';
 import type { Shelf } from '../shelf';
-import type { Link } from '../sync/exchange';
+import type { SyncedBook } from '../sync/syncedBook';
 import type { UserContext } from './userContext';
 
 /** All that the phone keeps of one team. */
-export interface TeamData extends Link {
+export interface TeamData extends SyncedBook {
   teamId: string;
   files: RecordFiles;
   uploads: Uploads;

@@ -2,9 +2,9 @@ import { Failure } from '../../lib/errors';
 import type { Services } from '../services';
 import { failureOf, readReply } from './replies';
 
-const CALL_TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 // An upload looks still while the system's send buffer drains, which takes long on a weak signal.
-const TRANSFER_STALL_MS = 60_000;
+const UPLOAD_STALL_MS = 60_000;
 
 export interface Call {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -79,7 +79,7 @@ export function createTransport(
 
   return {
     call: ({ method, path, body }, token) =>
-      watched(CALL_TIMEOUT_MS, async (signal) => {
+      watched(TIMEOUT_MS, async (signal) => {
         const response = await services.fetch(services.apiUrl + path, {
           method,
           signal,
@@ -90,7 +90,7 @@ export function createTransport(
       }),
 
     upload: ({ path, filePath, onProgress }, token) =>
-      watched(TRANSFER_STALL_MS, async (signal, onSignOfLife) => {
+      watched(UPLOAD_STALL_MS, async (signal, onSignOfLife) => {
         const { status, body } = await services.files.upload(filePath, {
           url: services.apiUrl + path,
           headers: bearer(token),
@@ -104,7 +104,7 @@ export function createTransport(
       }),
 
     download: (path, token) =>
-      watched(TRANSFER_STALL_MS, async (signal, onSignOfLife) => {
+      watched(TIMEOUT_MS, async (signal, onSignOfLife) => {
         const headers = bearer(token);
         const response = await services.fetch(services.apiUrl + path, { signal, headers });
         if (!response.ok) throw failureOf(response.status, await response.text());

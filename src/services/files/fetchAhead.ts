@@ -1,8 +1,9 @@
 import { descending, sort } from 'd3-array';
 import type { Lap } from '../../../domain/records/session';
 import { isFailure } from '../../lib/errors';
+import type { Pause } from '../../telemetry/pause';
+import { bestLapOf } from '../circuits/referenceLap';
 import { pauseForScreen } from '../pauseForScreen';
-import { isValidLap } from '../records/lapValidity';
 import type { RecordBook } from '../records/recordBook';
 import type { Records } from '../records/records';
 import { coalesce } from '../turns';
@@ -18,15 +19,12 @@ function recentLaps(records: Records): Lap[] {
 }
 
 /** Each driver's fastest valid lap with samples, on each layout of each circuit. */
-async function referenceLaps(records: Records): Promise<Lap[]> {
-  const pause = pauseForScreen();
+async function referenceLaps(records: Records, pause: Pause): Promise<Lap[]> {
   const bestLaps = new Map<string, Lap>();
-  for (const { id, driverId, circuitId, layoutId } of records.list('session')) {
-    const course = `${driverId}/${circuitId}/${layoutId}`;
-    for (const lap of records.where('lap', 'sessionId', id)) {
-      const isFaster = lap.timeMs < (bestLaps.get(course)?.timeMs ?? Infinity);
-      if (isFaster && lap.sampleKey && isValidLap(records, lap)) bestLaps.set(course, lap);
-    }
+  for (const session of records.list('session')) {
+    const course = `${session.driverId}/${session.circuitId}/${session.layoutId}`;
+    const lap = bestLapOf(records, session);
+    if (lap && lap.timeMs < (bestLaps.get(course)?.timeMs ?? Infinity)) bestLaps.set(course, lap);
     await pause(0);
   }
   return [...bestLaps.values()];
@@ -34,25 +32,23 @@ async function referenceLaps(records: Records): Promise<Lap[]> {
 
 /** Gives the work of fetching the lap samples that the paddock will want without internet. */
 export function createFetchAhead(book: RecordBook, files: RecordFiles): () => Promise<void> {
+  const checkedKeys = new Set<string>();
   let doneFor: Records | null = null;
 
   return coalesce(async () => {
     const records = book.records();
     if (records === doneFor) return;
 
-    const laps = new Set([...recentLaps(records), ...(await referenceLaps(records))]);
-    const onPhone = new Set(await files.list());
+    const pause = pauseForScreen();
+    const laps = [...(await referenceLaps(records, pause)), ...recentLaps(records)];
     for (const { id, sampleKey } of laps) {
-      if (!sampleKey || onPhone.has(sampleKey) || !book.records().get('lap', id)) continue;
-      try {
-        await files.read(sampleKey);
-      } catch (error) {
+      if (!sampleKey || checkedKeys.has(sampleKey) || !book.records().get('lap', id)) continue;
+      await files.fetch(sampleKey).catch((error: unknown) => {
         // A team-mate may just have deleted the lap.
-        if (isFailure(error, 'refused')) continue;
-        throw error;
-      }
-      const isPhoneFull = (await files.sizeOf(sampleKey)) === null;
-      if (isPhoneFull) break;
+        if (!isFailure(error, 'refused')) throw error;
+      });
+      checkedKeys.add(sampleKey);
+      await pause(0);
     }
     doneFor = records;
   });

@@ -25,18 +25,20 @@ interface UploadsOptions {
   files: RecordFiles;
 }
 
+/** The file that is on its way: its place among an edit's uploads, and how much of it has gone. */
 interface Sending {
-  storageKey: string;
+  uploads: QueuedEdit['uploads'];
+  index: number;
   fraction: number;
 }
 
 function fractionSent({ uploads, uploadedCount }: QueuedEdit, sending: Sending | null): number {
-  if (uploadedCount === uploads.length) return 1;
-  const next = uploads[uploadedCount];
-  const sentBytes =
-    sum(uploads.slice(0, uploadedCount), (upload) => upload.sizeBytes) +
-    (sending?.storageKey === next.storageKey ? sending.fraction * next.sizeBytes : 0);
-  return sentBytes && sentBytes / sum(uploads, (upload) => upload.sizeBytes);
+  const { index, fraction } =
+    sending?.uploads === uploads ? sending : { index: uploadedCount, fraction: 0 };
+  if (index === uploads.length) return 1;
+  const sizesBytes = uploads.map((upload) => upload.sizeBytes);
+  const sentBytes = sum(sizesBytes.slice(0, index)) + fraction * sizesBytes[index];
+  return sentBytes / Math.max(sum(sizesBytes), 1);
 }
 
 function progressOf(queue: readonly QueuedEdit[], sending: Sending | null): UploadProgress {
@@ -51,7 +53,7 @@ function progressOf(queue: readonly QueuedEdit[], sending: Sending | null): Uplo
 }
 
 export function createUploads({ teamId, api, book, files }: UploadsOptions): Uploads {
-  const queue = (): readonly QueuedEdit[] => book.state.getState().queue;
+  const { queue } = book;
   let sending: Sending | null = null;
   const progress = createStore(() => progressOf(queue(), sending));
 
@@ -61,22 +63,29 @@ export function createUploads({ teamId, api, book, files }: UploadsOptions): Upl
   }
   book.state.subscribe(() => showProgress(sending));
 
-  async function sendNextFile({ id, uploads, uploadedCount }: QueuedEdit): Promise<void> {
-    const { storageKey } = uploads[uploadedCount];
+  async function sendFile(uploads: QueuedEdit['uploads'], index: number): Promise<void> {
+    const { storageKey } = uploads[index];
     if ((await files.sizeOf(storageKey)) === null)
       throw new Failure('refused', 'One of its files is no longer on this phone.');
 
     const file = { teamId, storageKey, filePath: files.pathOf(storageKey) };
-    await uploadFile(api, file, (fraction) => showProgress({ storageKey, fraction }));
-    // A deletion may have taken files out of the edit meanwhile, which restarts its count.
-    await book.amend(id, (now) =>
-      now.uploads === uploads ? { uploadedCount: uploadedCount + 1 } : {},
-    );
+    await uploadFile(api, file, (fraction) => showProgress({ uploads, index, fraction }));
   }
 
-  async function rollBack(edit: QueuedEdit, message: string): Promise<void> {
-    await book.amend(edit.id, () => ({ answer: { outcome: 'refused', message } }));
-    await book.settle();
+  async function sendFilesOf({ id, uploads, uploadedCount }: QueuedEdit): Promise<void> {
+    // A deletion can take files out of the edit, or the edit out of the queue, at any moment.
+    const isUnchanged = (edit: QueuedEdit): boolean => edit.uploads === uploads;
+    let count = uploadedCount;
+    try {
+      while (count < uploads.length && queue().some(isUnchanged)) {
+        await sendFile(uploads, count);
+        count += 1;
+      }
+    } finally {
+      if (count > uploadedCount)
+        await book.amend(id, (edit) => (isUnchanged(edit) ? { uploadedCount: count } : {}));
+      showProgress(null);
+    }
   }
 
   async function sendAll(): Promise<void> {
@@ -87,13 +96,11 @@ export function createUploads({ teamId, api, book, files }: UploadsOptions): Upl
 
     for (let edit = nextEdit(); edit; edit = nextEdit()) {
       try {
-        await sendNextFile(edit);
+        await sendFilesOf(edit);
       } catch (error) {
-        if (isFailure(error, 'refused')) await rollBack(edit, error.message);
+        if (isFailure(error, 'refused')) await book.refuse(edit.id, error.message);
         else if (isFailure(error, 'server')) setAside.set(edit.id, error);
         else throw error;
-      } finally {
-        showProgress(null);
       }
     }
 

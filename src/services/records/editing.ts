@@ -21,7 +21,7 @@ export async function saveDrafts(ledger: Ledger, drafts: readonly Draft[]): Prom
   const uploads = await Promise.all(
     newStorageKeys(ledger, recordsIn(writes)).map(async (storageKey) => {
       const sizeBytes = await ledger.options.files.sizeOf(storageKey);
-      if (sizeBytes === null) throw new Failure('storage', 'The file isn’t on this phone.');
+      if (sizeBytes === null) throw new Failure('storage', 'Its file isn’t on this phone.');
       return { storageKey, sizeBytes };
     }),
   );

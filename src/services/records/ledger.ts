@@ -37,15 +37,14 @@ export interface BookOptions {
 export class Ledger {
   readonly state: StoreApi<BookState>;
   readonly inTurn = takeTurns();
-  /** Behind the server copy's while a pull is under way, so that half a sync is never shown. */
-  shownCursor: number | null;
+  /** Pages are stored as they come but shown together, so that screens never get half a sync. */
+  hasUnshownPages = false;
 
   private constructor(
     readonly options: BookOptions,
     readonly layers: Layers,
     public shown: Shown,
   ) {
-    this.shownCursor = layers.server.cursor;
     this.state = createStore(() => this.currentState());
   }
 
@@ -60,6 +59,12 @@ export class Ledger {
     const edit = { id: newId(), madeAtMs: nowMs(), writes, uploads };
     await this.layers.queue.put({ ...edit, uploadedCount: 0, uploadRounds: 1, answer: null });
     this.shown = await flattenOnto(this.shown, writes, this.layers);
+    this.publish();
+  }
+
+  async amendEdit(id: string, change: (edit: QueuedEdit) => Partial<QueuedEdit>): Promise<void> {
+    const edit = this.layers.queue.find(id);
+    if (edit) await this.layers.queue.put({ ...edit, ...change(edit) });
     this.publish();
   }
 
@@ -80,7 +85,7 @@ export class Ledger {
   /** Shows the layers as they are now. */
   async redraw(): Promise<void> {
     this.shown = await flatten(this.layers, this.shown.tables);
-    this.shownCursor = this.layers.server.cursor;
+    this.hasUnshownPages = false;
     this.publish();
   }
 

@@ -8,7 +8,7 @@ import { Ledger, type BookOptions, type BookState } from './ledger';
 import type { QueuedEdit } from './queuedEdit';
 import { dismissReceipt } from './receipts';
 import type { Records } from './records';
-import { settle, takePage } from './settling';
+import { refuse, rewind, settle, takePage } from './settling';
 import { removalFrom } from './tables';
 
 /** One set of records on this phone: a team's, or the user's own. Nothing here needs a network. */
@@ -31,10 +31,14 @@ export interface RecordBook {
   dismissReceipt(sessionId: string): Promise<void>;
 
   // For sync.
+  queue(): readonly QueuedEdit[];
   cursor(): number;
   takePage(page: ChangePage): Promise<void>;
+  rewind(): Promise<void>;
   /** Notes how far a queued edit has come, unless it has been withdrawn meanwhile. */
   amend(editId: string, change: (edit: QueuedEdit) => Partial<QueuedEdit>): Promise<void>;
+  /** Rolls a queued edit back, and tells the user why. */
+  refuse(editId: string, message: string): Promise<void>;
   settle(): Promise<void>;
 }
 
@@ -56,14 +60,12 @@ export async function openRecordBook(options: BookOptions): Promise<RecordBook> 
     discardLocalCopy: (sessionId) => inTurn(() => discardLocalCopy(ledger, sessionId)),
     dismissReceipt: (sessionId) => inTurn(() => dismissReceipt(ledger, sessionId)),
 
+    queue: () => queue.items,
     cursor: () => server.cursor ?? 0,
     takePage: (page) => inTurn(() => takePage(ledger, page)),
-    amend: (editId, change) =>
-      inTurn(async () => {
-        const edit = queue.find(editId);
-        if (edit) await queue.put({ ...edit, ...change(edit) });
-        ledger.publish();
-      }),
+    rewind: () => inTurn(() => rewind(ledger)),
+    amend: (editId, change) => inTurn(() => ledger.amendEdit(editId, change)),
+    refuse: (editId, message) => inTurn(() => refuse(ledger, editId, message)),
     settle: () => inTurn(() => settle(ledger)),
   };
 }

@@ -11,6 +11,7 @@ import { versionsIn } from './tables';
 export async function takePage(ledger: Ledger, page: ChangePage): Promise<void> {
   const { copies, server } = ledger.layers;
   if (page.cursor === server.cursor) return;
+  ledger.hasUnshownPages ||= page.changes.length > 0 || server.cursor === null;
 
   for (const copy of copies.items) {
     const rest = await afterDeletions(copy, page.changes);
@@ -26,6 +27,15 @@ export async function takePage(ledger: Ledger, page: ChangePage): Promise<void> 
   const replaced = versionsIn(server.tables, changes);
   await server.take(changes, page.cursor);
   await ledger.releaseFiles(replaced);
+}
+
+/**
+ * A server that was restored from a backup numbers its changes from further back. This reads them
+ * all again and resends what was in doubt. Records that the server has lost stay on the phone.
+ */
+export async function rewind({ layers }: Ledger): Promise<void> {
+  for (const edit of layers.queue.items) await layers.queue.put({ ...edit, answer: null });
+  await layers.server.take([], 0);
 }
 
 async function retireAnsweredEdits(ledger: Ledger): Promise<void> {
@@ -52,10 +62,14 @@ async function retireLocalCopies(ledger: Ledger): Promise<void> {
 
 /** Drops the edits and local copies that the server's copy has caught up with, and shows it. */
 export async function settle(ledger: Ledger): Promise<void> {
-  const { queue, server } = ledger.layers;
-  if (server.cursor === ledger.shownCursor && !queue.items.some((edit) => edit.answer)) return;
+  if (!ledger.hasUnshownPages && !ledger.layers.queue.items.some((edit) => edit.answer)) return;
 
   await retireAnsweredEdits(ledger);
   await retireLocalCopies(ledger);
   await ledger.redraw();
+}
+
+export async function refuse(ledger: Ledger, editId: string, message: string): Promise<void> {
+  await ledger.amendEdit(editId, () => ({ answer: { outcome: 'refused', message } }));
+  await settle(ledger);
 }

@@ -5,8 +5,9 @@ import type { Teams } from '../account/teams';
 import type { UserContext } from '../account/userContext';
 import { needsUpload } from '../records/queuedEdit';
 import type { RecordBook } from '../records/recordBook';
-import { exchange, type Link } from './exchange';
+import { exchange } from './exchange';
 import { createJob } from './job';
+import type { SyncedBook } from './syncedBook';
 
 // Often enough that a note reaches the next phone in the tent before anyone thinks to refresh.
 const REPEAT_MS = 30_000;
@@ -44,7 +45,11 @@ async function inSequence(steps: (() => Promise<void>)[]): Promise<void> {
   if (errors.length > 0) throw errors.at(-1);
 }
 
-export async function openSync(context: UserContext, personal: Link, teams: Teams): Promise<Sync> {
+export async function openSync(
+  context: UserContext,
+  personal: SyncedBook,
+  teams: Teams,
+): Promise<Sync> {
   const { services, shelf, closed, nowMs } = context;
   const storedSyncAt = await shelf.read<string>('lastSyncAt');
   const status = createStore<SyncStatus>(() => ({
@@ -54,7 +59,7 @@ export async function openSync(context: UserContext, personal: Link, teams: Team
     lastSyncAt: storedSyncAt,
     problem: null,
   }));
-  const links = (): Link[] => [...teams.allData(), personal];
+  const books = (): SyncedBook[] => [...teams.allData(), personal];
 
   function onError(error: unknown): void {
     if (!(error instanceof Failure)) services.crashReporter.report(error);
@@ -65,7 +70,7 @@ export async function openSync(context: UserContext, personal: Link, teams: Team
     try {
       await teams.refresh();
       status.setState({ offline: false });
-      await inSequence(links().map((link) => () => exchange(link)));
+      await inSequence(books().map((synced) => () => exchange(synced)));
       const lastSyncAt = new Date(nowMs()).toISOString();
       await shelf.write({ lastSyncAt });
       status.setState({ syncing: false, problem: null, lastSyncAt });
@@ -86,7 +91,7 @@ export async function openSync(context: UserContext, personal: Link, teams: Team
   const downloads = createJob({ work: fetchFiles, onError, closed });
 
   function countWaiting(): void {
-    const waitingCount = sum(links(), ({ book }) => book.state.getState().queue.length);
+    const waitingCount = sum(books(), ({ book }) => book.queue().length);
     if (waitingCount !== status.getState().waitingCount) status.setState({ waitingCount });
   }
 

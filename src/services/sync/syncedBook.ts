@@ -1,0 +1,9 @@
+import type { RecordCalls } from '../api/recordCalls';
+import type { RecordBook } from '../records/recordBook';
+
+/** A record book and its counterpart on the server. */
+export interface SyncedBook {
+  book: RecordBook;
+  calls: RecordCalls;
+  nowMs: () => number;
+}
