@@ -1,5 +1,6 @@
-import { bisectRight, range } from 'd3-array';
+import { bisectRight, range, sort } from 'd3-array';
 import { headingDeg, planeAround, toPoint } from '../../src/telemetry/geo';
+import { interpolate } from '../../src/telemetry/laps/interpolate';
 import type { GpsTrack, Recording } from '../../src/telemetry/recording';
 
 const ROW_MS_WITHOUT_GPS = 100;
@@ -20,47 +21,48 @@ export interface Row extends Fix {
   values: number[];
 }
 
-const NO_FIX: Fix = { lat: 0, lon: 0, speedKmh: 0, courseDeg: 0 };
-
-function sampleBefore(timesMs: Float64Array, timeMs: number): number {
-  return Math.max(0, Math.min(timesMs.length - 2, bisectRight(timesMs, timeMs) - 1));
-}
-
-function valueAt(timesMs: Float64Array, values: ArrayLike<number>, timeMs: number): number {
-  const before = sampleBefore(timesMs, timeMs);
-  const share = (timeMs - timesMs[before]) / (timesMs[before + 1] - timesMs[before]);
-  return values[before] + (values[before + 1] - values[before]) * Math.max(0, Math.min(1, share));
-}
-
 function courseAt({ timeMs, lat, lon, courseDeg }: GpsTrack, atMs: number): number {
-  const before = sampleBefore(timeMs, atMs);
-  if (courseDeg) return courseDeg[before];
-  const plane = planeAround({ lat: lat[before], lon: lon[before] });
-  return headingDeg({ x: 0, y: 0 }, toPoint(plane, { lat: lat[before + 1], lon: lon[before + 1] }));
+  const next = bisectRight(timeMs, atMs, 1, timeMs.length - 1);
+  if (courseDeg) return courseDeg[next - 1];
+  const plane = planeAround({ lat: lat[next - 1], lon: lon[next - 1] });
+  return headingDeg({ x: 0, y: 0 }, toPoint(plane, { lat: lat[next], lon: lon[next] }));
 }
 
-export function fixAt(gps: GpsTrack, timeMs: number): Fix {
-  return {
-    lat: valueAt(gps.timeMs, gps.lat, timeMs),
-    lon: valueAt(gps.timeMs, gps.lon, timeMs),
-    speedKmh: valueAt(gps.timeMs, gps.speedKmh, timeMs),
-    courseDeg: courseAt(gps, timeMs),
-  };
-}
-
+/** Without GPS, the rows are at 0, 0, as a logger's are. */
 export function rowsAt({ gps, channels, loggerLaps }: Recording, timesMs: number[]): Row[] {
   const fullLaps = loggerLaps.filter((lap) => lap.kind === 'full');
-  return timesMs.map((timeMs) => ({
+  const [lat, lon, speedKmh] = (['lat', 'lon', 'speedKmh'] as const).map((key) =>
+    gps ? interpolate(gps.timeMs, gps[key], timesMs) : new Float64Array(timesMs.length),
+  );
+  const values = channels.map((channel) => interpolate(channel.timeMs, channel.values, timesMs));
+  return timesMs.map((timeMs, row) => ({
     timeMs,
-    ...(gps ? fixAt(gps, timeMs) : NO_FIX),
+    lat: lat[row],
+    lon: lon[row],
+    speedKmh: speedKmh[row],
+    courseDeg: gps ? courseAt(gps, timeMs) : 0,
     lapNumber:
       1 + fullLaps.findIndex((lap) => timeMs >= lap.startMs && timeMs < lap.startMs + lap.timeMs),
-    values: channels.map((channel) => valueAt(channel.timeMs, channel.values, timeMs)),
+    values: values.map((column) => column[row]),
   }));
 }
 
-export function fixTimesMs({ gps, durationMs }: Recording): number[] {
-  return gps ? Array.from(gps.timeMs, Math.round) : range(0, durationMs, ROW_MS_WITHOUT_GPS);
+/** One row for each fix, and one at each of `alsoAtMs`. */
+export function rowsOf(recording: Recording, alsoAtMs: number[] = []): Row[] {
+  const { gps, durationMs } = recording;
+  const timesMs = gps
+    ? Array.from(gps.timeMs, Math.round)
+    : range(0, durationMs, ROW_MS_WITHOUT_GPS);
+  return rowsAt(recording, sort([...timesMs, ...alsoAtMs]));
+}
+
+export function crossingsMs({ loggerLaps }: Recording): number[] {
+  return loggerLaps.slice(1).map((lap) => lap.startMs);
+}
+
+/** A channel's value in a row, or 0 where the recording lacks it. */
+export function valueIn(row: Row, { channels }: Recording, key: string): number {
+  return row.values[channels.findIndex((channel) => channel.key === key)] ?? 0;
 }
 
 /** Most formats must have a date, so a recording without one is given this. */

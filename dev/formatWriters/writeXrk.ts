@@ -2,7 +2,7 @@ import { pairs, range, sort } from 'd3-array';
 import { format } from 'date-fns/format';
 import { TRACK_UNITS_PER_DEGREE } from '../../src/telemetry/formats/aim/readXrk';
 import type { RecordedChannel, Recording } from '../../src/telemetry/recording';
-import { fixAt, fixTimesMs, startOf } from './rows';
+import { rowsOf, startOf } from './rows';
 import {
   burstRecord,
   channelRecord,
@@ -46,12 +46,11 @@ function sampleRecords(channel: RecordedChannel, number: number): TimedRecord[] 
 }
 
 function gpsRecords(recording: Recording): TimedRecord[] {
-  const { gps } = recording;
-  if (!gps) return [];
+  if (!recording.gps) return [];
   const startedAtMs = startOf(recording).getTime();
-  return fixTimesMs(recording).map((timeMs) => ({
-    timeMs,
-    bytes: gpsRecord(CLOCK_AT_START_MS + timeMs, startedAtMs + timeMs, fixAt(gps, timeMs)),
+  return rowsOf(recording).map((row) => ({
+    timeMs: row.timeMs,
+    bytes: gpsRecord(CLOCK_AT_START_MS + row.timeMs, startedAtMs + row.timeMs, row),
   }));
 }
 

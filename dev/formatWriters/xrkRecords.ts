@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { taggedFrame } from '../../src/services/loggers/myChron/frames';
 import {
   ECCENTRICITY_SQUARED,
   EQUATOR_RADIUS_CM,
@@ -25,16 +25,7 @@ export function joined(...parts: (Uint8Array | string)[]): Buffer {
 }
 
 export function taggedRecord(tag: string, payload: Uint8Array): Buffer {
-  const padded = tag.padEnd(4, '\0');
-  return joined(
-    `<h${padded}`,
-    i32(payload.length),
-    '\0>',
-    payload,
-    `<${padded}`,
-    u16(sum(payload)),
-    '>',
-  );
+  return Buffer.from(taggedFrame(tag.padEnd(4, '\0'), payload));
 }
 
 interface ChannelDefinition {

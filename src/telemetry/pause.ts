@@ -12,7 +12,7 @@ export function stageOf(pause: Pause, from: number, to: number): Pause {
 }
 
 // A few milliseconds of simple arithmetic on a phone.
-const ROWS_PER_SLICE = 10_000;
+const ROWS_PER_SLICE = 4000;
 
 /** Calls `work` for the rows from 0 up to `count`, a slice at a time, pausing after each. */
 export async function inSlices(

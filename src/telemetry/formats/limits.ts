@@ -7,6 +7,8 @@ const MAX_SAMPLES = 8_000_000;
 /** Twice the longest endurance race, in time and in laps. */
 const MAX_DURATION_MS = 48 * 60 * 60 * 1000;
 const MAX_LAPS = 5000;
+/** A racing car with its engine data has about a hundred. */
+const MAX_CHANNELS = 500;
 
 export function checkUnpackedSize(byteCount: number): void {
   if (byteCount <= MAX_UNPACKED_BYTES) return;
@@ -35,4 +37,9 @@ export function checkLapCount(lapCount: number): void {
     'invalid',
     'This file marks more than the limit of 5,000 laps. Check its lap numbers, or export one run at a time.',
   );
+}
+
+export function checkChannelCount(channelCount: number): void {
+  if (channelCount <= MAX_CHANNELS) return;
+  throw new Failure('invalid', 'This file has more than the limit of 500 channels. Export fewer.');
 }

@@ -24,13 +24,16 @@ function withListedTimes(laps: LapSpan[], preamble: string[][], endMs: number): 
     .filter(([key]) => /^lap \d+$/i.test(key))
     .map(([, time = '']) => clockToMs(time));
   const between = laps.slice(1, -1);
-  const agree = between.every(
-    (lap, n) => lap.kind === 'full' && Math.abs(lap.timeMs - listedMs[n]) <= SAME_LAP_MS,
+  // The list can begin with the out-lap.
+  const timesMs = [listedMs, listedMs.slice(1)].find((candidatesMs) =>
+    between.every(
+      (lap, n) => lap.kind === 'full' && Math.abs(lap.timeMs - candidatesMs[n]) <= SAME_LAP_MS,
+    ),
   );
-  if (between.length === 0 || !agree) return laps;
+  if (between.length === 0 || !timesMs) return laps;
 
   const crossingsMs = [between[0].startMs];
-  between.forEach((_, n) => crossingsMs.push(crossingsMs[n] + listedMs[n]));
+  between.forEach((_, n) => crossingsMs.push(crossingsMs[n] + timesMs[n]));
   return lapsBetween(crossingsMs, endMs);
 }
 
@@ -43,6 +46,7 @@ export async function readRaceBoxCsv(table: Table, pause: Pause): Promise<Record
     lat: requireColumn(header, 'Latitude'),
     lon: requireColumn(header, 'Longitude'),
     speed: findColumn(header, 'speed', 'kph', 'mph'),
+    courseDeg: findColumn(header, 'heading'),
     lapNumber: findColumn(header, 'lap'),
   };
   const timed = await timeLog(await readLog(table, header, roles, parsing), timing);

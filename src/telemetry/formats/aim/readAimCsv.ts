@@ -19,7 +19,6 @@ import { isDataRow } from '../tables/headings';
 import { readLog, tableStages, timeLog } from '../tables/readLog';
 import type { Table } from '../tables/table';
 
-const FORMAT = 'AiM CSV';
 /** Rows that go on this long after the last marker show that it was a crossing. */
 const AFTER_CROSSING_MS = 2000;
 
@@ -41,7 +40,7 @@ function aimHeader(table: Table): Header {
     (labels) =>
       labels.includes('time') && labels.filter((label) => /^[a-z]{3}/.test(label)).length > 1,
   );
-  if (namesRow < 0) throw nothingRecorded(FORMAT);
+  if (namesRow < 0) throw nothingRecorded();
 
   const names = topRows[namesRow];
   let row = namesRow + 1;
@@ -81,7 +80,7 @@ export async function readAimCsv(table: Table, pause: Pause): Promise<Recording>
   const loggerLaps = lapsOf(table, endOf(log.timeline));
   const startedAt = spelledDate(day, time);
   return cleanRecording(
-    { ...log, format: FORMAT, startedAt, loggerLaps, storedLine: null },
+    { ...log, format: 'AiM CSV', startedAt, loggerLaps, storedLine: null },
     cleaning,
   );
 }

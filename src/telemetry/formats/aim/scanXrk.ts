@@ -1,6 +1,6 @@
 import type { Pause } from '../../pause';
 import { viewOf } from '../arrays';
-import { addPayload, widthOfMembers, type XrkIndex } from './xrkIndex';
+import { addPayload, layoutOf, type XrkIndex } from './xrkIndex';
 
 const STEP_BYTES = 32 * 1024;
 /** Only a channel table is longer, and that is read record by record. */
@@ -59,8 +59,8 @@ function noteGroup(index: XrkIndex, at: number): number {
   const { bytes, groups } = index;
   const group = groups[bytes[at + 6] | (bytes[at + 7] << 8)];
   if (!group) return at + 1;
-  group.width ??= widthOfMembers(index, group.members);
-  const end = at + 8 + group.width;
+  group.layout ??= layoutOf(index, group);
+  const end = at + 8 + group.layout.width;
   if (bytes[end] !== CLOSE_SAMPLES) return at + 1;
   group.recordsAt.push(at);
   return end + 1;

@@ -24,11 +24,17 @@ export interface XrkChannel {
 }
 
 /** Channels that are sampled together, into one record. */
-export interface XrkGroup {
+interface XrkGroup {
   members: number[];
-  /** Bytes in one sample of every member. Null until the first record needs it. */
-  width: number | null;
+  /** Worked out at the first record, when the channel table is complete. */
+  layout?: GroupLayout;
   recordsAt: number[];
+}
+
+interface GroupLayout {
+  width: number;
+  /** Where each member's sample lies, by channel number. */
+  offsets: Map<number, number>;
 }
 
 const CHANNEL_BYTES = 73;
@@ -37,22 +43,18 @@ function defineChannel({ bytes, view, channels }: XrkIndex, { at, length }: Payl
   const width = bytes[at + 72];
   if (length < CHANNEL_BYTES || width === 0) return;
   const number = view.getUint16(at, true);
+  const known = channels[number];
   // The table can recur and rename a channel, which keeps its samples.
-  channels[number] = {
-    recordsAt: [],
-    extraSamples: 0,
-    ...channels[number],
-    definitionAt: at,
-    width,
-  };
+  if (known?.width === width) known.definitionAt = at;
+  else channels[number] = { definitionAt: at, width, recordsAt: [], extraSamples: 0 };
 }
 
 function defineGroup({ view, groups }: XrkIndex, { at, length }: Payload): void {
-  if (length < 4) return;
   const number = view.getUint16(at, true);
+  if (length < 4 || groups[number]?.recordsAt.length) return;
   const count = Math.min(view.getUint16(at + 2, true), Math.floor((length - 4) / 2));
   const members = Array.from({ length: count }, (_, n) => view.getUint16(at + 4 + 2 * n, true));
-  groups[number] = { recordsAt: [], ...groups[number], members, width: null };
+  groups[number] = { members, recordsAt: [] };
 }
 
 export function addPayload(index: XrkIndex, tag: string, payload: Payload): void {
@@ -68,8 +70,15 @@ export function payloadsOf(index: XrkIndex, tag: string): Payload[] {
 }
 
 /** A member that the channel table lacks takes no bytes. */
-export function widthOfMembers({ channels }: XrkIndex, members: number[]): number {
-  return members.reduce((width, member) => width + (channels[member]?.width ?? 0), 0);
+export function layoutOf({ channels }: XrkIndex, { members }: XrkGroup): GroupLayout {
+  const layout = { width: 0, offsets: new Map<number, number>() };
+  for (const member of members) {
+    const channel = channels[member];
+    if (!channel) continue;
+    layout.offsets.set(member, layout.width);
+    layout.width += channel.width;
+  }
+  return layout;
 }
 
 /** Text that ends at a NUL. */

@@ -5,11 +5,14 @@ import { isSensor } from '../cleaning/sensorNames';
 import { timelineOf } from '../cleaning/timeline';
 import { checkSampleCount } from '../limits';
 import { BURST, EXPANSION, GROUP } from './scanXrk';
-import { textOf, widthOfMembers, type XrkChannel, type XrkIndex } from './xrkIndex';
+import { textOf, type XrkChannel, type XrkIndex } from './xrkIndex';
 import { valueReader, XRK_UNITS, type ValueReader } from './xrkValues';
 
+const MAIN_SHORT_NAMES = ['RPM', 'WAT', 'EGT'];
+
 /** A channel worth showing, and where its samples are. */
-export interface XrkSensor {
+interface XrkSensor {
+  number: number;
   name: string;
   unit: string;
   width: number;
@@ -17,36 +20,44 @@ export interface XrkSensor {
   valueAt: ValueReader;
   recordsAt: number[];
   sampleCount: number;
-  /** Where its sample lies among a group's, by group number. */
-  offsetInGroup: number[];
 }
 
-function sensorOf(index: XrkIndex, channel: XrkChannel, number: number): XrkSensor | null {
+/** The positions of each channel's records, its groups' included, by channel number. */
+function recordsByChannel({ channels, groups }: XrkIndex): number[][][] {
+  const lists = channels.map((channel) => (channel?.recordsAt.length ? [channel.recordsAt] : []));
+  for (const group of groups) {
+    if (!group?.layout || group.recordsAt.length === 0) continue;
+    for (const member of group.layout.offsets.keys()) lists[member].push(group.recordsAt);
+  }
+  return lists;
+}
+
+/** An owner can rename a channel, but its short name still tells the engine's main sensors. */
+function nameOf(index: XrkIndex, { definitionAt }: XrkChannel): string {
+  const shortName = textOf(index, { at: definitionAt + 24, length: 8 });
+  return MAIN_SHORT_NAMES.includes(shortName)
+    ? shortName
+    : textOf(index, { at: definitionAt + 32, length: 24 });
+}
+
+function sensorOf(index: XrkIndex, number: number, recordLists: number[][]): XrkSensor | null {
+  const channel = index.channels[number];
+  if (!channel || recordLists.length === 0) return null;
   const { definitionAt, width } = channel;
-  const name = textOf(index, { at: definitionAt + 32, length: 24 });
+  const name = nameOf(index, channel);
   const unit = XRK_UNITS[index.bytes[definitionAt + 12] & 0x7f] ?? '';
   const valueAt = valueReader(index, index.bytes[definitionAt + 20], width);
   if (!valueAt || !isSensor(name, unit)) return null;
 
-  let { recordsAt } = channel;
-  const offsetInGroup: number[] = [];
-  index.groups.forEach((group, groupNumber) => {
-    if (!group?.recordsAt.length || !group.members.includes(number)) return;
-    const before = group.members.slice(0, group.members.indexOf(number));
-    offsetInGroup[groupNumber] = widthOfMembers(index, before);
-    recordsAt =
-      recordsAt.length > 0 ? recordsAt.concat(group.recordsAt).sort(ascending) : group.recordsAt;
-  });
-  if (recordsAt.length === 0) return null;
-
   const periodMs = index.view.getUint32(definitionAt + 64, true) / 1000;
+  const recordsAt = recordLists.length > 1 ? recordLists.flat().sort(ascending) : recordLists[0];
   const sampleCount = recordsAt.length + channel.extraSamples;
-  return { name, unit, width, periodMs, valueAt, recordsAt, sampleCount, offsetInGroup };
+  return { number, name, unit, width, periodMs, valueAt, recordsAt, sampleCount };
 }
 
 export function xrkSensors(index: XrkIndex): XrkSensor[] {
-  const sensors = index.channels.flatMap(
-    (channel, number) => (channel && sensorOf(index, channel, number)) ?? [],
+  const sensors = recordsByChannel(index).flatMap(
+    (lists, number) => sensorOf(index, number, lists) ?? [],
   );
   checkSampleCount(sum(sensors, (sensor) => sensor.sampleCount));
   return sensors;
@@ -56,9 +67,13 @@ export function recordClockMs({ bytes, view }: XrkIndex, at: number): number {
   return view.getInt32(at + (bytes[at + 1] === EXPANSION ? 7 : 2), true);
 }
 
+function offsetInGroup({ view, groups }: XrkIndex, recordAt: number, channel: number): number {
+  return groups[view.getUint16(recordAt + 6, true)]?.layout?.offsets.get(channel) ?? 0;
+}
+
 async function readSamples(
   index: XrkIndex,
-  { width, periodMs, valueAt, recordsAt, sampleCount, offsetInGroup }: XrkSensor,
+  { number, width, periodMs, valueAt, recordsAt, sampleCount }: XrkSensor,
   zeroMs: number,
   pause: Pause,
 ): Promise<RawSamples> {
@@ -77,7 +92,7 @@ async function readSamples(
       let firstAt = at + 8;
       if (kind === BURST) firstAt += 2;
       else if (kind === EXPANSION) firstAt += 3;
-      else if (kind === GROUP) firstAt += offsetInGroup[view.getUint16(at + 6, true)];
+      else if (kind === GROUP) firstAt += offsetInGroup(index, at, number);
 
       for (let n = 0; n < count; n++) {
         clockMs[filled] = firstMs + n * periodMs;

@@ -2,10 +2,13 @@ import { stageOf, type Pause } from '../../pause';
 import { convertInPlace, joinNumbers } from '../arrays';
 import { labelOf } from '../cleaning/sensorNames';
 import { damagedArchive } from '../archives/unzip';
+import { checkSampleCount } from '../limits';
 import { headerAt, rowWith, type Column } from '../tables/header';
 import { readLog, type Log } from '../tables/readLog';
 import { openTable } from '../tables/table';
 import { alfanoRoles, FIX_MS } from './alfanoLog';
+
+const TIME_AND_GPS_COLUMNS = 5;
 
 /** A lap file holds whole numbers: a value is `(number - zero) / perUnit`. */
 const SCALES: [labels: RegExp, perUnit: number, zero: number][] = [
@@ -56,8 +59,11 @@ export async function readLapFiles(
   pause: Pause,
 ): Promise<{ log: Log; rowCounts: number[] }> {
   const logs: Log[] = [];
+  let sampleCount = 0;
   for (const [n, bytes] of files.entries()) {
     logs.push(await readLapFile(bytes, stageOf(pause, n / files.length, (n + 1) / files.length)));
+    sampleCount += logs[n].clockMs.length * (TIME_AND_GPS_COLUMNS + logs[0].sensors.length);
+    checkSampleCount(sampleCount);
   }
   return { log: joinLogs(logs), rowCounts: logs.map((log) => log.clockMs.length) };
 }

@@ -16,11 +16,11 @@ const LONGEST_STEP_MS = 1000;
 /** Rows that fall shorter of their lap than this have a part missing, and aren't stretched. */
 const MAX_STRETCH = 1.02;
 
-/** The rows from `firstRow` up to `endRow`, which lies on the line that ends the lap. */
+/** The rows from `firstRow` up to `endRow`, which lies on the line unless the file ends first. */
 export interface AlfanoLap {
   firstRow: number;
   endRow: number;
-  /** Null for the in-lap. */
+  /** Null where the file lists none, as for the in-lap. */
   timeMs: number | null;
 }
 
@@ -69,7 +69,7 @@ async function timeRows(
       timesMs[n] = labelsMs[row] - errorMs;
     }
   });
-  return labelsMs[fixRow] - errorMs + (travelMs(log, fixRow, lap.endRow) ?? FIX_MS + errorMs);
+  return labelsMs[fixRow] - errorMs + (travelMs(log, fixRow, lap.endRow) ?? FIX_MS);
 }
 
 /**
@@ -89,12 +89,14 @@ export async function chainLaps(
     const timesMs = clockMs.subarray(lap.firstRow, lap.endRow);
     const rowsMs = await timeRows(log, lap, timesMs, pause);
     const lapMs = lap.timeMs ?? (rowsMs || 0);
-    const stretch = lapMs / rowsMs < MAX_STRETCH ? lapMs / rowsMs : 1;
+    const reachesLine = lap.endRow < clockMs.length && lapMs / rowsMs < MAX_STRETCH;
+    const stretch = reachesLine ? lapMs / rowsMs : 1;
     const startMs = endMs;
     await convertInPlace(timesMs, pause, (timeMs) => Math.round(startMs + timeMs * stretch));
     endMs += lapMs;
     clockMs[lap.endRow] = Math.round(startMs + rowsMs * stretch);
-    loggerLaps.push(lapSpan(lap.timeMs === null ? 'in' : 'full', startMs, endMs));
+    const isInLap = lap.timeMs === null && lap === laps.at(-1);
+    loggerLaps.push(lapSpan(isInLap ? 'in' : 'full', startMs, endMs));
   }
   return { clockMs, loggerLaps };
 }

@@ -34,7 +34,7 @@ async function lapsOf({ clockMs, lapNumber, lapTime }: Log, pause: Pause): Promi
   return firstRows.map((firstRow, n) => ({
     firstRow,
     endRow: firstRows[n + 1] ?? clockMs.length,
-    timeMs: lapTime[firstRow] > 0 ? lapTime[firstRow] : null,
+    timeMs: lapTime[firstRow] > 0 ? Math.round(1000 * lapTime[firstRow]) : null,
   }));
 }
 
@@ -71,7 +71,7 @@ export async function readAlfanoCsv(
     ...alfanoRoles(header),
     clock: asClock(requireColumn(header, 'Time')),
     lapNumber: requireColumn(header, 'Lap'),
-    lapTime: asClock(requireColumn(header, 'Time Lap')),
+    lapTime: requireColumn(header, 'Time Lap'),
   };
   const log = await readLog(table, header, roles, parsing);
   await tidyGps(log, timing);

@@ -2,7 +2,7 @@ import { max, median } from 'd3-array';
 import { Failure } from '../../../lib/errors';
 import { stageOf, type Pause } from '../../pause';
 import type { Recording } from '../../recording';
-import { checkDuration, checkLapCount } from '../limits';
+import { checkChannelCount, checkDuration, checkLapCount } from '../limits';
 import { goodFixes, isOnEarth, type RawFixes } from './goodFixes';
 import { liveChannels, type RawSensor } from './liveChannels';
 import { endOf } from './timeline';
@@ -24,21 +24,22 @@ function isBelievable(date: Date): boolean {
   return date.getFullYear() >= FIRST_YEAR && date.getFullYear() <= LAST_YEAR;
 }
 
-export function nothingRecorded(format: string): Failure {
+export function nothingRecorded(): Failure {
   return new Failure(
     'invalid',
-    `This ${format} file holds no laps and no samples. It may have been cut short: download or export it again.`,
+    'This recording holds no laps and no samples. It may have been cut short: download or export it again.',
   );
 }
 
 /** The last step of every reader, which makes good the promises of `Recording`. */
 export async function cleanRecording(raw: RawRecording, pause: Pause): Promise<Recording> {
   const { format, startedAt, storedLine } = raw;
+  checkChannelCount(raw.sensors.length);
   checkLapCount(raw.loggerLaps.length);
   const loggerLaps = raw.loggerLaps.filter((lap) => lap.startMs >= 0 && lap.timeMs > 0);
   const gps = raw.fixes && (await goodFixes(raw.fixes, stageOf(pause, 0, 0.3)));
   const channels = await liveChannels(raw.sensors, stageOf(pause, 0.3, 1));
-  if (!gps && channels.length === 0 && loggerLaps.length === 0) throw nothingRecorded(format);
+  if (!gps && channels.length === 0 && loggerLaps.length === 0) throw nothingRecorded();
 
   const lapsEndMs = max(loggerLaps, (lap) => lap.startMs + lap.timeMs) ?? 0;
   const channelsEndMs = median(channels, endOf) ?? 0;

@@ -7,8 +7,8 @@ import { convertInPlace, spreadRows } from '../arrays';
 import { kmhPerUnit, pathSpeedKmh } from './speed';
 import type { Timeline } from './timeline';
 
-/** About 100 km: no circuit is as wide. */
-const VENUE_DEG = 1;
+/** About 5 km, which takes in any circuit from its middle. */
+const VENUE_DEG = 0.05;
 /** About 50 m of GPS error, and then several times what a kart can cover. */
 const JUMP_DEG = 0.0005;
 const JUMP_DEG_PER_MS = 0.000004;
@@ -36,7 +36,11 @@ function venueOf(positions: Position[]): Position | null {
   const onEarth = positions.filter(isOnEarth);
   const lat = median(onEarth, (position) => position.lat);
   const lon = median(onEarth, (position) => position.lon);
-  if (lat !== undefined && lon !== undefined) return { lat, lon };
+  if (lat !== undefined && lon !== undefined) {
+    // Indoors, some loggers repeat the last position that they knew.
+    const everMoves = onEarth.some((position) => position.lat !== lat || position.lon !== lon);
+    return everMoves ? { lat, lon } : null;
+  }
 
   const strange = positions.filter((position) => Math.hypot(position.lat, position.lon) > 90);
   if (strange.length <= positions.length / 2) return null;

@@ -28,13 +28,15 @@ export async function lapsFromNumbers(
 ): Promise<LapSpan[]> {
   if (!lapNumbers) return [];
   const { rows, timeMs } = timeline;
-  const starts: { lapNumber: number; atMs: number }[] = [];
-  let current = NaN;
+  // A number that holds for only one row is a damaged cell, so the second row sets the first lap.
+  let current = lapNumbers[rows[1]];
+  const starts = [{ lapNumber: current, atMs: 0 }];
   await inSlices(rows.length, pause, (from, to) => {
-    for (let n = from; n < to; n++) {
+    for (let n = Math.max(2, from); n < to; n++) {
       const lapNumber = lapNumbers[rows[n]];
-      if (lapNumber === current || (n > 0 && Number.isNaN(lapNumber))) continue;
-      const beganOnRepeatedTime = n > 0 && lapNumbers[rows[n] - 1] === lapNumber;
+      if (lapNumber === current || Number.isNaN(lapNumber)) continue;
+      if (lapNumbers[rows[n + 1]] === current) continue;
+      const beganOnRepeatedTime = lapNumbers[rows[n] - 1] === lapNumber;
       starts.push({ lapNumber, atMs: timeMs[beganOnRepeatedTime ? n - 1 : n] });
       checkLapCount(starts.length);
       current = lapNumber;

@@ -7,6 +7,7 @@ import { conversionFrom, type Conversion } from './units';
 
 /** No sensor reads this much. It also rules out the infinities that stand for "no sensor". */
 const LARGEST_VALUE = 1e9;
+const SMALLEST_VALUE = -LARGEST_VALUE;
 
 export interface RawSamples {
   timeline: Timeline;
@@ -22,25 +23,57 @@ export interface RawSensor {
 
 type Samples = Pick<RecordedChannel, 'timeMs' | 'values'>;
 
-async function finiteSamples(
-  { timeline: { rows, timeMs: rowTimesMs }, values: rawValues }: RawSamples,
+/** Converts some of the timeline's rows into `values`, and returns how many had none. */
+function convertRows(
+  raw: RawSamples,
   { scale, offset }: Conversion,
-  pause: Pause,
-): Promise<Samples> {
-  const timeMs = new Float64Array(rows.length);
-  const values = new Float32Array(rows.length);
+  values: Float32Array,
+  from: number,
+  to: number,
+): number {
+  const {
+    timeline: { rows },
+    values: rawValues,
+  } = raw;
+  let missing = 0;
+  for (let n = from; n < to; n++) {
+    const value = rawValues[rows[n]];
+    if (value < LARGEST_VALUE && value > SMALLEST_VALUE) values[n] = value * scale + offset;
+    else {
+      values[n] = NaN;
+      missing++;
+    }
+  }
+  return missing;
+}
+
+async function withoutMissing({ timeMs, values }: Samples, pause: Pause): Promise<Samples> {
+  const keptTimesMs = new Float64Array(timeMs.length);
   let kept = 0;
-  await inSlices(rows.length, pause, (from, to) => {
+  await inSlices(timeMs.length, pause, (from, to) => {
     for (let n = from; n < to; n++) {
-      const value = rawValues[rows[n]];
-      if (value < LARGEST_VALUE && value > -LARGEST_VALUE) {
-        timeMs[kept] = rowTimesMs[n];
-        values[kept++] = value * scale + offset;
-      }
+      if (Number.isNaN(values[n])) continue;
+      keptTimesMs[kept] = timeMs[n];
+      values[kept++] = values[n];
     }
   });
-  if (kept === rows.length) return { timeMs: rowTimesMs, values };
-  return { timeMs: timeMs.slice(0, kept), values: values.slice(0, kept) };
+  return { timeMs: keptTimesMs.slice(0, kept), values: values.slice(0, kept) };
+}
+
+async function finiteSamples(
+  raw: RawSamples,
+  conversion: Conversion,
+  pause: Pause,
+): Promise<Samples> {
+  const { timeMs } = raw.timeline;
+  const values = new Float32Array(timeMs.length);
+  let missing = 0;
+  await inSlices(timeMs.length, stageOf(pause, 0, 0.5), (from, to) => {
+    missing += convertRows(raw, conversion, values, from, to);
+  });
+  return missing === 0
+    ? { timeMs, values }
+    : withoutMissing({ timeMs, values }, stageOf(pause, 0.5, 1));
 }
 
 async function everChanges(values: Float32Array, pause: Pause): Promise<boolean> {

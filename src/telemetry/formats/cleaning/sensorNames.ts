@@ -9,14 +9,14 @@ export function labelOf(name: string): string {
 
 const HIDDEN_LABELS = [
   // Clocks, counters and lap timing.
-  /^$|time|clk$|clock|itow|diff$|^(record|index|date|utc|epoch|fragmentid|trapname|event\d*)$/,
-  /^(lap|lapnumber|strip|partiel|sector)$|odometer|^avi|updaterate/,
+  /^$|time|clk$|clock|itow|diff$|^(record|index|date|utc|epoch|trapname|event\d*)$/,
+  /^(lap|lapnumber|strip|partiel|sector)$|fragment|odometer|^avi|updaterate/,
   // Alarms, and the logger's own workings.
   /alarm|alrm|^warning|popup|^flag|^sta?rtrec|luminosity|backlight|^wifi|^zerox|^adcv/,
   // GPS, and what other software worked out from it.
   /^gps|^(lat|lon|long|lng|speed|heading|bearing|height|sats|satellites|fixtype|[hvp]dop)$/,
   /^(latitude|longitude|altitude|distance|vertvel|solutiontype)|precision|accuracy|^hacc|calc$/,
-  /^(lateralg|longitudinalg|latg|lateralgrip)$/,
+  /^(lateralg|longitudinalg|latg|lateralgrip|[xy]position)$/,
   // An Alfano 7's readings between two rows.
   /^(speedgps|lat|lon|rpm\d)\d\dhz$/,
 ];
@@ -31,7 +31,7 @@ const sensor = (key: string, name: string, unit: string): ChannelInfo => ({ key,
 
 const KNOWN_SENSORS: [labels: RegExp, info: ChannelInfo][] = [
   [/^(engine|ecu|obdii)?rpm(eng|obd|canbus)?$|^enginespeed$/, CHANNELS.rpm],
-  [/water|coolant|^(wt|wat|ect)$/, CHANNELS.water],
+  [/(water|coolant)(?!press)|^(wt|wat|ect)$/, CHANNELS.water],
   [/exhaust|^egt/, CHANNELS.exhaust],
   [/throttle|^(ecu)?tps$/, CHANNELS.throttle],
   [/^p?(front)?(brake|brk)(pos|position|press|pressure|pedal)?(f|front)?$/, CHANNELS.brake],

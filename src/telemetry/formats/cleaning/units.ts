@@ -28,7 +28,7 @@ const CONVERSIONS: [spellings: string[], conversion: Conversion][] = [
   [['m'], to('m')],
   [['ms', 'msec', 'millis', 'milliseconds'], to('ms')],
   [['s', 'sec', 'secs', 'seconds'], to('ms', 1000)],
-  [['', '#', 'gear'], to('')],
+  [['', '#', '-', 'gear'], to('')],
 ];
 
 /** Undefined for a unit that the app doesn't know. */

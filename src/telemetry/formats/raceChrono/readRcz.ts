@@ -20,6 +20,8 @@ import {
 
 const SESSION_FILE = 'session.json';
 const DEVICES_FILE = 'sessionfragment.json';
+/** Room for thousands of laps. */
+const MAX_JSON_BYTES = 1024 * 1024;
 /** `channel_<device type>_<device>_<clock>_<sensor>_<encoding>`. Doubles are in `channel2_…`. */
 const CHANNEL_FILE = /^channel(2?)_(\d+_\d+_\d+)_(\d+)_\d$/;
 /** Time, position, speed and course. */
@@ -53,6 +55,7 @@ function readJson<Shape>(
   schema: z.ZodType<Shape>,
 ): Shape | undefined {
   const member = members.find((candidate) => candidate.name === name);
+  if (member && member.bytes.length > MAX_JSON_BYTES) throw damagedArchive();
   try {
     return member && schema.parse(JSON.parse(new TextDecoder().decode(member.bytes)));
   } catch (error) {

@@ -5,6 +5,7 @@ import { lapsFromNumbers } from '../cleaning/lapSpans';
 import { isSensor } from '../cleaning/sensorNames';
 import { timelineOf, type Timeline } from '../cleaning/timeline';
 import { conversionFrom } from '../cleaning/units';
+import { checkChannelCount } from '../limits';
 import type { Column, Header } from './header';
 import type { Heading } from './headings';
 import { readColumns } from './readColumns';
@@ -31,6 +32,16 @@ export interface Log extends Partial<Record<Role, Float64Array>> {
   sensors: (Heading & { values: Float64Array })[];
 }
 
+/** Positions written as 45°30′N would otherwise read as a run without GPS. */
+function checkReadable({ name, firstCells, read }: Column): void {
+  const numbers = firstCells.filter((cell) => /\d/.test(cell));
+  if (numbers.length === 0 || numbers.some((cell) => !Number.isNaN(read(cell)))) return;
+  throw new Failure(
+    'invalid',
+    `“${numbers[0]}” in the ${name} column isn’t a number that Kerbline reads. Use plain numbers, such as -8.5.`,
+  );
+}
+
 export async function readLog(
   table: Table,
   header: Header,
@@ -41,6 +52,8 @@ export async function readLog(
   const sensors = header.columns
     .filter(({ index }) => known.every((column) => column.index !== index))
     .filter(({ name, unit }) => isSensor(name, conversionFrom(unit).unit));
+  known.forEach(checkReadable);
+  checkChannelCount(sensors.length);
   await pause(0);
   const values = await readColumns(table, header, [...known, ...sensors], pause);
 

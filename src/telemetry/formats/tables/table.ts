@@ -47,8 +47,9 @@ function singleSpaced(text: string): string {
 }
 
 function parseRows(text: string, { delimiter, newline }: Dialect): string[][] {
-  const spaced = delimiter === ' ' ? singleSpaced(text) : text;
-  return Papa.parse<string[]>(spaced, { delimiter, newline }).data;
+  if (delimiter !== ' ') return Papa.parse<string[]>(text, { delimiter, newline }).data;
+  // Text with spaces between its columns has no quoting, which fast mode ignores.
+  return Papa.parse<string[]>(singleSpaced(text), { delimiter, newline, fastMode: true }).data;
 }
 
 /**
@@ -56,7 +57,7 @@ function parseRows(text: string, { delimiter, newline }: Dialect): string[][] {
  * quotes instead. Null unless that gives each row its `width`.
  */
 function parseQuotedRows(text: string, dialect: Dialect, width: number): string[][] | null {
-  if (!text.startsWith('"')) return null;
+  if (!text.startsWith('"') || !text.trimEnd().endsWith('"')) return null;
   const bare = text
     .trimEnd()
     .replaceAll(`"${dialect.delimiter}"`, Papa.UNIT_SEP)
@@ -68,6 +69,8 @@ function parseQuotedRows(text: string, dialect: Dialect, width: number): string[
 /** The rows in a slice of a table that has `width` columns. */
 export function rowsIn(slice: Uint8Array, dialect: Dialect, width: number): string[][] {
   const text = new TextDecoder().decode(slice);
+  // Some loggers pad a file to a fixed size, and parsing megabytes of empty rows is slow.
+  if (!/\d/.test(text)) return [];
   return parseQuotedRows(text, dialect, width) ?? parseRows(text, dialect);
 }
 

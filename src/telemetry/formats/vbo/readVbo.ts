@@ -12,7 +12,7 @@ import { raceBoboCrossingsMs } from './raceBoboCrossings';
 import { statedStartMs, vboHeader, vboStartLine } from './vboHeader';
 
 export function isVbo({ topText }: Table): boolean {
-  return /\[column names\]/i.test(topText) && /\[data\]/i.test(topText);
+  return /\[column\s+names\]/i.test(topText) && /\[data\]/i.test(topText);
 }
 
 /** The time is the number hhmmss.ss, which loses its leading zero before 10:00. */

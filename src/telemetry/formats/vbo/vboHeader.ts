@@ -1,4 +1,5 @@
 import { least } from 'd3-array';
+import { parse } from 'date-fns/parse';
 import type { Position } from '../../../../domain/records/circuit';
 import { distanceBetweenM, headingDeg, planeAround, toPoint } from '../../geo';
 import type { Recording } from '../../recording';
@@ -47,7 +48,7 @@ export function statedStartMs({ topText }: Table): number {
   if (iso) return isoToMs(iso[1]);
   const line = /^UTC Date Started.*/im.exec(topText) ?? /^File created.*/im.exec(topText);
   const [, day, month, year, hours = 12, minutes = 0] = DAY_AND_TIME.exec(line?.[0] ?? '') ?? [];
-  return Date.UTC(Number(year), Number(month) - 1, Number(day), Number(hours), Number(minutes));
+  return parse(`${day} ${month} ${year} ${hours} ${minutes} Z`, 'd M yyyy H m X', 0).getTime();
 }
 
 /**
