@@ -11,7 +11,7 @@ export function stageOf(pause: Pause, from: number, to: number): Pause {
   return (fractionDone) => pause(from + (to - from) * fractionDone);
 }
 
-// A few milliseconds of simple arithmetic on a phone.
+// The slowest loops take about 3 µs a row on a phone.
 const ROWS_PER_SLICE = 4000;
 
 /** Calls `work` for the rows from 0 up to `count`, a slice at a time, pausing after each. */

@@ -8,7 +8,7 @@ import { timeByGps } from './gpsLaps';
 import { judgeLaps, type JudgedLap } from './judgeLaps';
 
 /** Enough to even out GPS drift and overtaking. */
-const LAPS_TO_PLACE_LINE = 30;
+const LAPS_TO_PLACE_LINE = 15;
 
 interface LapOptions {
   /** The circuit's known lines, one for each layout, the preferred one first. */
