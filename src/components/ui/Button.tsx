@@ -8,11 +8,11 @@ import { Touchable } from './Touchable';
 
 type Variant = 'filled' | 'quiet' | 'plain' | 'danger';
 
-const LOOKS: Record<Variant, { ground?: ColorName; content: ColorName }> = {
+const LOOKS: Record<Variant, { ground?: ColorName; edge?: ColorName; content: ColorName }> = {
   filled: { ground: 'accent', content: 'onAccent' },
-  quiet: { ground: 'field', content: 'text' },
+  quiet: { ground: 'field', edge: 'hairline', content: 'text' },
   plain: { content: 'accent' },
-  danger: { ground: 'field', content: 'loss' },
+  danger: { ground: 'field', edge: 'hairline', content: 'loss' },
 };
 
 interface Props {
@@ -39,14 +39,19 @@ export function Button({
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
-  const { ground, content } = LOOKS[variant];
+  const { ground, edge, content } = LOOKS[variant];
   return (
     <Touchable
       aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, ground && { backgroundColor: colors[ground] }, style]}
+      style={[
+        styles.button,
+        ground && { backgroundColor: colors[ground] },
+        edge && { borderWidth: size.hairline, borderColor: colors[edge] },
+        style,
+      ]}
     >
       {busy && <ActivityIndicator color={colors[content]} />}
       {!busy && icon && <Icon name={icon} color={content} size={20} />}

@@ -19,9 +19,9 @@ export function ProgressBar({ label, fraction, tone = 'accent' }: Props): ReactE
     <Root
       value={percent}
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.field }]}
+      style={{ ...styles.track, backgroundColor: colors.field }}
     >
-      <Indicator style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[tone] }]} />
+      <Indicator style={{ ...styles.fill, width: `${percent}%`, backgroundColor: colors[tone] }} />
     </Root>
   );
 }

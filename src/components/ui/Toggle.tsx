@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { size } from '../../theme/tokens';
+import { radius, size, space } from '../../theme/tokens';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
-/** The system's switch, inside a target that is large enough for gloves. */
+/** A switch with a target that is large enough for gloves, which the system's is not. */
 export function Toggle({ label, value, onChange }: Props): ReactElement {
   const { colors } = useTheme();
   return (
@@ -21,12 +21,14 @@ export function Toggle({ label, value, onChange }: Props): ReactElement {
       onPress={() => onChange(!value)}
       style={styles.target}
     >
-      <View aria-hidden style={styles.picture}>
-        <Switch
-          value={value}
-          trackColor={{ true: colors.accent, false: colors.soft }}
-          thumbColor={colors.onHeader}
-        />
+      <View
+        style={[
+          styles.track,
+          value && styles.trackOn,
+          { backgroundColor: value ? colors.accent : colors.hairline },
+        ]}
+      >
+        <View style={[styles.knob, { backgroundColor: value ? colors.onAccent : colors.soft }]} />
       </View>
     </Touchable>
   );
@@ -39,5 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  picture: { pointerEvents: 'none' },
+  track: { width: 44, padding: space.xs, borderRadius: radius.round },
+  trackOn: { alignItems: 'flex-end' },
+  knob: { width: 18, height: 18, borderRadius: radius.round },
 });

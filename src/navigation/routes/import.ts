@@ -2,4 +2,5 @@ export type ImportRoutes = {
   Loggers: undefined;
   LoggerSetup: undefined;
   Import: { loggerId?: string };
+  CorrectSession: { sessionId: string };
 };
