@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { sort } from 'd3-array';
 import type { Course } from '../../domain/records/circuit';
 import { bundledCircuits } from '../../src/circuits/bundledCircuits';
 import type { Circuit } from '../../src/circuits/circuit';
@@ -12,7 +13,7 @@ import type { JudgedLap } from '../../src/telemetry/laps/judgeLaps';
 import { decodeLapSamples, encodeLapSamples } from '../../src/telemetry/laps/lapFile';
 import type { LapSamples } from '../../src/telemetry/laps/lapSamples';
 import { sampleLap } from '../../src/telemetry/laps/sampleLap';
-import { courseFromLap } from '../../src/telemetry/layouts/course';
+import { courseOfRun } from '../../src/telemetry/layouts/courseOfRun';
 import { neverPause } from '../../src/telemetry/pause';
 import type { Recording } from '../../src/telemetry/recording';
 
@@ -27,6 +28,8 @@ export interface Run {
   circuit: Circuit | null;
   laps: JudgedLap[];
   sampledLaps: SampledLap[];
+  /** Those with samples, fastest first. */
+  validLaps: SampledLap[];
   /** Null without a valid lap that has GPS. */
   course: Course | null;
 }
@@ -59,9 +62,16 @@ export async function runOf(
     neverPause,
   );
   const sampledLaps = await storedSamples(recording, laps);
-  const firstValid = sampledLaps.find(({ valid }) => valid);
-  const course = firstValid ? courseFromLap(firstValid.samples, startLine) : null;
-  return { fileName, recording, circuit, laps, sampledLaps, course };
+  const validLaps = sort(
+    sampledLaps.filter(({ valid }) => valid),
+    ({ timeMs }) => timeMs,
+  );
+  const course = await courseOfRun(
+    validLaps.map(({ samples }) => samples),
+    startLine,
+    neverPause,
+  );
+  return { fileName, recording, circuit, laps, sampledLaps, validLaps, course };
 }
 
 export async function readRun(path: string, ignoreLoggerLaps = false): Promise<Run> {

@@ -21,6 +21,7 @@ const SPEED_PHRASES: Record<SpeedCause['kind'], (speed: string) => string> = {
   slowerApex: (speed) => `are ${speed} slower at the apex`,
   slowerExit: (speed) => `are up to ${speed} slower on the exit`,
   slowerStraight: (speed) => `are up to ${speed} slower on the straight after it`,
+  slowerThroughout: (speed) => `are ${speed} slower on average`,
 };
 
 function phraseOf(cause: Cause, unit: SpeedUnit): string {
@@ -31,7 +32,7 @@ function phraseOf(cause: Cause, unit: SpeedUnit): string {
 
 function whatDiffers({ causes, fasterLapNumber }: Finding, unit: SpeedUnit): string {
   const than = fasterLapNumber === null ? '' : ` than on lap ${fasterLapNumber}`;
-  if (causes.length === 0) return `take a little longer here${than}, with no one clear cause`;
+  if (causes.length === 0) return `take longer here${than}, with no one clear cause`;
 
   const phrases = causes.map((cause) => phraseOf(cause, unit)).join(' and ');
   const withOneVerb = phrases.startsWith('are ') ? phrases.replace(' and are ', ' and ') : phrases;

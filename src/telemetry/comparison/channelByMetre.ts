@@ -1,3 +1,4 @@
+import { mean } from 'd3-array';
 import { CHANNELS } from '../channels';
 import type { AlignedLap } from './comparison';
 import { valuesAtRows } from './series';
@@ -7,21 +8,10 @@ function isTurningPoint(values: Float32Array, row: number): boolean {
   return (values[row] - values[row - 1]) * (values[row + 1] - values[row]) <= 0;
 }
 
-function midRange(values: Float32Array): number {
-  let lowest = values[0];
-  let highest = values[0];
-  for (let row = 1; row < values.length; row++) {
-    const value = values[row];
-    if (value < lowest) lowest = value;
-    if (value > highest) highest = value;
-  }
-  return (lowest + highest) / 2;
-}
-
 /** A peak or dip that falls between two metres moves to the first, instead of being cut off. */
 function resampleKeepingPeaks(values: Float32Array, rows: Float64Array): Float64Array {
   const byMetre = valuesAtRows(values, rows);
-  const middle = midRange(values);
+  const middle = mean(values) ?? 0;
   for (let metre = 0; metre < rows.length - 1; metre++) {
     for (let row = Math.ceil(rows[metre]); row < rows[metre + 1]; row++) {
       if (

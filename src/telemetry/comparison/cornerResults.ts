@@ -9,6 +9,9 @@ const APEX_REACH_M = 60;
 /** Tyre scrub alone takes up to this much speed in a corner that is driven flat out. */
 const MOST_SCRUB_KMH = 3;
 
+/** A dip in speed this deep is another bend, where a shallower one may be a kerb or GPS noise. */
+const OTHER_BEND_KMH = 10;
+
 /** A throttle sensor seldom reads a full 100. */
 const FULL_THROTTLE_PERCENT = 90;
 
@@ -26,7 +29,7 @@ function lastPeakM(speedKmh: Float64Array, runUp: Span): number {
   let peakM = runUp.toM;
   for (let metre = runUp.toM; metre >= runUp.fromM; metre--) {
     if (speedKmh[metre] > speedKmh[peakM]) peakM = metre;
-    if (speedKmh[metre] < speedKmh[peakM] - MOST_SCRUB_KMH) break;
+    if (speedKmh[metre] < speedKmh[peakM] - OTHER_BEND_KMH) break;
   }
   return peakM;
 }

@@ -1,13 +1,17 @@
 import type { Point } from '../geo';
 import type { LapSamples } from '../laps/lapSamples';
-import { followCourse, OFF_COURSE_M, type Match } from './followCourse';
+import { followCourse, type Match } from './followCourse';
 import type { Ruler } from './ruler';
 
 /** This many places round the lap are plenty for fitting two numbers. */
-const PLACES = 100;
+const PLACES = 80;
 
-/** Each round trusts only the places this near the path, so that a trip over the grass drops out. */
-const TRUSTED_REACHES_M = [OFF_COURSE_M, 10, 5, 5];
+/** Each round leaves a fraction of the error, so after a shift this small it is a centimetre. */
+const SETTLED_M = 0.05;
+const MOST_ROUNDS = 8;
+
+/** A place this far from the path counts half, so that a trip over the grass hardly counts. */
+const STRAY_M = 5;
 
 /** Below this, the places all lie along one direction and say nothing about the other. */
 const LEAST_DETERMINANT = 1;
@@ -23,11 +27,12 @@ function fitShift({ forwardX, forwardY, lengthM }: Ruler, matches: Match[]): Poi
     const gate = Math.floor(alongM) % lengthM;
     const rightX = forwardY[gate];
     const rightY = -forwardX[gate];
-    xx += rightX * rightX;
-    xy += rightX * rightY;
-    yy += rightY * rightY;
-    xSide += rightX * sideM;
-    ySide += rightY * sideM;
+    const weight = 1 / (1 + (sideM * sideM) / (STRAY_M * STRAY_M));
+    xx += weight * rightX * rightX;
+    xy += weight * rightX * rightY;
+    yy += weight * rightY * rightY;
+    xSide += weight * rightX * sideM;
+    ySide += weight * rightY * sideM;
   }
   const determinant = xx * yy - xy * xy;
   if (determinant < LEAST_DETERMINANT) return { x: 0, y: 0 };
@@ -37,11 +42,11 @@ function fitShift({ forwardX, forwardY, lengthM }: Ruler, matches: Match[]): Poi
 /** How far east and north of the layout's path the receiver put this whole lap. */
 export function gpsOffsetOf(ruler: Ruler, samples: LapSamples): Point {
   let offset: Point = { x: 0, y: 0 };
-  for (const reachM of TRUSTED_REACHES_M) {
+  for (let round = 0; round < MOST_ROUNDS; round++) {
     const { matches } = followCourse(ruler, samples, offset, ruler.lengthM / PLACES);
-    const trusted = matches.filter(({ sideM }) => Math.abs(sideM) <= reachM);
-    const shift = fitShift(ruler, trusted);
+    const shift = fitShift(ruler, matches);
     offset = { x: offset.x + shift.x, y: offset.y + shift.y };
+    if (Math.hypot(shift.x, shift.y) < SETTLED_M) break;
   }
   return offset;
 }

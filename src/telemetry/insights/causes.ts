@@ -1,9 +1,15 @@
 import { sort } from 'd3-array';
-import { lostBetweenMs, mostSlowerKmh, slowerByKmh, type CornerPair } from './cornerPair';
+import {
+  lostBetweenMs,
+  meanSlowerKmh,
+  mostSlowerKmh,
+  slowerByKmh,
+  type CornerPair,
+} from './cornerPair';
 import { earlierBraking } from './earlierBraking';
 import type { Cause, SpeedCause } from './insights';
-import { longerLineM } from './longerLine';
-import { LEAST_LINE_GAP_M, LEAST_SPEED_GAP_KMH } from './noiseFloors';
+import { longerLineM } from './drivenLine';
+import { LEAST_LINE_GAP_M, LEAST_MEAN_SPEED_GAP_KMH, LEAST_SPEED_GAP_KMH } from './noiseFloors';
 
 /** As much as a driver can keep in mind for one corner. */
 const MOST_CAUSES = 2;
@@ -91,6 +97,11 @@ function lineSuspect(pair: CornerPair): Suspect {
   };
 }
 
+function slowerThroughout(pair: CornerPair): Cause[] {
+  const speedKmh = meanSlowerKmh(pair);
+  return speedKmh >= LEAST_MEAN_SPEED_GAP_KMH ? [{ kind: 'slowerThroughout', speedKmh }] : [];
+}
+
 /** The measured differences that cost the most in one corner, in driving order. */
 export function causesOf(pair: CornerPair): Cause[] {
   const leastMs = LEAST_LOSS_SHARE * (pair.own.corner.timeMs - pair.faster.corner.timeMs);
@@ -100,6 +111,8 @@ export function causesOf(pair: CornerPair): Cause[] {
     exitSuspect(pair),
     lineSuspect(pair),
   ].filter(({ cause, lossMs }) => cause && lossMs >= leastMs);
+  if (suspects.length === 0) return slowerThroughout(pair);
+
   const costliest = sort(suspects, ({ lossMs }) => -lossMs).slice(0, MOST_CAUSES);
   return suspects
     .filter((suspect) => costliest.includes(suspect))

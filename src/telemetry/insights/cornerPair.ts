@@ -1,5 +1,9 @@
-import { max, range } from 'd3-array';
+import { max, mean, range } from 'd3-array';
 import type { ComparedLap, CornerResult, CornerStretch } from '../comparison/comparison';
+import { middleValue } from '../comparison/series';
+
+/** A gap in speed has to hold for about this far. A kerb jolts the GPS speed for less. */
+const HOLDING_M = 5;
 
 /** One lap's way through one corner. */
 export interface Pass {
@@ -20,7 +24,14 @@ export function lostBetweenMs({ own, faster }: CornerPair, fromM: number, toM: n
 }
 
 export function slowerByKmh({ own, faster }: CornerPair, metre: number): number {
-  return faster.lap.speedKmh[metre] - own.lap.speedKmh[metre];
+  const fromM = Math.max(0, metre - HOLDING_M);
+  const fasterKmh = new Float32Array(faster.lap.speedKmh.subarray(fromM, metre + HOLDING_M + 1));
+  return middleValue(fasterKmh.map((kmh, step) => kmh - own.lap.speedKmh[fromM + step]));
+}
+
+export function meanSlowerKmh({ stretch, own, faster }: CornerPair): number {
+  const metres = range(stretch.fromM, stretch.toM);
+  return mean(metres, (metre) => faster.lap.speedKmh[metre] - own.lap.speedKmh[metre]) ?? 0;
 }
 
 export function mostSlowerKmh(pair: CornerPair, fromM: number, toM: number): number {

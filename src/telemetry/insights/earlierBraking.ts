@@ -11,6 +11,11 @@ function lastMetreAt(speedKmh: number, { lap, corner }: Pass): number {
   return corner.entryM + entry.findLastIndex((kmh) => kmh >= speedKmh);
 }
 
+/** Braking that began before the start line, or for the corner before, gives no point to compare. */
+function hasBrakingPoint({ lap, corner }: Pass): boolean {
+  return corner.entryM > 0 && lap.brakingZones.some(({ fromM }) => fromM === corner.entryM);
+}
+
 /** Whether the driver gives up speed sooner than the faster lap does, and by how far. */
 export function earlierBraking(pair: CornerPair): DistanceCause | null {
   const { own, faster, stretch } = pair;
@@ -20,7 +25,7 @@ export function earlierBraking(pair: CornerPair): DistanceCause | null {
   if (slowsEarlierM < LEAST_BRAKING_GAP_M) return null;
 
   const beginsEarlierM = faster.corner.entryM - own.corner.entryM;
-  const bothBrake = own.corner.approach === 'brake' && faster.corner.approach === 'brake';
+  const bothBrake = hasBrakingPoint(own) && hasBrakingPoint(faster);
   // Gentle braking crosses the lonG threshold almost anywhere, so the speed trace has to agree.
   if (bothBrake && beginsEarlierM >= LEAST_BRAKING_GAP_M && slowsEarlierM >= beginsEarlierM / 2) {
     return { kind: 'brakesEarlier', distanceM: beginsEarlierM };
@@ -28,7 +33,5 @@ export function earlierBraking(pair: CornerPair): DistanceCause | null {
 
   // A kart that arrives slower is down to any given speed sooner, without slowing any earlier.
   const arrivesAsFast = slowerByKmh(pair, stretch.fromM) < LEAST_SPEED_GAP_KMH;
-  return arrivesAsFast || beginsEarlierM >= slowsEarlierM / 2
-    ? { kind: 'slowsEarlier', distanceM: slowsEarlierM }
-    : null;
+  return arrivesAsFast ? { kind: 'slowsEarlier', distanceM: slowsEarlierM } : null;
 }

@@ -1,8 +1,11 @@
-import { least, sort } from 'd3-array';
+import { sort } from 'd3-array';
 import type { ComparedLap, CornerStretch } from '../comparison/comparison';
 import { causesOf } from './causes';
+import type { CornerPair } from './cornerPair';
+import { explainedLossMs } from './drivenLine';
+import { isMeasuredThrough } from './gpsGaps';
 import type { Finding } from './insights';
-import { LEAST_LOSS_MS } from './noiseFloors';
+import { LEAST_LOSS_MS, MOST_CLOCK_ERROR_MS } from './noiseFloors';
 
 /** As many corners as a driver can work on in one heat. */
 const MOST_FINDINGS = 3;
@@ -13,6 +16,12 @@ export interface Rival {
   lap: ComparedLap;
 }
 
+/** A small loss counts only when line and speed account for at least half of it. */
+function isRealLoss(pair: CornerPair, lossMs: number): boolean {
+  if (lossMs < LEAST_LOSS_MS) return false;
+  return lossMs > MOST_CLOCK_ERROR_MS || explainedLossMs(pair) >= lossMs / 2;
+}
+
 /** The corners where a lap loses the most, each against the rival that was fastest there. */
 export function findingsOf(
   lap: ComparedLap,
@@ -20,12 +29,14 @@ export function findingsOf(
   stretches: CornerStretch[],
 ): Finding[] {
   const losses = stretches.flatMap((stretch, index) => {
-    const rival = least(rivals, (each) => each.lap.corners[index].timeMs);
-    if (!rival) return [];
+    const fastestFirst = sort(rivals, (each) => each.lap.corners[index].timeMs);
+    const rival = fastestFirst.find((each) => isMeasuredThrough(each.lap, stretch));
+    if (!rival || !isMeasuredThrough(lap, stretch)) return [];
     const own = { lap, corner: lap.corners[index] };
     const faster = { lap: rival.lap, corner: rival.lap.corners[index] };
     const lossMs = own.corner.timeMs - faster.corner.timeMs;
-    return lossMs >= LEAST_LOSS_MS ? [{ pair: { stretch, own, faster }, rival, lossMs }] : [];
+    const pair = { stretch, own, faster };
+    return isRealLoss(pair, lossMs) ? [{ pair, rival, lossMs }] : [];
   });
 
   return sort(losses, ({ lossMs }) => -lossMs)

@@ -7,7 +7,13 @@ export interface DistanceCause {
 }
 
 export interface SpeedCause {
-  kind: 'slowerArrival' | 'slowerEntry' | 'slowerApex' | 'slowerExit' | 'slowerStraight';
+  kind:
+    | 'slowerArrival'
+    | 'slowerEntry'
+    | 'slowerApex'
+    | 'slowerExit'
+    | 'slowerStraight'
+    | 'slowerThroughout';
   speedKmh: number;
 }
 

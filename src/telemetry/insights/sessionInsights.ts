@@ -1,4 +1,4 @@
-import { least, sort } from 'd3-array';
+import { sort } from 'd3-array';
 import type { Course } from '../../../domain/records/circuit';
 import { Failure, isFailure } from '../../lib/errors';
 import { baselineOf, compareLap, type Baseline } from '../comparison/compareLaps';
@@ -7,6 +7,7 @@ import type { LapSamples } from '../laps/lapSamples';
 import type { Pause } from '../pause';
 import { mostVariedCornerOf, possibleLapOf } from './consistency';
 import { findingsOf } from './findings';
+import { isMeasuredThrough } from './gpsGaps';
 import type { SessionInsights } from './insights';
 import { revsOf } from './revs';
 
@@ -23,7 +24,10 @@ interface MeasuredSession {
   measured: { number: number; lap: ComparedLap }[];
 }
 
-/** Leaves out the laps that don't go round the course, such as an in-lap marked valid by hand. */
+/**
+ * Fastest first. Leaves out the laps that don't go round the course, such as an in-lap marked valid
+ * by hand, and those with a GPS gap other than the best.
+ */
 async function measureLaps(
   { course, laps, reference }: SessionLaps,
   pause: Pause,
@@ -35,7 +39,9 @@ async function measureLaps(
     await pause(index / laps.length);
     try {
       baseline ??= baselineOf(course, samples);
-      measured.push({ number, lap: compareLap(baseline, samples) });
+      const lap = compareLap(baseline, samples);
+      const hasNoGap = isMeasuredThrough(lap, { fromM: 0, toM: baseline.lengthM });
+      if (hasNoGap || measured.length === 0) measured.push({ number, lap });
     } catch (error) {
       if (!isFailure(error, 'invalid')) throw error;
     }
@@ -48,16 +54,14 @@ export async function sessionInsights(
   pause: Pause,
 ): Promise<SessionInsights> {
   const { baseline, measured } = await measureLaps(session, pause);
-  const best = least(measured, ({ lap }) => lap.lapTimeMs);
+  const best = measured.at(0);
   if (!baseline || !best) {
     throw new Failure('invalid', 'No valid lap of this session goes round this layout.');
   }
 
   await pause(1);
   const personalBest = session.reference === null;
-  const rivals = personalBest
-    ? measured.filter((other) => other !== best)
-    : [{ number: null, lap: baseline.reference }];
+  const rivals = personalBest ? measured.slice(1) : [{ number: null, lap: baseline.reference }];
   const laps = measured.map(({ lap }) => lap);
   return {
     lapNumber: best.number,
