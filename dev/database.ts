@@ -9,12 +9,12 @@ const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 
 /** Reaches the PostgreSQL that a bare `psql` does: over its socket, as the current user. */
 function localPostgresUrl(): string {
-  const { PGHOST, PGPORT = '5432', PGUSER } = process.env;
-  const socketFolder = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
+  const port = process.env.PGPORT ?? '5432';
+  const socketFolder = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${port}`));
   const query = new URLSearchParams({
-    host: PGHOST ?? socketFolder ?? 'localhost',
-    port: PGPORT,
-    user: PGUSER ?? userInfo().username,
+    host: process.env.PGHOST ?? socketFolder ?? 'localhost',
+    port,
+    user: process.env.PGUSER ?? userInfo().username,
   });
   return `postgresql:///postgres?${query}`;
 }

@@ -1,4 +1,4 @@
-export interface Attempt {
+interface Attempt {
   key: string;
   limit: number;
   at: Date;

@@ -17,6 +17,8 @@ function noWholeFile(): Refusal {
 export async function* uploadedBytes(request: FastifyRequest): AsyncGenerator<Uint8Array> {
   const announcedBytes = Number(request.headers['content-length']);
   if (announcedBytes > MAX_FILE_BYTES + MAX_FORM_OVERHEAD_BYTES) throw tooLarge();
+  // The parser would wait for ever on a connection that dropped before it began.
+  if (request.raw.destroyed) throw noWholeFile();
 
   try {
     const part = await request.file({

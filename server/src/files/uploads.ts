@@ -28,16 +28,18 @@ export async function storeUpload(
   const location = { teamId, contentId: randomUUID() };
   const sizeBytes = await files.write(location, content);
 
-  let isKept = false;
   try {
-    isKept = await database.transaction(async (stores) => {
+    const isNew = await database.transaction(async (stores) => {
       // An upload can take minutes, in which the team or the member may have gone.
       await stores.teams.lock(teamId);
       await requireUploader(stores, teamId, userId);
       return stores.uploads.add({ ...location, id, sizeBytes, uploadedAt: now(), claimed: false });
     });
-  } finally {
-    if (!isKept) await files.remove([location]);
+    if (!isNew) await files.remove([location]);
+  } catch (error) {
+    // After any other failure the entry may have been committed, so its bytes must stay.
+    if (error instanceof Refusal) await files.remove([location]);
+    throw error;
   }
 }
 

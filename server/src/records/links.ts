@@ -6,9 +6,9 @@ import { KIND_NAMES } from './kindNames';
 import type { StampSheet } from './stampSheet';
 import { tagRecord } from './tagRecord';
 
-/** Sessions and laps are handed from phone to phone, so edits to them can arrive before they do. */
+/** A session is handed from phone to phone, so edits to it can arrive before it does. */
 export function mayArriveLater(kind: RecordKind): boolean {
-  return kind === 'session' || kind === 'lap';
+  return kind === 'session' || kind === 'lap' || kind === 'run';
 }
 
 /** Checks what the record points at. Links to deleted records end as the deletion would leave them. */

@@ -4,9 +4,10 @@ import type { EditContext } from './editContext';
 
 /** The stored note, if there is one. Refuses anyone but its author and the team's owner. */
 export async function requireOwnNote(
-  { stores, scope, author }: EditContext,
+  { stores, scope, author, stamps }: EditContext,
   noteId: string,
 ): Promise<Note | undefined> {
+  if (stamps.stateOf({ kind: 'note', id: noteId }) !== 'live') return undefined;
   const [stored] = await stores.records.get(scope, 'note', [noteId]);
   if (stored?.kind !== 'note') return undefined;
   if (stored.record.authorId === author.id || author.role === 'owner') return stored.record;

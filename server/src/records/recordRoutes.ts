@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
-import { requireRole, teamParamsSchema } from '../teams/access';
+import { teamParamsSchema } from '../teams/access';
 import { MAX_EDIT_BYTES, parseEdit } from './editSchema';
 import { readChanges } from './readChanges';
 import { submitEdit } from './submitEdit';
@@ -19,18 +19,18 @@ export async function recordRoutes(
     return submitEdit(dependencies, { type: 'team', id: teamId }, caller, parseEdit(body));
   });
 
-  app.get('/teams/:teamId/changes', async ({ caller, params, query }) => {
+  app.get('/teams/:teamId/changes', ({ caller, params, query }) => {
     const { teamId } = teamParamsSchema.parse(params);
     const { after } = changesQuerySchema.parse(query);
-    await requireRole(database, teamId, caller.id);
-    return readChanges(database, { type: 'team', id: teamId }, after);
+    return readChanges(database, { type: 'team', id: teamId }, caller.id, after);
   });
 
   app.post('/account/edits', { bodyLimit: MAX_EDIT_BYTES }, ({ caller, body }) =>
     submitEdit(dependencies, { type: 'user', id: caller.id }, caller, parseEdit(body)),
   );
 
-  app.get('/account/changes', ({ caller, query }) =>
-    readChanges(database, { type: 'user', id: caller.id }, changesQuerySchema.parse(query).after),
-  );
+  app.get('/account/changes', ({ caller, query }) => {
+    const { after } = changesQuerySchema.parse(query);
+    return readChanges(database, { type: 'user', id: caller.id }, caller.id, after);
+  });
 }

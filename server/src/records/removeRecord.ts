@@ -37,15 +37,21 @@ async function removeAll(context: EditContext, removed: RecordKey[]): Promise<vo
   for (const key of removed) stamps.markRemoved(key);
 }
 
+/** Still noted, since only a `create` made after a record's last deletion may bring it in. */
+async function removeAbsent(context: EditContext, key: RecordKey): Promise<void> {
+  const { stamps } = context;
+  if (!stamps.hasNewerChange(key)) stamps.markRemoved(key);
+
+  // A session that went with its driver or kart has left its run behind.
+  const run: RecordKey = { kind: 'run', id: key.id };
+  if (key.kind === 'session' && stamps.stateOf(run) === 'live') await removeAll(context, [run]);
+}
+
 /** Applies a `remove`. It beats every edit, however old it is. */
 export async function removeRecord(context: EditContext, key: RecordKey): Promise<void> {
   const { stores, scope, stamps } = context;
   if (followsSession(stamps, key)) return;
-  if (stamps.stateOf(key) !== 'live') {
-    // Noted all the same, since only a `create` made after the last deletion may bring it in.
-    if (!stamps.hasNewerChange(key)) stamps.markRemoved(key);
-    return;
-  }
+  if (stamps.stateOf(key) !== 'live') return removeAbsent(context, key);
 
   if (key.kind === 'setup') throw setupIsFixed();
   if (key.kind === 'note') await requireOwnNote(context, key.id);

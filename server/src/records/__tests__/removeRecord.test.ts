@@ -48,6 +48,14 @@ describeContract((api) => {
     expect(await owner.list('run')).toEqual([{ ...saved.run, vehicleId: null }]);
   });
 
+  it('removes the run of a deleted session whose driver another phone deleted first', async () => {
+    await owner.save([remove('driver', saved.driver)]);
+
+    await owner.save([remove('session', saved.session)]);
+
+    expect(await owner.list('run')).toEqual([]);
+  });
+
   it.each(['circuit', 'layout'])('keeps a %s that a session uses', async (kind) => {
     expect(await owner.edit([remove(kind, saved[kind])])).toEqual(refusal(409));
     expect(await owner.list(kind)).toEqual([saved[kind]]);
