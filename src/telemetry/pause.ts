@@ -11,8 +11,8 @@ export function stageOf(pause: Pause, from: number, to: number): Pause {
   return (fractionDone) => pause(from + (to - from) * fractionDone);
 }
 
-// The slowest loops take about 3 µs a row on a phone.
-const ROWS_PER_SLICE = 4000;
+// The slowest loops take up to 7 µs a row on a phone.
+const ROWS_PER_SLICE = 2000;
 
 /** Calls `work` for the rows from 0 up to `count`, a slice at a time, pausing after each. */
 export async function inSlices(
