@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import type { Size } from '../charts/useSize';
+import { canvasFor, wholeCanvasDpPerM } from './canvas';
+import { cameraFitting, type Area, type Camera, type Canvas } from './projection';
+
+/** Keeps the corner numbers of a fitted map in view. */
+const FIT_MARGIN_DP = 30;
+
+/** Any closer shows only GPS noise. */
+const CLOSEST_DP_PER_M = 14;
+
+export interface Framing {
+  /** All that is drawn. */
+  area: Area;
+  /** The part to show, until the user moves the map. */
+  focus?: Area;
+}
+
+export interface MapCamera {
+  /** Moves on the UI thread, and only slides and stretches the canvas. */
+  live: SharedValue<Camera>;
+  /** Changes once a movement is over, which draws the map sharp again. */
+  canvas: Canvas;
+  leastDpPerM: number;
+  mostDpPerM: number;
+  isMoved: boolean;
+  settleAt: (camera: Camera) => void;
+  zoomBy: (factor: number) => void;
+  fit: () => void;
+}
+
+export function useMapCamera(
+  view: Size,
+  { area, focus = area }: Framing,
+  isFollowing: boolean,
+): MapCamera {
+  const leastDpPerM = cameraFitting(area, view, FIT_MARGIN_DP).dpPerM;
+  // Following slides one canvas under the marker, so all of the map has to be on it.
+  const closestDpPerM = isFollowing ? wholeCanvasDpPerM(area, PixelRatio.get()) : Infinity;
+  const mostDpPerM = Math.max(leastDpPerM, Math.min(closestDpPerM, CLOSEST_DP_PER_M));
+
+  const home = useMemo(() => {
+    const fitted = cameraFitting(focus, view, FIT_MARGIN_DP);
+    return { ...fitted, dpPerM: isFollowing ? mostDpPerM : Math.min(fitted.dpPerM, mostDpPerM) };
+  }, [focus, view, isFollowing, mostDpPerM]);
+  const [move, setMove] = useState({ from: home, to: home });
+  const settled = move.from === home ? move.to : home;
+  const canvas = useMemo(
+    () => canvasFor(settled, area, view, PixelRatio.get()),
+    [settled, area, view],
+  );
+
+  const live = useSharedValue(home);
+  useEffect(() => glide(live, home), [live, home]);
+
+  function settleAt(camera: Camera): void {
+    setMove({ from: home, to: camera });
+  }
+
+  function moveTo(camera: Camera): void {
+    glide(live, camera);
+    settleAt(camera);
+  }
+
+  return {
+    live,
+    canvas,
+    leastDpPerM,
+    mostDpPerM,
+    isMoved: settled !== home,
+    settleAt,
+    zoomBy: (factor) =>
+      moveTo({ ...settled, dpPerM: clamp(settled.dpPerM * factor, leastDpPerM, mostDpPerM) }),
+    fit: () => moveTo(home),
+  };
+}
+
+/** With Reduce Motion on, Reanimated jumps there instead. */
+function glide(live: SharedValue<Camera>, to: Camera): void {
+  live.set(withTiming({ ...to }));
+}
