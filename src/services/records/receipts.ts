@@ -3,7 +3,7 @@ import type { Session } from '../../../domain/records/session';
 import { keyOf, recordsIn } from './keys';
 import type { ImportReceipt } from './layers';
 import type { Ledger } from './ledger';
-import type { Answer, QueuedEdit } from './queuedEdit';
+import { importedSessionOf, type Answer, type QueuedEdit } from './queuedEdit';
 import { withdrawCorrections, withdrawSaves } from './withdrawal';
 
 const DELETED_MESSAGE = 'This run, or its driver, kart or circuit, was deleted in the meantime.';
@@ -23,6 +23,7 @@ export async function writeReceipt(
 ): Promise<void> {
   const laps = recordsIn(edit.writes).filter(({ kind }) => kind === 'lap');
   const receipt = { id, rawKey, lapIds: laps.map(({ record }) => record.id), ...verdictOf(answer) };
+  await forgetReceipt(ledger, id);
   await ledger.layers.receipts.put(receipt);
   if (receipt.outcome === 'refused')
     await withdrawCorrections(ledger, [keyOf({ kind: 'session', id })]);
@@ -30,12 +31,14 @@ export async function writeReceipt(
 
 /** Drops a receipt, and with a refused one its recording, unless a new import has taken it on. */
 export async function forgetReceipt(ledger: Ledger, sessionId: string): Promise<void> {
-  const receipt = ledger.layers.receipts.find(sessionId);
+  const { queue, receipts, server } = ledger.layers;
+  const receipt = receipts.find(sessionId);
   if (!receipt) return;
 
-  await ledger.layers.receipts.remove(sessionId);
+  await receipts.remove(sessionId);
   ledger.publish();
-  const isTakenOn = ledger.shown.records.get('session', sessionId)?.rawKey === receipt.rawKey;
+  const sessions = [server.tables.session.get(sessionId), ...queue.items.map(importedSessionOf)];
+  const isTakenOn = sessions.some((session) => session?.rawKey === receipt.rawKey);
   if (receipt.outcome === 'refused' && !isTakenOn)
     await ledger.options.files.remove([receipt.rawKey]);
 }

@@ -1,9 +1,12 @@
 import type { RecordKey } from '../../../domain/records/kinds';
+import type { EditReply } from '../../../domain/sync';
 import { isFailure, type Failure } from '../../lib/errors';
 import { recordsIn, recordsNamedBy, storageKeysOf } from '../records/keys';
 import { needsUpload, type QueuedEdit } from '../records/queuedEdit';
 import type { RecordBook } from '../records/recordBook';
+import type { Records } from '../records/records';
 import { HeldEdits } from './heldEdits';
+import { withoutMissingLaps } from './missingLaps';
 import type { SyncedBook } from './syncedBook';
 
 const FILE_FIELDS = ['rawKey', 'sampleKey', 'storageKey'];
@@ -27,6 +30,13 @@ function toUploadAgain({ writes, uploads, uploadRounds }: QueuedEdit): Partial<Q
   };
 }
 
+function afterReply(edit: QueuedEdit, reply: EditReply, records: Records): Partial<QueuedEdit> {
+  const { outcome, cursor } = reply;
+  if (outcome !== 'waiting') return { answer: { outcome, cursor } };
+  const writes = withoutMissingLaps(edit.writes, records);
+  return writes.length > 0 ? { writes } : { answer: { outcome: 'deleted', cursor } };
+}
+
 /** Whether the edit names a handed-over record, or the session of an import that was refused. */
 function needsRecordToCome(book: RecordBook, { writes }: QueuedEdit): boolean {
   const { records, receipts } = book.state.getState();
@@ -45,9 +55,9 @@ async function sendEdit({ book, calls, nowMs }: SyncedBook, edit: QueuedEdit): P
   const { id, writes, madeAtMs } = edit;
   try {
     const ageMs = Math.max(0, nowMs() - madeAtMs);
-    const { outcome, cursor } = await calls.sendEdit({ id, ageMs, writes });
-    if (outcome === 'waiting') return false;
-    await book.amend(id, () => ({ answer: { outcome, cursor } }));
+    const reply = await calls.sendEdit({ id, ageMs, writes });
+    await book.amend(id, (now) => afterReply(now, reply, book.records()));
+    return reply.outcome !== 'waiting';
   } catch (error) {
     if (!isFailure(error, 'refused')) throw error;
     if (lacksFile(error) && edit.uploadRounds < MAX_UPLOAD_ROUNDS) {
@@ -55,8 +65,8 @@ async function sendEdit({ book, calls, nowMs }: SyncedBook, edit: QueuedEdit): P
       return false;
     }
     await book.refuse(id, error.message);
+    return true;
   }
-  return true;
 }
 
 /** Sends the queued edits in order, passing over those that must wait. */

@@ -1,0 +1,112 @@
+import { createTransport } from '../transport';
+
+const GET_TEAMS = { method: 'GET', path: '/teams' };
+const UPLOAD = { path: '/files', filePath: 'raw', onProgress: () => {} };
+
+const transportWith = (services, closed) =>
+  createTransport({ apiUrl: 'http://api.invalid', ...services }, closed);
+const answering = (status, body, headers) =>
+  transportWith({ fetch: async () => new Response(body, { status, headers }) });
+const untilAborted = (signal) =>
+  new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('Cut'))));
+const silentFetch = (_url, { signal }) => untilAborted(signal);
+const after = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+describe('answers', () => {
+  it('gives a refusal the server’s message and field', async () => {
+    const transport = answering(409, '{"message":"That address is taken.","field":"email"}');
+
+    await expect(transport.call(GET_TEAMS)).rejects.toMatchObject({
+      kind: 'refused',
+      message: 'That address is taken.',
+      field: 'email',
+    });
+  });
+
+  it.each([429, 500, 503])('takes %i as worth another try', async (status) => {
+    const call = answering(status, '{"message":"Not now."}').call(GET_TEAMS);
+
+    await expect(call).rejects.toMatchObject({ kind: 'server' });
+  });
+
+  it.each([200, 401, 403, 404])(
+    'takes a hotspot’s page with status %i as offline',
+    async (status) => {
+      const call = answering(status, '<html>Accept the terms</html>').call(GET_TEAMS);
+
+      await expect(call).rejects.toMatchObject({ kind: 'offline' });
+    },
+  );
+
+  it('does not take a hotspot’s page for a downloaded file', async () => {
+    const transport = answering(200, '<html></html>', { 'Content-Type': 'text/html' });
+
+    await expect(transport.download('/files/1', 'token')).rejects.toMatchObject({
+      kind: 'offline',
+    });
+  });
+
+  it('cuts a call when the sign-in closes', async () => {
+    const lifetime = new AbortController();
+    const call = transportWith({ fetch: silentFetch }, lifetime.signal).call(GET_TEAMS);
+
+    lifetime.abort();
+
+    await expect(call).rejects.toMatchObject({ kind: 'signedOut' });
+  });
+});
+
+describe('slow connections', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('times a call out after 15 s', async () => {
+    const onFailure = jest.fn();
+    transportWith({ fetch: silentFetch }).call(GET_TEAMS).catch(onFailure);
+
+    await jest.advanceTimersByTimeAsync(14_999);
+    expect(onFailure).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
+  });
+
+  it('lets an upload take minutes while it keeps moving', async () => {
+    async function upload(_path, { onProgress, signal }) {
+      for (let sent = 1; sent <= 8; sent++) {
+        await Promise.race([after(20_000), untilAborted(signal)]);
+        onProgress(sent, 8);
+      }
+      return { status: 200, body: '{}' };
+    }
+    const uploading = transportWith({ files: { upload } }).upload(UPLOAD, 'token');
+
+    await jest.advanceTimersByTimeAsync(160_000);
+
+    await expect(uploading).resolves.toBeUndefined();
+  });
+
+  it('cuts an upload that has stalled', async () => {
+    const transport = transportWith({ files: { upload: silentFetch } });
+    const failure = transport.upload(UPLOAD, 'token').catch((error) => error);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(await failure).toMatchObject({ kind: 'timeout' });
+  });
+
+  it('lets a download take longer than 15 s while it keeps moving', async () => {
+    async function fetch(_url, { signal }) {
+      const bytes = [1, 2, 3];
+      async function pull(stream) {
+        await Promise.race([after(10_000), untilAborted(signal)]);
+        return bytes.length > 0 ? stream.enqueue(Uint8Array.of(bytes.shift())) : stream.close();
+      }
+      return new Response(new ReadableStream({ pull }));
+    }
+    const downloading = transportWith({ fetch }).download('/files/1', 'token');
+
+    await jest.advanceTimersByTimeAsync(40_000);
+
+    expect(await downloading).toEqual(Uint8Array.of(1, 2, 3));
+  });
+});
