@@ -1,3 +1,5 @@
+import { PositionList } from './positionList';
+
 /** Where things are in an XRK file. Each `…At` is a position in its bytes. */
 export interface XrkIndex {
   bytes: Uint8Array;
@@ -18,7 +20,7 @@ export interface XrkChannel {
   definitionAt: number;
   /** Bytes in one sample. */
   width: number;
-  recordsAt: number[];
+  recordsAt: PositionList;
   /** How many more samples than records there are, because a burst holds several. */
   extraSamples: number;
 }
@@ -28,7 +30,7 @@ interface XrkGroup {
   members: number[];
   /** Worked out at the first record, when the channel table is complete. */
   layout?: GroupLayout;
-  recordsAt: number[];
+  recordsAt: PositionList;
 }
 
 interface GroupLayout {
@@ -46,15 +48,16 @@ function defineChannel({ bytes, view, channels }: XrkIndex, { at, length }: Payl
   const known = channels[number];
   // The table can recur and rename a channel, which keeps its samples.
   if (known?.width === width) known.definitionAt = at;
-  else channels[number] = { definitionAt: at, width, recordsAt: [], extraSamples: 0 };
+  else
+    channels[number] = { definitionAt: at, width, recordsAt: new PositionList(), extraSamples: 0 };
 }
 
 function defineGroup({ view, groups }: XrkIndex, { at, length }: Payload): void {
   const number = view.getUint16(at, true);
-  if (length < 4 || groups[number]?.recordsAt.length) return;
+  if (length < 4 || groups[number]?.recordsAt.all.length) return;
   const count = Math.min(view.getUint16(at + 2, true), Math.floor((length - 4) / 2));
   const members = Array.from({ length: count }, (_, n) => view.getUint16(at + 4 + 2 * n, true));
-  groups[number] = { members, recordsAt: [] };
+  groups[number] = { members, recordsAt: new PositionList() };
 }
 
 export function addPayload(index: XrkIndex, tag: string, payload: Payload): void {

@@ -1,4 +1,4 @@
-import { ascending, sum } from 'd3-array';
+import { merge, sum } from 'd3-array';
 import { inSlices, stageOf, type Pause } from '../../pause';
 import type { RawSamples, RawSensor } from '../cleaning/liveChannels';
 import { isSensor } from '../cleaning/sensorNames';
@@ -18,18 +18,22 @@ interface XrkSensor {
   width: number;
   periodMs: number;
   valueAt: ValueReader;
-  recordsAt: number[];
+  recordsAt: Uint32Array;
   sampleCount: number;
 }
 
 /** The positions of each channel's records, its groups' included, by channel number. */
-function recordsByChannel({ channels, groups }: XrkIndex): number[][][] {
-  const lists = channels.map((channel) => (channel?.recordsAt.length ? [channel.recordsAt] : []));
+function recordsByChannel({ channels, groups }: XrkIndex): Uint32Array[][] {
+  const lists = channels.map((channel) => (channel ? [channel.recordsAt.all] : []));
   for (const group of groups) {
-    if (!group?.layout || group.recordsAt.length === 0) continue;
-    for (const member of group.layout.offsets.keys()) lists[member].push(group.recordsAt);
+    if (!group?.layout) continue;
+    for (const member of group.layout.offsets.keys()) lists[member].push(group.recordsAt.all);
   }
-  return lists;
+  return lists.map((ofChannel) => ofChannel.filter((list) => list.length > 0));
+}
+
+function inFileOrder(lists: Uint32Array[]): Uint32Array {
+  return lists.length === 1 ? lists[0] : Uint32Array.from(merge<number>(lists)).sort();
 }
 
 /** An owner can rename a channel, but its short name still tells the engine's main sensors. */
@@ -40,7 +44,7 @@ function nameOf(index: XrkIndex, { definitionAt }: XrkChannel): string {
     : textOf(index, { at: definitionAt + 32, length: 24 });
 }
 
-function sensorOf(index: XrkIndex, number: number, recordLists: number[][]): XrkSensor | null {
+function sensorOf(index: XrkIndex, number: number, recordLists: Uint32Array[]): XrkSensor | null {
   const channel = index.channels[number];
   if (!channel || recordLists.length === 0) return null;
   const { definitionAt, width } = channel;
@@ -50,7 +54,7 @@ function sensorOf(index: XrkIndex, number: number, recordLists: number[][]): Xrk
   if (!valueAt || !isSensor(name, unit)) return null;
 
   const periodMs = index.view.getUint32(definitionAt + 64, true) / 1000;
-  const recordsAt = recordLists.length > 1 ? recordLists.flat().sort(ascending) : recordLists[0];
+  const recordsAt = inFileOrder(recordLists);
   const sampleCount = recordsAt.length + channel.extraSamples;
   return { number, name, unit, width, periodMs, valueAt, recordsAt, sampleCount };
 }

@@ -12,6 +12,9 @@ import { readLog, tableStages, timeLog, type Log } from '../tables/readLog';
 import type { Table } from '../tables/table';
 import { alfanoRoles, chainLaps, FIX_MS, type AlfanoLap } from './alfanoLog';
 
+/** `Time` starts again with each lap, so a lap number later than this is a damaged row's. */
+const LAP_START_MS = 500;
+
 const namesRowOf = (table: Table): number => rowWith(table, 'lap', 'timelap', 'time');
 
 export function isAlfanoCsv(table: Table): boolean {
@@ -25,7 +28,8 @@ async function lapsOf({ clockMs, lapNumber, lapTime }: Log, pause: Pause): Promi
   let current = NaN;
   await inSlices(clockMs.length, pause, (from, to) => {
     for (let row = from; row < to; row++) {
-      if (!(lapNumber[row] >= 0) || lapNumber[row] === current) continue;
+      const startsLap = clockMs[row] < LAP_START_MS && Number.isInteger(lapNumber[row]);
+      if (!startsLap || lapNumber[row] === current) continue;
       current = lapNumber[row];
       firstRows.push(row);
     }

@@ -1,7 +1,7 @@
 /** Gives NaN for a cell that holds no value. */
 export type CellReader = (cell: string) => number;
 
-export type DecimalMark = '.' | ',';
+type DecimalMark = '.' | ',';
 
 // "8,198" can be either kind of number, so it is no evidence. "0,198" and "8,19" are.
 const SURELY_DECIMAL_POINT = /\.(\d{1,2}|\d{4,})$|(^[+-]?0\d*|\d{4}|,\d{3})\.\d+$/;

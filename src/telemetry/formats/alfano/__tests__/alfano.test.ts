@@ -9,6 +9,7 @@ import {
   rezip,
   run,
   runWithSpeedIn,
+  textOf,
   topSpeedKmh,
   valuesOf,
 } from '../../__tests__/files';
@@ -106,6 +107,13 @@ describe('an Excel CSV', () => {
 
     expect(valuesOf(recording, 'rpm')).toHaveLength(30);
     expect([...recording.gps.timeMs]).toEqual([0, 100, 200]);
+  });
+
+  it('starts no lap at a stray number in the Lap column', async () => {
+    const damaged = textOf(writeAlfanoCsv(run)).replace('\n;;20;', '\n7;;20;');
+
+    expect(damaged).toContain('7;;20;');
+    expect(fullLapTimesMs(await read(damaged))).toEqual(LAP_TIMES_MS);
   });
 
   it('times the steps beside a made-up fix by the way covered', async () => {
