@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../features/shell/Screen';
+import { SessionPages } from '../../features/session/SessionPages';
+import { RecordScreen } from '../../features/shell/RecordScreen';
+import { useSessionDetail } from '../../hooks/session/useSessionDetail';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function SessionScreen(): ReactElement {
-  return <Screen title="Session">{null}</Screen>;
+export function SessionScreen({ route }: ScreenProps<'Session'>): ReactElement {
+  const { sessionId } = route.params;
+  // Opening a hand-over can give this screen another session. The key drops the lap selection then.
+  return (
+    <RecordScreen subject="Session" query={useSessionDetail(sessionId)}>
+      {(detail) => <SessionPages key={sessionId} detail={detail} />}
+    </RecordScreen>
+  );
 }

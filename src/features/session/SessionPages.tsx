@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { pageStyles, Segments } from '../../components/ui';
+import { formatDayAndClock, joinFacts } from '../../helpers/format';
+import { useLapSelection } from '../../hooks/session/useLapSelection';
+import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
+import { space } from '../../theme/tokens';
+import { NotesPage } from '../notes/NotesPage';
+import { Screen } from '../shell/Screen';
+import { LapsPage } from './LapsPage';
+import { SelectionBar } from './SelectionBar';
+
+type Page = 'laps' | 'notes';
+
+export function SessionPages({ detail }: { detail: SessionDetail }): ReactElement {
+  const { session, driver, circuitName, noteCount } = detail;
+  const [page, setPage] = useState<Page>('laps');
+  const selection = useLapSelection();
+
+  return (
+    <Screen
+      title={driver?.name ?? 'Session'}
+      subtitle={joinFacts(formatDayAndClock(session.startedAt), circuitName)}
+      footer={
+        page === 'laps' && selection.lapIds.length > 0 && <SelectionBar selection={selection} />
+      }
+    >
+      <View style={[pageStyles.column, styles.tabs]}>
+        <Segments<Page>
+          role="tab"
+          label="Session pages"
+          value={page}
+          onChange={setPage}
+          options={[
+            { value: 'laps', label: 'Laps' },
+            { value: 'notes', label: noteCount > 0 ? `Notes (${noteCount})` : 'Notes' },
+          ]}
+        />
+      </View>
+      {page === 'laps' && <LapsPage detail={detail} selection={selection} debrief={null} />}
+      {page === 'notes' && <NotesPage sessionId={session.id} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingTop: space.xs, paddingBottom: space.xs },
+});
