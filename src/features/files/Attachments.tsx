@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { FailureNotice, QueryView, Row, RowGroup } from '../../components/ui';
+import { useAttachFiles, useAttachments } from '../../hooks/files/useAttachments';
+import { useMayWrite } from '../../hooks/teams/useTeam';
+import type { FileOwner } from '../../services/garage/attachments';
+import { CappedRows } from '../garage/CappedRows';
+import { AddFileButtons } from './AddFileButtons';
+import { AttachmentRow } from './AttachmentRow';
+
+/** A record's files, and the buttons that add more. It goes in a Section or a ScrollBody. */
+export function Attachments({ ownerType, ownerId }: FileOwner): ReactElement {
+  const query = useAttachments(ownerId);
+  const attaching = useAttachFiles({ ownerType, ownerId });
+  const mayWrite = useMayWrite('fileAsset');
+  const whenEmpty = mayWrite
+    ? 'Add a document or a photo for the whole team to see.'
+    : 'Documents and photos show here once a mechanic adds them.';
+
+  return (
+    <QueryView query={query}>
+      {(attachments) => (
+        <>
+          {attachments.length === 0 ? (
+            <RowGroup>
+              <Row icon="attach" iconColor="soft" title="No files yet" subtitle={whenEmpty} />
+            </RowGroup>
+          ) : (
+            <CappedRows
+              items={attachments}
+              keyOf={({ asset }) => asset.id}
+              renderRow={(attachment) => <AttachmentRow {...attachment} />}
+            />
+          )}
+          {mayWrite && <AddFileButtons busy={attaching.isPending} onPick={attaching.mutate} />}
+          <FailureNotice error={attaching.error} />
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,16 @@
+import { FILE_TOO_LARGE_MESSAGE } from '../../../domain/files';
+import type { FileAsset } from '../../../domain/records/fileAsset';
+import type { IconName } from '../../components/ui';
+import { formatDay, formatFileSize, joinFacts } from '../../helpers/format';
+
+export function fileIcon({ mime }: { mime: string }): IconName {
+  return mime.startsWith('image/') ? 'image-outline' : 'document-text-outline';
+}
+
+export function fileSummary({ size, createdAt }: FileAsset): string {
+  return joinFacts(formatFileSize(size), formatDay(createdAt));
+}
+
+export function tooLargeMessage(files: readonly { name: string }[]): string {
+  return files.map(({ name }) => `${name} wasn’t added. ${FILE_TOO_LARGE_MESSAGE}`).join('\n');
+}
