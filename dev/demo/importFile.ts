@@ -1,20 +1,24 @@
-import { saveRun, type Assignment } from '../../src/services/imports/saveRun';
+import { isUnsaved, type Assignment } from '../../src/services/imports/importJob';
 import type { Workspace } from '../../src/services/workspace';
 import type { RecordingFile } from '../../src/telemetry/recording';
-import { memoryServices } from '../standIns/memory/memoryServices';
 
-/** Imports a recording through the app's own code, without the screens. Gives the session's id. */
-export function importFile(
+/** Imports a recording through the app's own queue, without the screens. Gives the session's id. */
+export async function importFile(
   workspace: Workspace,
   teamId: string,
   file: RecordingFile,
-  assignment: Assignment,
+  assignment: Partial<Assignment> & Pick<Assignment, 'driverId' | 'vehicleId' | 'circuitId'>,
 ): Promise<string> {
-  return saveRun(
-    workspace.teams.dataOf(teamId),
-    workspace.user,
-    memoryServices('').crypto,
-    file,
-    assignment,
-  );
+  const { imports } = workspace.teams.dataOf(teamId);
+  const jobId = await imports.addFile(file);
+  await imports.answer(jobId, {
+    assignment: { engineId: null, setupId: null, ...assignment },
+    enteredStart: new Date().toISOString(),
+    isOverlapAccepted: true,
+  });
+  await imports.idle();
+
+  const job = imports.state.getState().find(({ id }) => id === jobId);
+  if (job?.sessionId && !isUnsaved(job)) return job.sessionId;
+  throw new Error(job?.failure?.message ?? 'The team has no such driver, kart or circuit.');
 }

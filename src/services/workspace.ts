@@ -46,6 +46,7 @@ export async function openWorkspace(basics: Basics): Promise<Workspace> {
   const teams = await openTeams(context);
   const calls = personalRecordCalls(api, senderId);
   const sync = await openSync(context, { book: personal, calls, nowMs }, teams);
+  teams.onEachData(({ imports }) => imports.start(sync.request));
 
   async function erase(): Promise<void> {
     await shelf.wipe();

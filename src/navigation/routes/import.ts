@@ -1,6 +1,8 @@
 export type ImportRoutes = {
   Loggers: undefined;
   LoggerSetup: undefined;
-  Import: { loggerId?: string };
+  /** Without a logger it imports from files. `jobIds` are those that have just been opened. */
+  Import: { loggerId?: string; jobIds?: string[]; opensPicker?: boolean };
+  AssignRun: { jobId: string };
   CorrectSession: { sessionId: string };
 };

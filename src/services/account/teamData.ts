@@ -2,6 +2,7 @@ import { teamRecordCalls } from '../api/recordCalls';
 import { createFetchAhead } from '../files/fetchAhead';
 import { createRecordFiles, type RecordFiles } from '../files/recordFiles';
 import { createUploads, type Uploads } from '../files/uploads';
+import { openImportQueue, type ImportQueue } from '../imports/importQueue';
 import { openRecordBook } from '../records/recordBook';
 import type { Shelf } from '../shelf';
 import type { SyncedBook } from '../sync/syncedBook';
@@ -12,6 +13,7 @@ export interface TeamData extends SyncedBook {
   teamId: string;
   files: RecordFiles;
   uploads: Uploads;
+  imports: ImportQueue;
   fetchAhead(): Promise<void>;
   /** Whatever else is kept on this shelf or in this folder goes with the team. */
   shelf: Shelf;
@@ -42,6 +44,10 @@ export async function openTeamData(context: UserContext, teamId: string): Promis
     nowMs,
     calls: teamRecordCalls(api, senderId, teamId),
     uploads: createUploads({ teamId, api, book, files }),
+    imports: await openImportQueue(
+      { ...context, teamId, book, files, closed },
+      shelf.within('imports'),
+    ),
     fetchAhead: createFetchAhead(book, files),
     async erase() {
       lifetime.abort();

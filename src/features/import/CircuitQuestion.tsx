@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/ui';
+import type { Answers, ImportJob } from '../../services/imports/importJob';
+import { CircuitSheet } from './CircuitSheet';
+import { trackOfJob } from './runTrack';
+import { useAddCircuit } from './useAddCircuit';
+
+interface Props {
+  job: ImportJob;
+  isUnlisted: boolean;
+  onAnswer: (answers: Partial<Answers>) => void;
+}
+
+export function CircuitQuestion({ job, isUnlisted, onAnswer }: Props): ReactElement {
+  const [picking, setPicking] = useState(false);
+  const addCircuit = useAddCircuit();
+  const track = trackOfJob(job);
+  const choose = (circuitId: string | null): void =>
+    onAnswer({ assignment: job.assignment && { ...job.assignment, circuitId } });
+
+  return (
+    <>
+      {isUnlisted && (
+        <Button icon="add" label="Add this circuit" onPress={() => choose(addCircuit(track))} />
+      )}
+      <Button
+        variant={isUnlisted ? 'plain' : 'quiet'}
+        label="Choose circuit"
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <CircuitSheet track={track} onChoose={choose} onClose={() => setPicking(false)} />
+      )}
+    </>
+  );
+}

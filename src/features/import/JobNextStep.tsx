@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Button, FailureNotice } from '../../components/ui';
+import { useAnswerJobs } from '../../hooks/imports/useImportActions';
+import type { Answers, ImportJob } from '../../services/imports/importJob';
+import type { Question } from '../../services/imports/questions';
+import { CircuitQuestion } from './CircuitQuestion';
+import { DiscardJobSheet } from './DiscardJobSheet';
+import { RunDateSheet } from './RunDateSheet';
+
+interface Props {
+  job: ImportJob;
+  question: Question | null;
+}
+
+/** The buttons that get a failed or waiting import going again. */
+export function JobNextStep({ job, question }: Props): ReactElement {
+  const navigation = useNavigation();
+  const answering = useAnswerJobs();
+  const [sheet, setSheet] = useState<'date' | 'discard' | null>(null);
+  const answer = (answers: Partial<Answers>): void =>
+    answering.mutate({ jobIds: [job.id], ...answers });
+  const asked = job.failure ? null : question;
+
+  return (
+    <>
+      <FailureNotice error={answering.error} />
+      {job.failure && !job.failure.isBadFile && (
+        <Button icon="refresh" label="Retry" onPress={() => answer({})} />
+      )}
+      {asked?.kind === 'assignment' && (
+        <Button
+          label="Assign run"
+          onPress={() => navigation.navigate('AssignRun', { jobId: job.id })}
+        />
+      )}
+      {asked?.kind === 'date' && <Button label="Enter date" onPress={() => setSheet('date')} />}
+      {asked?.kind === 'circuit' && (
+        <CircuitQuestion job={job} isUnlisted={asked.isUnlisted} onAnswer={answer} />
+      )}
+      {asked?.kind === 'overlap' && (
+        <Button label="Import anyway" onPress={() => answer({ isOverlapAccepted: true })} />
+      )}
+      {(asked?.kind === 'overlap' || job.failure?.isBadFile) && (
+        <Button variant="danger" label="Discard" onPress={() => setSheet('discard')} />
+      )}
+      {sheet === 'date' && <RunDateSheet job={job} onClose={() => setSheet(null)} />}
+      {sheet === 'discard' && <DiscardJobSheet job={job} onClose={() => setSheet(null)} />}
+    </>
+  );
+}

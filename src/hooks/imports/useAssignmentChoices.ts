@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Driver } from '../../../domain/records/driver';
+import type { Vehicle } from '../../../domain/records/garage';
+import type { Setup } from '../../../domain/records/setup';
+import { inNameOrder } from '../../circuits/browse';
+import { engineName } from '../../services/garage/engines';
+import { setupsOf } from '../../services/garage/setupVersions';
+import type { Records } from '../../services/records/records';
+import { useTeamRecords } from '../records/useRecords';
+
+export interface AssignmentChoices {
+  drivers: Driver[];
+  /** Retired ones included. */
+  karts: Vehicle[];
+  engines: { id: string; name: string }[];
+}
+
+function choicesOf(records: Records): AssignmentChoices {
+  const engines = records.list('engine').map((one) => ({ id: one.id, name: engineName(one) }));
+  return {
+    drivers: inNameOrder(records.list('driver')),
+    karts: inNameOrder(records.list('vehicle')),
+    engines: inNameOrder(engines),
+  };
+}
+
+export function useAssignmentChoices(): UseQueryResult<AssignmentChoices> {
+  return useTeamRecords(choicesOf);
+}
+
+/** Newest first. */
+export function useSetupChoices(vehicleId: string): Setup[] {
+  return useTeamRecords((records) => setupsOf(records, vehicleId).reverse()).data ?? [];
+}

@@ -1,0 +1,40 @@
+import { useCallback } from 'react';
+import type { Position } from '../../../domain/records/circuit';
+import type { Circuit } from '../../circuits/circuit';
+import { searchCircuits } from '../../circuits/search';
+import { circuitName, teamCircuits } from '../../services/circuits/teamCircuits';
+import { suggestCircuits, type CircuitSuggestion } from '../../services/imports/circuitSuggestions';
+import { circuitAtAll, circuitExists } from '../../services/imports/runCircuit';
+import type { Records } from '../../services/records/records';
+import { usePersonalRecords, useTeamRecords } from '../records/useRecords';
+
+function favoriteIdsOf(records: Records): string[] {
+  return records.list('favorite').map(({ circuitId }) => circuitId);
+}
+
+/** Null too for a circuit that the user set out to add, and didn't. */
+export function useChosenCircuitName(circuitId: string | null): string | null {
+  const { data } = useTeamRecords((records) =>
+    circuitExists(records, circuitId) ? circuitName(records, circuitId) : null,
+  );
+  return data ?? null;
+}
+
+/** The one circuit that all of these positions are at, if there is one. */
+export function useCircuitAt(positions: (Position | null)[]): Circuit | null {
+  return useTeamRecords((records) => circuitAtAll(records, positions)).data ?? null;
+}
+
+export function useCircuitSuggestions(position: Position | null): CircuitSuggestion[] {
+  const favoriteIds = usePersonalRecords(favoriteIdsOf).data;
+  const select = useCallback(
+    (records: Records) => suggestCircuits(records, favoriteIds ?? [], position),
+    [favoriteIds, position],
+  );
+  return useTeamRecords(select).data ?? [];
+}
+
+export function useCircuitSearch(query: string): Circuit[] {
+  const circuits = useTeamRecords(teamCircuits).data ?? [];
+  return query === '' ? [] : searchCircuits(circuits, query);
+}

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Logger } from '../../../domain/records/logger';
+import { inNameOrder } from '../../circuits/browse';
+import type { Records } from '../../services/records/records';
+import { useTeamRecords } from '../records/useRecords';
+
+export interface LoggerEntry {
+  logger: Logger;
+  isPending: boolean;
+}
+
+function entriesOf(records: Records): LoggerEntry[] {
+  return inNameOrder(records.list('logger')).map((logger) => ({
+    logger,
+    isPending: records.isPending('logger', logger.id),
+  }));
+}
+
+export function useLoggers(): UseQueryResult<LoggerEntry[]> {
+  return useTeamRecords(entriesOf);
+}
+
+export function useLogger(loggerId: string): UseQueryResult<Logger | null> {
+  return useTeamRecords((records) => records.get('logger', loggerId) ?? null);
+}

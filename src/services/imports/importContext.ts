@@ -1,0 +1,29 @@
+import type { User } from '../../../domain/accounts';
+import { Failure } from '../../lib/errors';
+import type { RecordFiles } from '../files/recordFiles';
+import type { RecordBook } from '../records/recordBook';
+import type { Services } from '../services';
+import type { InTurn } from '../turns';
+import type { JobStore } from './jobStore';
+
+/** What saving a session to a team takes. */
+export interface TeamContext {
+  teamId: string;
+  user: User;
+  services: Services;
+  book: RecordBook;
+  files: RecordFiles;
+  closed: AbortSignal;
+  nowMs: () => number;
+}
+
+export interface ImportContext extends TeamContext {
+  jobs: JobStore;
+  /** Adding, saving and discarding take turns, since each decides who owns a job's files. */
+  inTurn: InTurn;
+}
+
+/** Ends the work on a job that has been discarded, or whose team has left the phone. */
+export function stopIfUnwanted({ jobs, closed }: ImportContext, jobId: string): void {
+  if (closed.aborted || !jobs.find(jobId)) throw new Failure('refused', 'The import was stopped.');
+}
