@@ -1,6 +1,20 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../features/shell/Screen';
+import { HomeHeader } from '../../features/home/HomeHeader';
+import { ProgressLink } from '../../features/home/ProgressLink';
+import { RecentSessions } from '../../features/home/RecentSessions';
+import { ServiceDue } from '../../features/service/ServiceDue';
+import { NavyScreen } from '../../features/shell/NavyScreen';
+import { useToday } from '../../hooks/sessions/useToday';
+import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 
 export function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+  // Turns Saturday's "Today" into "Yesterday" on Sunday morning.
+  useToday();
+  return (
+    <NavyScreen header={<HomeHeader />} refresh={usePullToRefresh()}>
+      <ProgressLink />
+      <RecentSessions />
+      <ServiceDue />
+    </NavyScreen>
+  );
 }

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
+import { QueryView } from '../../components/ui';
+import { SessionList } from '../../features/sessions/SessionList';
 import { Screen } from '../../features/shell/Screen';
+import { useTeamSessions } from '../../hooks/sessions/useSessionList';
 
 export function SessionsScreen(): ReactElement {
-  return <Screen title="Sessions">{null}</Screen>;
+  const query = useTeamSessions();
+  return (
+    <Screen title="Sessions">
+      <QueryView query={query} wholePage>
+        {(teamSessions) => <SessionList {...teamSessions} />}
+      </QueryView>
+    </Screen>
+  );
 }

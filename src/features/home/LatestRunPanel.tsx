@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Pill, Text, Touchable } from '../../components/ui';
+import type { LatestRun } from '../../services/sessions/latestRun';
+import { space } from '../../theme/tokens';
+import { latestRunWording } from './latestRunWording';
+
+export function LatestRunPanel({ run }: { run: LatestRun }): ReactElement {
+  const navigation = useNavigation();
+  const { when, time, standing } = latestRunWording(run);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Session', { sessionId: run.session.id })}
+      style={styles.panel}
+    >
+      <View style={styles.sideBySide}>
+        <View style={styles.words}>
+          <Text variant="label" color="softOnHeader">
+            {when}
+          </Text>
+          <Text variant="display" color="onHeader" tabular>
+            {time}
+          </Text>
+          {standing?.isNewBest && <Pill tone="best" label={standing.text} />}
+          {standing && !standing.isNewBest && (
+            <Text variant="label" color="softOnHeader">
+              {standing.text}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View style={styles.sideBySide}>
+        <View style={styles.words}>
+          <Text color="onHeader" medium>
+            {run.driver?.name}
+          </Text>
+          <Text variant="label" color="softOnHeader">
+            {run.circuitName}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" color="softOnHeader" size={20} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, alignItems: 'flex-start' },
+});

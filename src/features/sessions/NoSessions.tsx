@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button, Prompt } from '../../components/ui';
+import { useMayWrite } from '../../hooks/teams/useTeam';
+
+export function NoSessions(): ReactElement {
+  const mayImport = useMayWrite('session');
+  const navigation = useNavigation();
+  const openImport = (): void => navigation.navigate('Loggers');
+
+  if (!mayImport) {
+    return (
+      <Prompt
+        icon="stopwatch-outline"
+        title="No sessions yet"
+        message="Runs show here once the owner or a mechanic has imported them."
+      />
+    );
+  }
+  return (
+    <Prompt
+      icon="stopwatch-outline"
+      title="Import your first session"
+      message="Take a run off your logger, or from a file on this phone. It needs no internet."
+    >
+      <Button variant="filled" icon="download-outline" label="Import" onPress={openImport} />
+    </Prompt>
+  );
+}

@@ -1,0 +1,35 @@
+import { ascending, least } from 'd3-array';
+import type { Lap, Session } from '../../../domain/records/session';
+import { isValidLap } from '../records/lapValidity';
+import type { Records } from '../records/records';
+
+export interface SessionLap {
+  session: Session;
+  lap: Lap;
+}
+
+/** An out-lap or in-lap doesn't go round, so it is never the best, even when marked valid. */
+export function bestLapAmong(records: Records, laps: readonly Lap[]): Lap | undefined {
+  return least(
+    laps.filter((lap) => lap.kind === 'full' && isValidLap(records, lap)),
+    (a, b) => a.timeMs - b.timeMs || a.number - b.number,
+  );
+}
+
+/** The session's fastest valid lap, with or without samples. */
+export function bestLap(records: Records, sessionId: string): Lap | undefined {
+  return bestLapAmong(records, records.where('lap', 'sessionId', sessionId));
+}
+
+/** Each session with its best lap, in the same order, less those that have none. */
+export function withBestLaps(records: Records, sessions: readonly Session[]): SessionLap[] {
+  return sessions.flatMap((session) => {
+    const lap = bestLap(records, session.id);
+    return lap ? { session, lap } : [];
+  });
+}
+
+/** As on a timing sheet, of two equal times the one set first leads. */
+export function fastestFirst(a: SessionLap, b: SessionLap): number {
+  return a.lap.timeMs - b.lap.timeMs || ascending(a.session.startedAt, b.session.startedAt);
+}
