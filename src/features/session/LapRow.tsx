@@ -23,12 +23,12 @@ export const LapRow = memo(function LapRow({
 }: Props): ReactElement {
   const mayJudge = useMayWrite('lapValidity');
   const setValidity = useSetLapValidity();
-  const { lap, isValid } = line;
+  const { lap, isValid, canBeCharted } = line;
 
   return (
     <>
       <View style={styles.row}>
-        {lap.kind === 'full' && lap.sampleKey !== null ? (
+        {canBeCharted ? (
           <Touchable
             role="checkbox"
             aria-label={spokenLap(line)}

@@ -1,17 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Prompt, Row, RowGroup, Text } from '../../components/ui';
+import { Row, RowGroup, Text } from '../../components/ui';
+import type { DebriefState } from '../../hooks/debrief/useDebrief';
 import { MOST_SELECTED_LAPS, type LapSelection } from '../../hooks/session/useLapSelection';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
 import { space } from '../../theme/tokens';
-import { versionName } from '../setups/setupWording';
+import { DebriefCard } from '../debrief/DebriefCard';
+import { SessionStatusNotice, SessionStatusPill } from '../import/SessionStatus';
 import { LapTable } from './LapTable';
+import { SetupRow } from './SetupRow';
 
 interface Props {
   detail: SessionDetail;
   selection: LapSelection;
-  debrief: ReactNode;
+  debrief: DebriefState;
+}
+
+function TableTitle({ withHint }: { withHint: boolean }): ReactElement {
+  return (
+    <View style={styles.title}>
+      <Text variant="heading" role="heading">
+        Lap times
+      </Text>
+      {withHint && (
+        <Text variant="label" color="soft">
+          Select up to {MOST_SELECTED_LAPS} to compare
+        </Text>
+      )}
+    </View>
+  );
 }
 
 export function LapsPage({ detail, selection, debrief }: Props): ReactElement {
@@ -23,29 +42,24 @@ export function LapsPage({ detail, selection, debrief }: Props): ReactElement {
       selection={selection}
       above={
         <>
-          {debrief}
-          <View style={styles.heading}>
-            <Text variant="heading" role="heading">
-              Lap times
-            </Text>
-            <Text variant="label" color="soft">
-              Select up to {MOST_SELECTED_LAPS} laps to compare
-            </Text>
-          </View>
-          {laps.length === 0 && (
-            <Card>
-              <Prompt icon="stopwatch-outline" title="No laps" />
-            </Card>
-          )}
+          <SessionStatusNotice sessionId={session.id} />
+          <DebriefCard state={debrief} />
+          {laps.length > 0 && <TableTitle withHint={laps.some((line) => line.canBeCharted)} />}
         </>
       }
       below={
         <RowGroup>
-          {setup && <Row icon="options-outline" title={versionName(setup)} subtitle="Setup used" />}
+          {setup && <SetupRow setup={setup} />}
           <Row
             icon="map-outline"
             title="Map of the whole recording"
             onPress={() => navigation.navigate('RecordingMap', { sessionId: session.id })}
+          />
+          <Row
+            icon="document-outline"
+            title={session.fileName}
+            subtitle={`${formatDistanceStrict(session.durationMs, 0)} recorded`}
+            trailing={<SessionStatusPill sessionId={session.id} />}
           />
         </RowGroup>
       }
@@ -54,5 +68,12 @@ export function LapsPage({ detail, selection, debrief }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: space.sm },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    marginTop: space.sm,
+  },
 });

@@ -2,20 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pageStyles, Segments } from '../../components/ui';
 import { formatDayAndClock, joinFacts } from '../../helpers/format';
+import { useDebrief } from '../../hooks/debrief/useDebrief';
 import { useLapSelection } from '../../hooks/session/useLapSelection';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
 import { space } from '../../theme/tokens';
 import { NotesPage } from '../notes/NotesPage';
 import { Screen } from '../shell/Screen';
+import { DetailsPage } from './DetailsPage';
 import { LapsPage } from './LapsPage';
+import { PacePage } from './PacePage';
 import { SelectionBar } from './SelectionBar';
 
-type Page = 'laps' | 'notes';
+type Page = 'laps' | 'pace' | 'notes' | 'details';
 
 export function SessionPages({ detail }: { detail: SessionDetail }): ReactElement {
   const { session, driver, circuitName, noteCount } = detail;
   const [page, setPage] = useState<Page>('laps');
   const selection = useLapSelection();
+  const debrief = useDebrief(session);
 
   return (
     <Screen
@@ -33,12 +37,16 @@ export function SessionPages({ detail }: { detail: SessionDetail }): ReactElemen
           onChange={setPage}
           options={[
             { value: 'laps', label: 'Laps' },
+            { value: 'pace', label: 'Pace' },
             { value: 'notes', label: noteCount > 0 ? `Notes (${noteCount})` : 'Notes' },
+            { value: 'details', label: 'Details' },
           ]}
         />
       </View>
-      {page === 'laps' && <LapsPage detail={detail} selection={selection} debrief={null} />}
+      {page === 'laps' && <LapsPage detail={detail} selection={selection} debrief={debrief} />}
+      {page === 'pace' && <PacePage detail={detail} debrief={debrief} />}
       {page === 'notes' && <NotesPage sessionId={session.id} />}
+      {page === 'details' && <DetailsPage detail={detail} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ function verdict({ lap, isValid }: LapLine): string {
 
 /** Why a lap is invalid or can't be charted. Empty for an ordinary lap. */
 export function lapRemark(line: LapLine): string {
-  const lacksSamples = line.lap.kind === 'full' && line.lap.sampleKey === null;
+  const lacksSamples = line.lap.kind === 'full' && !line.canBeCharted;
   return joinFacts(verdict(line), lacksSamples && 'No GPS, so it can’t be charted');
 }
 

@@ -1,30 +1,32 @@
-import { least, sort } from 'd3-array';
-import type { Lap } from '../../../domain/records/session';
+import { sort } from 'd3-array';
+import type { Lap, Session } from '../../../domain/records/session';
+import { comparableLaps } from '../circuits/referenceLap';
 import { isValidLap } from '../records/lapValidity';
 import type { Records } from '../records/records';
+import { bestLap } from '../sessions/bestLap';
 
 /** One line of a session's lap table. */
 export interface LapLine {
   lap: Lap;
   isValid: boolean;
   isBest: boolean;
+  canBeCharted: boolean;
   /** To the best lap. Null for that lap itself, and for an out-lap or in-lap. */
   deltaMs: number | null;
   /** Whether a member's verdict on the lap has yet to reach the server. */
   isPending: boolean;
 }
 
-/** In driving order. The best is the fastest valid full lap, with or without samples. */
-export function lapLines(records: Records, sessionId: string): LapLine[] {
-  const laps = sort(records.where('lap', 'sessionId', sessionId), (lap) => lap.number);
-  const best = least(
-    laps.filter((lap) => lap.kind === 'full' && isValidLap(records, lap)),
-    (lap) => lap.timeMs,
-  );
+/** In driving order. */
+export function lapLines(records: Records, session: Session): LapLine[] {
+  const laps = sort(records.where('lap', 'sessionId', session.id), (lap) => lap.number);
+  const chartable = new Set(comparableLaps(records, session));
+  const best = bestLap(records, session.id);
   return laps.map((lap) => ({
     lap,
     isValid: isValidLap(records, lap),
     isBest: lap === best,
+    canBeCharted: chartable.has(lap),
     deltaMs: best && lap !== best && lap.kind === 'full' ? lap.timeMs - best.timeMs : null,
     isPending: records.isPending('lapValidity', lap.id),
   }));

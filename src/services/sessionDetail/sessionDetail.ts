@@ -1,6 +1,6 @@
 import type { Driver } from '../../../domain/records/driver';
 import type { Engine, Vehicle } from '../../../domain/records/garage';
-import type { Session } from '../../../domain/records/session';
+import type { Conditions, Session } from '../../../domain/records/session';
 import type { Setup } from '../../../domain/records/setup';
 import { layoutName } from '../circuits/layoutName';
 import { layoutOfSession } from '../circuits/layouts';
@@ -18,7 +18,10 @@ export interface SessionDetail {
   circuitName: string;
   layoutName: string | null;
   laps: LapLine[];
+  conditions: Conditions | undefined;
+  areConditionsPending: boolean;
   noteCount: number;
+  fileCount: number;
   isLocalCopy: boolean;
 }
 
@@ -35,8 +38,11 @@ export function sessionDetail(records: Records, sessionId: string): SessionDetai
     setup: records.get('setup', session.setupId),
     circuitName: circuitName(records, session.circuitId),
     layoutName: layout && layoutName(records, layout),
-    laps: lapLines(records, sessionId),
+    laps: lapLines(records, session),
+    conditions: records.get('conditions', sessionId),
+    areConditionsPending: records.isPending('conditions', sessionId),
     noteCount: records.where('note', 'sessionId', sessionId).length,
+    fileCount: records.where('fileAsset', 'ownerId', sessionId).length,
     isLocalCopy: records.isLocalCopy('session', sessionId),
   };
 }

@@ -1,0 +1,61 @@
+import { formatDayAndClock, formatLapTime, joinFacts } from '../../helpers/format';
+import type { Obstacle } from '../../services/debrief/debriefPlan';
+import type { ReferenceUse, SessionDebrief } from '../../services/debrief/sessionDebrief';
+import { debriefHeadline } from './debriefWording';
+
+export const OBSTACLE_WORDING: Record<Obstacle, { title: string; subtitle: string }> = {
+  noLaps: {
+    title: 'No full lap',
+    subtitle: 'This recording doesn’t go from line to line, so there is nothing to compare.',
+  },
+  noGps: {
+    title: 'No GPS in these laps',
+    subtitle: 'They have times, but the debrief and the charts need the logger’s GPS.',
+  },
+  noReference: {
+    title: 'No reference yet',
+    subtitle: 'The driver’s first valid lap round this layout becomes the reference.',
+  },
+  noValidLap: {
+    title: 'No valid lap to debrief',
+    subtitle: 'The debrief shows once a lap with GPS is marked valid.',
+  },
+};
+
+const REFERENCE_PROBLEMS: Partial<Record<ReferenceUse, string>> = {
+  notOnPhone: 'The reference isn’t on this phone yet',
+  unusable: 'The reference can’t be lined up with this layout',
+};
+
+export function cardHeadline({ referenceUse, insights, findings }: SessionDebrief): string {
+  if (referenceUse === 'compared') return debriefHeadline(insights.debrief);
+
+  const hasOtherLaps = insights.possibleLap !== null;
+  if (referenceUse === 'personalBest') {
+    return hasOtherLaps
+      ? debriefHeadline(insights.debrief)
+      : 'A personal best! There is no other lap to compare it with.';
+  }
+  if (!hasOtherLaps) return 'There is no other lap to compare with.';
+  return findings.length > 0
+    ? 'Your other laps show where there is time to gain.'
+    : 'None of your other laps is clearly faster in any corner.';
+}
+
+/** Which lap the debrief is about, and what the reference is: a line each. */
+export function comparedLines({ lap, reference, referenceUse }: SessionDebrief): string[] {
+  const own = `Lap ${lap.number}: ${formatLapTime(lap.timeMs)}`;
+  if (referenceUse === 'personalBest') return [`${own}, now the reference`];
+
+  const origin =
+    reference.session.id === lap.sessionId
+      ? `Lap ${reference.lap.number}`
+      : formatDayAndClock(reference.session.startedAt);
+  return [own, joinFacts(`Reference: your best, ${formatLapTime(reference.lap.timeMs)}`, origin)];
+}
+
+/** Null when the reference could be used. */
+export function referenceProblem({ referenceUse }: SessionDebrief): string | null {
+  const problem = REFERENCE_PROBLEMS[referenceUse];
+  return problem ? `${problem}, so this goes by the session’s own laps.` : null;
+}

@@ -1,0 +1,68 @@
+import type { Lap } from '../../../domain/records/session';
+import { Failure, isFailure } from '../../lib/errors';
+import type { Finding, SessionInsights } from '../../telemetry/insights/insights';
+import { sessionInsights } from '../../telemetry/insights/sessionInsights';
+import type { LapSamples } from '../../telemetry/laps/lapSamples';
+import type { Pause } from '../../telemetry/pause';
+import type { DebriefLaps } from './debriefPlan';
+import { readLap, readLaps, type ReadSamples } from './readLaps';
+
+/** What became of the reference. Unless it is `compared`, the session's other laps are the measure. */
+export type ReferenceUse = 'compared' | 'personalBest' | 'notOnPhone' | 'unusable';
+
+export interface SessionDebrief extends DebriefLaps {
+  referenceUse: ReferenceUse;
+  insights: SessionInsights;
+  /** The lap that the findings are about. */
+  lap: Lap;
+  /** Each with the lap that it is measured against. */
+  findings: { finding: Finding; fasterLap: Lap }[];
+}
+
+type Measured = Pick<SessionDebrief, 'referenceUse' | 'insights'>;
+
+async function measure(
+  { layout, laps, reference }: DebriefLaps,
+  read: ReadSamples,
+  pause: Pause,
+): Promise<Measured> {
+  const sampled = await readLaps(laps, read, pause);
+  const against = (samples: LapSamples | null): Promise<SessionInsights> =>
+    sessionInsights({ course: layout, laps: sampled, reference: samples }, pause);
+
+  if (laps.some(({ id }) => id === reference.lap.id)) {
+    const insights = await against(null);
+    const isMeasured = insights.lapNumber === reference.lap.number;
+    return { referenceUse: isMeasured ? 'personalBest' : 'unusable', insights };
+  }
+
+  try {
+    const samples = await readLap(reference.lap, read);
+    return { referenceUse: samples ? 'compared' : 'unusable', insights: await against(samples) };
+  } catch (error) {
+    if (!(error instanceof Failure)) throw error;
+    const referenceUse = isFailure(error, 'invalid') ? 'unusable' : 'notOnPhone';
+    return { referenceUse, insights: await against(null) };
+  }
+}
+
+export async function sessionDebrief(
+  plan: DebriefLaps,
+  read: ReadSamples,
+  pause: Pause,
+): Promise<SessionDebrief> {
+  const { referenceUse, insights } = await measure(plan, read, pause);
+  const lapOf = (number: number | null): Lap =>
+    plan.laps.find((lap) => lap.number === number) ?? plan.reference.lap;
+
+  return {
+    ...plan,
+    referenceUse,
+    insights,
+    lap: lapOf(insights.lapNumber),
+    findings: insights.debrief.findings.map((finding) => ({
+      finding,
+      fasterLap: lapOf(finding.fasterLapNumber),
+    })),
+  };
+}
