@@ -29,6 +29,10 @@ function bearer(token: string | undefined): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => signal.addEventListener('abort', reject));
+}
+
 async function readBytes(response: Response, onChunk: () => void): Promise<Uint8Array> {
   const reader = response.body?.getReader();
   const chunks: Uint8Array[] = [];
@@ -62,10 +66,12 @@ export function createTransport(
     let timer: ReturnType<typeof setTimeout> | undefined = setTimeout(cut, limitMs);
     closed.addEventListener('abort', cut);
     try {
-      return await request(controller.signal, () => {
+      const result = request(controller.signal, () => {
         clearTimeout(timer);
         timer &&= setTimeout(cut, limitMs);
       });
+      // On Android, Expo's fetch never settles a body that broke off, even once it is aborted.
+      return await Promise.race([result, rejectOnAbort(controller.signal)]);
     } catch (cause) {
       if (closed.aborted) throw new Failure('signedOut');
       if (controller.signal.aborted) throw new Failure('timeout');

@@ -4,7 +4,7 @@ const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
 
 /** Background work that, once started, comes back by itself after a failure. */
-export interface Job {
+interface Job {
   /** Runs it now, or right after the run under way. */
   run(): Promise<void>;
   /** `run` for callers that don't wait. Does nothing before `start`. */

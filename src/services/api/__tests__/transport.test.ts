@@ -70,6 +70,16 @@ describe('slow connections', () => {
     expect(onFailure).toHaveBeenCalledWith(expect.objectContaining({ kind: 'timeout' }));
   });
 
+  it('times out a reply whose body never ends, even if fetch ignores the abort', async () => {
+    const fetch = async () => ({ status: 200, text: () => new Promise(() => {}) });
+    const call = transportWith({ fetch }).call(GET_TEAMS);
+    const failure = call.catch((error) => error);
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(await failure).toMatchObject({ kind: 'timeout' });
+  });
+
   it('lets an upload take minutes while it keeps moving', async () => {
     async function upload(_path, { onProgress, signal }) {
       for (let sent = 1; sent <= 8; sent++) {
