@@ -8,7 +8,7 @@ import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
 import { sessionByline } from '../session/sessionWording';
 import { PressureField } from '../setups/PressureField';
 import { FormScreen } from '../shell/FormScreen';
-import { ChipsField } from './ChipsField';
+import { SegmentsField } from './SegmentsField';
 import { PURPOSE_OPTIONS, SURFACE_OPTIONS } from './conditionsWording';
 
 export function ConditionsForm({ detail }: { detail: SessionDetail }): ReactElement {
@@ -29,8 +29,8 @@ export function ConditionsForm({ detail }: { detail: SessionDetail }): ReactElem
       submitLabel="Save conditions"
     >
       <Card>
-        <ChipsField form={form} name="purpose" label="Session type" options={PURPOSE_OPTIONS} />
-        <ChipsField form={form} name="surface" label="Track" options={SURFACE_OPTIONS} />
+        <SegmentsField form={form} name="purpose" label="Session type" options={PURPOSE_OPTIONS} />
+        <SegmentsField form={form} name="surface" label="Track" options={SURFACE_OPTIONS} />
         <NumberField
           form={form}
           name="airTemperatureC"

@@ -9,7 +9,7 @@ import { findingAdvice, findingTitle } from './debriefWording';
 import { MissingDebrief } from './MissingDebrief';
 
 /** About the card's height with three corners, so that the lap table hardly moves when it comes. */
-const USUAL_HEIGHT = 480;
+const USUAL_HEIGHT = 460;
 
 export function DebriefCard({ state }: { state: DebriefState }): ReactElement {
   const navigation = useNavigation();

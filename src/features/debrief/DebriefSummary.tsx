@@ -1,44 +1,51 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice, Text } from '../../components/ui';
+import { formatLapTime } from '../../helpers/format';
 import type { SessionDebrief } from '../../services/debrief/sessionDebrief';
 import { space } from '../../theme/tokens';
 import { CourseMap } from '../map/CourseMap';
-import { cardHeadline, comparedLines, referenceProblem } from './cardWording';
+import { cardHeadline, referenceProblem, referenceWording } from './cardWording';
 
-const MAP_HEIGHT = 148;
+const MAP_HEIGHT = 176;
+const LEAST_MAP_WIDTH = 140;
+
+function LapAgainstReference({ debrief }: { debrief: SessionDebrief }): ReactElement {
+  const { lap, referenceUse } = debrief;
+  const { gap, origin } = referenceWording(debrief);
+  return (
+    <View accessible style={styles.times}>
+      <Text variant="label" color="soft">
+        Lap {lap.number}
+      </Text>
+      <Text variant="display" tabular color={referenceUse === 'personalBest' ? 'best' : 'text'}>
+        {formatLapTime(lap.timeMs)}
+      </Text>
+      <Text variant="label" medium>
+        {gap}
+      </Text>
+      <Text variant="caption" color="soft">
+        {origin}
+      </Text>
+    </View>
+  );
+}
 
 interface Props {
   debrief: SessionDebrief;
   onOpenCorner: (corner: number) => void;
 }
 
-/** The verdict in a sentence, the laps behind it, and where its corners are. */
+/** The lap and its reference, where the named corners are, and the verdict in a sentence. */
 export function DebriefSummary({ debrief, onOpenCorner }: Props): ReactElement {
-  const { layout, findings, referenceUse } = debrief;
+  const { layout, findings } = debrief;
   const named = findings.map(({ finding }) => finding.corner);
   const problem = referenceProblem(debrief);
 
   return (
-    <View style={styles.summary}>
-      <View style={styles.words}>
-        <Text
-          variant="heading"
-          role="heading"
-          color={referenceUse === 'personalBest' ? 'best' : 'text'}
-        >
-          {cardHeadline(debrief)}
-        </Text>
-        <View>
-          {comparedLines(debrief).map((line) => (
-            <Text key={line} variant="label" color="soft">
-              {line}
-            </Text>
-          ))}
-        </View>
-        {problem !== null && <Notice tone="warning" message={problem} />}
-      </View>
-      {named.length > 0 && (
+    <View>
+      <View style={styles.top}>
+        <LapAgainstReference debrief={debrief} />
         <View style={styles.map}>
           <CourseMap
             label="Map of the corners to work on"
@@ -50,14 +57,19 @@ export function DebriefSummary({ debrief, onOpenCorner }: Props): ReactElement {
             onTapCorner={onOpenCorner}
           />
         </View>
-      )}
+      </View>
+      <View style={styles.verdict}>
+        {problem !== null && <Notice tone="warning" message={problem} />}
+        <Text role="heading">{cardHeadline(debrief)}</Text>
+      </View>
     </View>
   );
 }
 
-// The map stands beside the words where both fit, and else under them.
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: space.lg },
-  words: { flexGrow: 1, flexBasis: 260, gap: space.xs },
-  map: { flexGrow: 1, flexBasis: 220 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  times: { paddingLeft: space.lg, paddingVertical: space.lg },
+  // With large text the map goes under the times.
+  map: { flexGrow: 1, flexBasis: LEAST_MAP_WIDTH },
+  verdict: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

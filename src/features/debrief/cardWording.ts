@@ -1,4 +1,4 @@
-import { formatDayAndClock, formatLapTime, joinFacts } from '../../helpers/format';
+import { formatDayAndClock, formatDelta, formatLapTime } from '../../helpers/format';
 import type { Obstacle } from '../../services/debrief/debriefPlan';
 import type { ReferenceUse, SessionDebrief } from '../../services/debrief/sessionDebrief';
 import { debriefHeadline } from './debriefWording';
@@ -42,16 +42,22 @@ export function cardHeadline({ referenceUse, insights, findings }: SessionDebrie
     : 'None of your other laps is clearly faster in any corner.';
 }
 
-/** Which lap the debrief is about, and what the reference is: a line each. */
-export function comparedLines({ lap, reference, referenceUse }: SessionDebrief): string[] {
-  const own = `Lap ${lap.number}: ${formatLapTime(lap.timeMs)}`;
-  if (referenceUse === 'personalBest') return [`${own}, now the reference`];
+/** "+0.520 to your best", and under it which lap that is. */
+export function referenceWording({ lap, reference }: SessionDebrief): {
+  gap: string;
+  origin: string;
+} {
+  if (reference.lap.id === lap.id)
+    return { gap: 'Your best here', origin: 'This is the reference' };
 
-  const origin =
+  const when =
     reference.session.id === lap.sessionId
       ? `Lap ${reference.lap.number}`
       : formatDayAndClock(reference.session.startedAt);
-  return [own, joinFacts(`Reference: your best, ${formatLapTime(reference.lap.timeMs)}`, origin)];
+  return {
+    gap: `${formatDelta(lap.timeMs - reference.lap.timeMs)} to your best`,
+    origin: `Reference ${formatLapTime(reference.lap.timeMs)}\n${when}`,
+  };
 }
 
 /** Null when the reference could be used. */

@@ -2,17 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components/ui';
 import type { LapLine } from '../../services/sessionDetail/lapLines';
-import type { VariedCorner } from '../../telemetry/insights/insights';
 import { space } from '../../theme/tokens';
 import { LapTimeChart } from './LapTimeChart';
-import { consistencyFigures, formatDeviation } from './paceWording';
+import { consistencyFigures } from './paceWording';
 
-interface Props {
-  laps: LapLine[];
-  mostVaried: VariedCorner | null;
-}
-
-export function ConsistencyCard({ laps, mostVaried }: Props): ReactElement {
+/** It goes by the lap times alone, so it also shows without GPS. */
+export function ConsistencyCard({ laps }: { laps: LapLine[] }): ReactElement {
   const validLaps = laps.filter(({ lap, isValid }) => isValid && lap.kind === 'full');
   const figures = consistencyFigures(validLaps.map(({ lap }) => lap.timeMs));
   if (figures.length === 0) {
@@ -38,12 +33,6 @@ export function ConsistencyCard({ laps, mostVaried }: Props): ReactElement {
         ))}
       </View>
       <LapTimeChart laps={validLaps} />
-      {mostVaried && (
-        <Text>
-          Turn {mostVaried.corner} varies most: {formatDeviation(mostVaried.spreadMs)} from lap to
-          lap.
-        </Text>
-      )}
     </Card>
   );
 }

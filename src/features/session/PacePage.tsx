@@ -1,15 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { sort } from 'd3-array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, ScrollBody, Text } from '../../components/ui';
+import { Card, Row, RowGroup, ScrollBody, Text } from '../../components/ui';
 import { formatLapTime } from '../../helpers/format';
 import type { DebriefState } from '../../hooks/debrief/useDebrief';
+import { MOST_SELECTED_LAPS } from '../../hooks/session/useLapSelection';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import type { SessionDebrief } from '../../services/debrief/sessionDebrief';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
 import type { PossibleLap } from '../../telemetry/insights/insights';
 import { MissingDebrief } from '../debrief/MissingDebrief';
 import { ConsistencyCard } from './ConsistencyCard';
 import { GearingCard } from './GearingCard';
-import { possibleLapSentence } from './paceWording';
+import { formatDeviation, possibleLapSentence } from './paceWording';
 
 const POSSIBLE_LAP_HEIGHT = 118;
 
@@ -31,6 +35,25 @@ function PossibleLapCard({ possibleLap }: { possibleLap: PossibleLap }): ReactEl
   );
 }
 
+/** Opens the session's quickest laps at that corner. */
+function VariedCornerRow({ debrief }: { debrief: SessionDebrief }): ReactElement | null {
+  const navigation = useNavigation();
+  if (!debrief.insights.mostVariedCorner) return null;
+
+  const { corner, spreadMs } = debrief.insights.mostVariedCorner;
+  const quickest = sort(debrief.laps, (lap) => lap.timeMs).slice(0, MOST_SELECTED_LAPS);
+  const lapIds = quickest.map((lap) => lap.id);
+  return (
+    <RowGroup>
+      <Row
+        title={`Turn ${corner} varies most`}
+        subtitle={`${formatDeviation(spreadMs)} from lap to lap`}
+        onPress={() => navigation.navigate('Analysis', { lapIds, corner })}
+      />
+    </RowGroup>
+  );
+}
+
 export function PacePage({
   detail,
   debrief,
@@ -40,13 +63,15 @@ export function PacePage({
 }): ReactElement {
   const refresh = usePullToRefresh();
   const { laps, kart, setup } = detail;
-  const insights = debrief.query.data?.insights;
+  const measured = debrief.query.data;
+  const insights = measured?.insights;
 
   return (
     <ScrollBody refresh={refresh}>
       {!insights && <MissingDebrief state={debrief} loadingHeight={POSSIBLE_LAP_HEIGHT} />}
       {insights?.possibleLap && <PossibleLapCard possibleLap={insights.possibleLap} />}
-      <ConsistencyCard laps={laps} mostVaried={insights?.mostVariedCorner ?? null} />
+      <ConsistencyCard laps={laps} />
+      {measured && <VariedCornerRow debrief={measured} />}
       {insights?.revs && !kart?.hasGearbox && (
         <GearingCard revs={insights.revs} gearing={setup?.gearing ?? ''} />
       )}
