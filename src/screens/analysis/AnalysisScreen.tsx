@@ -1,6 +1,31 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { LapAnalysis } from '../../features/analysis/LapAnalysis';
+import { SetupsButton } from '../../features/analysis/SetupsButton';
+import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
+import { joinFacts } from '../../helpers/format';
+import { useSelection } from '../../hooks/analysis/useSelection';
+import type { ScreenProps } from '../../navigation/routes';
+import type { ReferenceChoice } from '../../services/analysis/selection';
 
-export function AnalysisScreen(): ReactElement {
-  return <Screen title="Analysis">{null}</Screen>;
+export function AnalysisScreen({ route }: ScreenProps<'Analysis'>): ReactElement {
+  const { lapIds, referenceLapId, corner } = route.params;
+  const [choice, setChoice] = useState<ReferenceChoice | null>(
+    referenceLapId === undefined ? null : { kind: 'lap', lapId: referenceLapId },
+  );
+
+  return (
+    <RecordScreen subject="Session" query={useSelection(lapIds, choice)}>
+      {(selection) => (
+        <Screen
+          wide
+          title="Analysis"
+          subtitle={joinFacts(selection.laps[0].driverName, selection.circuitName)}
+          actions={<SetupsButton selection={selection} />}
+        >
+          <LapAnalysis selection={selection} firstCorner={corner} onChooseReference={setChoice} />
+        </Screen>
+      )}
+    </RecordScreen>
+  );
 }

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Notice, Text } from '../../components/ui';
+import { formatDelta, formatLapTime, joinFacts } from '../../helpers/format';
+import type { ReferenceChoice, Selection } from '../../services/analysis/selection';
+import { space } from '../../theme/tokens';
+import { toneOfDelta } from '../charts/readings';
+import { LapCard } from './LapCard';
+import { ReferenceCard } from './reference/ReferenceCard';
+import type { Bench } from './useWorkbench';
+
+interface Props {
+  bench: Bench;
+  selection: Selection;
+  onChooseReference: (choice: ReferenceChoice) => void;
+}
+
+/** The reference and the laps. Tapping a lap makes it the one that the map and the table show. */
+export function LapStrip({ bench, selection, onChooseReference }: Props): ReactElement {
+  const { traces, focus, setFocusId, rival } = bench;
+  const laps = traces.filter(({ isReference }) => !isReference);
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.strip}
+      >
+        <ReferenceCard bench={bench} selection={selection} onChoose={onChooseReference} />
+        {laps.map((trace) => {
+          const time = formatLapTime(trace.lap.lapTimeMs);
+          const gapMs = rival && trace.lap.lapTimeMs - rival.lap.lapTimeMs;
+          return (
+            <LapCard
+              key={trace.id}
+              title={trace.name}
+              spokenLabel={joinFacts(trace.name, time, gapMs !== null && formatDelta(gapMs))}
+              trace={trace}
+              isChosen={trace === focus}
+              onPress={() => setFocusId(trace.id)}
+            >
+              <Text medium tabular>
+                {time}
+              </Text>
+              {gapMs !== null && (
+                <Text variant="caption" medium tabular color={toneOfDelta(gapMs)}>
+                  {formatDelta(gapMs)}
+                </Text>
+              )}
+            </LapCard>
+          );
+        })}
+      </ScrollView>
+      {laps.length === 0 && (
+        <Notice message="This lap is the reference itself. Tap it to compare with another." />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 1, gap: space.sm },
+});

@@ -1,0 +1,120 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Segments, usePageScroll, type Option } from '../../components/ui';
+import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { useTheme } from '../../theme/ThemeProvider';
+import { size, space } from '../../theme/tokens';
+
+/** Holds the map's three buttons and its legend. */
+const LEAST_MAP_HEIGHT = 172;
+
+/** In a lower window the map scrolls away with the corner table, which would have no room else. */
+const LEAST_HEIGHT_TO_PIN_MAP = 600;
+
+const TABS: Option<'charts' | 'corners'>[] = [
+  { value: 'charts', label: 'Charts' },
+  { value: 'corners', label: 'Corners' },
+];
+
+type Parts = Record<'laps' | 'viewPicker' | 'charts' | 'map' | 'corners', ReactNode>;
+
+interface Props extends Parts {
+  isMapEnlarged: boolean;
+  replay: ReactNode;
+  zoom: ReactNode;
+}
+
+/** Arranges Analysis for the window. The replay and zoom controls never scroll out of reach. */
+export function WorkbenchLayout({ isMapEnlarged, replay, zoom, ...parts }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= size.tabletWidth || width > height;
+  const Body = isWide ? SideBySide : Stacked;
+
+  return (
+    <>
+      <View style={styles.body}>
+        {isMapEnlarged ? <View style={styles.enlarged}>{parts.map}</View> : <Body {...parts} />}
+      </View>
+      <View
+        style={[styles.controls, isWide && styles.controlsInRow, { borderColor: colors.hairline }]}
+      >
+        <View style={isWide && styles.side}>{zoom}</View>
+        <View style={isWide && styles.fill}>{replay}</View>
+      </View>
+    </>
+  );
+}
+
+function Stacked({ laps, viewPicker, charts, map, corners }: Parts): ReactElement {
+  const { height } = useWindowDimensions();
+  const [tab, setTab] = useState(TABS[0].value);
+  return (
+    <View style={styles.column}>
+      <View style={{ height: Math.max(LEAST_MAP_HEIGHT, height * 0.27) }}>{map}</View>
+      <Pane>
+        {laps}
+        <View style={styles.row}>
+          <View style={styles.tabs}>
+            <Segments role="tab" label="Show" options={TABS} value={tab} onChange={setTab} />
+          </View>
+          <View style={styles.viewPicker}>{viewPicker}</View>
+        </View>
+        {tab === 'charts' ? charts : corners}
+      </Pane>
+    </View>
+  );
+}
+
+function SideBySide({ laps, viewPicker, charts, map, corners }: Parts): ReactElement {
+  const { height } = useWindowDimensions();
+  const isMapPinned = height >= LEAST_HEIGHT_TO_PIN_MAP;
+  return (
+    <View style={[styles.fill, styles.row]}>
+      <Pane>
+        <View style={styles.row}>
+          <View style={styles.column}>{laps}</View>
+          <View style={styles.viewPicker}>{viewPicker}</View>
+        </View>
+        {charts}
+      </Pane>
+      <View style={styles.side}>
+        {isMapPinned && <View style={styles.fill}>{map}</View>}
+        <Pane>
+          {!isMapPinned && <View style={{ height: height * 0.55 }}>{map}</View>}
+          {corners}
+        </Pane>
+      </View>
+    </View>
+  );
+}
+
+function Pane({ children }: { children: ReactNode }): ReactElement {
+  const { refreshControl } = usePageScroll(usePullToRefresh());
+  return (
+    <View style={styles.fill}>
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.pane}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { flex: 1, paddingHorizontal: space.md },
+  enlarged: { flex: 1, paddingBottom: space.sm },
+  column: { flex: 1, gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
+  side: { width: '42%', minWidth: 320, gap: space.sm },
+  pane: { gap: space.sm, paddingBottom: space.md },
+  tabs: { flexGrow: 1 },
+  viewPicker: { maxWidth: '50%' },
+  controls: { borderTopWidth: size.hairline, paddingHorizontal: space.md, paddingBottom: space.sm },
+  controlsInRow: {
+    flexDirection: 'row-reverse',
+    gap: space.sm,
+    paddingTop: space.xs,
+    paddingBottom: space.xs,
+  },
+});

@@ -1,0 +1,115 @@
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/ui';
+import type { Point } from '../../../telemetry/geo';
+import { cornerNear, CourseMarks } from '../../map/CourseMarks';
+import { MapButton, MapButtons } from '../../map/MapButtons';
+import { MapFrame } from '../../map/MapFrame';
+import { Marker } from '../../map/Marker';
+import { areaOf, planeOf } from '../../map/projection';
+import { usePlaceOn } from '../../map/usePlaceOn';
+import type { Bench } from '../useWorkbench';
+import type { Colouring } from './colouring';
+import { ColouringButton } from './ColouringButton';
+import { LapLines } from './LapLines';
+import { MapLegend } from './MapLegend';
+import { mappedLap, pointsIn } from './mappedLap';
+
+export interface MapOptions {
+  colouring: Colouring;
+  isFollowing: boolean;
+  isEnlarged: boolean;
+}
+
+interface Props {
+  bench: Bench;
+  options: MapOptions;
+  onChange: (options: MapOptions) => void;
+}
+
+export function LapMap({ bench, options, onChange }: Props): ReactElement {
+  const { analysis, traces, rival, clockMs } = bench;
+  const { path: loop, startLine, corners } = analysis.course;
+  const { isFollowing, isEnlarged } = options;
+  const colouring = options.colouring === 'time' && !rival ? 'speed' : options.colouring;
+  // During a pinch on the charts, the map catches up when there is time.
+  const { span, corner, isWholeLap, toCorner } = useDeferredValue(bench.zoom);
+
+  const laps = useMemo(
+    () => traces.map((trace) => mappedLap(trace, planeOf(loop))),
+    [traces, loop],
+  );
+  const focus = laps[traces.indexOf(bench.focus)];
+  const area = useMemo(() => areaOf(laps.flatMap(({ points }) => points)), [laps]);
+  const inView = useMemo(
+    () => (isWholeLap ? area : areaOf(pointsIn(focus, span))),
+    [isWholeLap, area, focus, span],
+  );
+  const place = usePlaceOn(focus.journey, clockMs);
+
+  function tap(point: Point, dpPerM: number): void {
+    const tapped = cornerNear({ loop, corners }, point, dpPerM);
+    if (tapped) toCorner(tapped.n);
+  }
+
+  return (
+    <Card flush style={styles.card}>
+      <MapFrame
+        label={`Map of ${focus.trace.name}`}
+        area={area}
+        focus={inView}
+        follow={isFollowing ? place : undefined}
+        zoomable
+        zoomButtons={isEnlarged}
+        onTap={tap}
+        draw={(canvas) => (
+          <>
+            <LapLines canvas={canvas} laps={laps} focus={focus} colouring={colouring} />
+            <CourseMarks
+              canvas={canvas}
+              loop={loop}
+              startLine={startLine}
+              corners={corners}
+              highlighted={corner && [corner.n]}
+            />
+          </>
+        )}
+        markers={(camera) =>
+          [...laps.filter((lap) => lap !== focus), focus].map(({ trace, journey }) => (
+            <Marker
+              key={trace.id}
+              journey={journey}
+              clockMs={clockMs}
+              camera={camera}
+              color={trace.color}
+              initial={trace.initial}
+            />
+          ))
+        }
+      />
+      <MapLegend bench={bench} colouring={colouring} />
+      <MapButtons side="right">
+        <MapButton
+          icon={isEnlarged ? 'contract' : 'expand'}
+          label={isEnlarged ? 'Shrink map' : 'Enlarge map'}
+          onPress={() => onChange({ ...options, isEnlarged: !isEnlarged })}
+        />
+        <ColouringButton
+          value={colouring}
+          hasReference={rival !== null}
+          onChange={(chosen) => onChange({ ...options, colouring: chosen })}
+        />
+        <MapButton
+          icon="locate"
+          label="Follow the kart"
+          isOn={isFollowing}
+          onPress={() => onChange({ ...options, isFollowing: !isFollowing })}
+        />
+      </MapButtons>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../components/ui';
+import { formatLapTime, joinFacts } from '../../../helpers/format';
+import type { ReferenceChoice, Selection } from '../../../services/analysis/selection';
+import { LapCard } from '../LapCard';
+import type { Bench } from '../useWorkbench';
+import { ReferenceSheet } from './ReferenceSheet';
+import { originOf } from './referenceWording';
+
+interface Props {
+  bench: Bench;
+  selection: Selection;
+  onChoose: (choice: ReferenceChoice) => void;
+}
+
+export function ReferenceCard({ bench, selection, onChoose }: Props): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
+  const { reference } = bench.analysis;
+  const time = reference ? formatLapTime(reference.lap.timeMs) : 'No reference yet';
+  const lapName = reference && `Lap ${reference.lap.number}`;
+  const origin = reference && originOf(reference, selection.laps[0].session);
+
+  return (
+    <>
+      <LapCard
+        title={joinFacts('Reference', lapName)}
+        spokenLabel={`Reference: ${joinFacts(time, lapName, origin)}`}
+        trace={bench.traces.find(({ isReference }) => isReference)}
+        onPress={() => setIsPicking(true)}
+      >
+        <Text medium tabular>
+          {time}
+        </Text>
+        {Boolean(origin) && (
+          <Text variant="caption" color="soft" numberOfLines={1} style={styles.origin}>
+            {origin}
+          </Text>
+        )}
+      </LapCard>
+      {isPicking && (
+        <ReferenceSheet
+          selection={selection}
+          onChoose={onChoose}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Leaves room for a lap's card beside it on a phone.
+  origin: { maxWidth: 112 },
+});

@@ -1,0 +1,17 @@
+import { CHANNELS, type ChannelInfo } from '../../telemetry/channels';
+import type { Trace } from './trace';
+
+/** Every channel that one of these laps has. The first lap that has one gives its name and unit. */
+export function channelsOf(traces: Trace[]): ChannelInfo[] {
+  const sensors = traces.flatMap(({ lap }) => lap.samples.channels);
+  return [CHANNELS.speed, CHANNELS.lonG, CHANNELS.latG, ...sensors]
+    .filter(({ key }, index, all) => all.findIndex((other) => other.key === key) === index)
+    .map(({ key, name, unit }) => ({ key, name, unit }));
+}
+
+/** A view can name a sensor of another logger, of which only the key is known here. */
+export function channelNamed(key: string, available: ChannelInfo[]): ChannelInfo {
+  const known = [...available, ...Object.values(CHANNELS)].find((channel) => channel.key === key);
+  const sensor = key.replace(/^custom:/, '');
+  return known ?? { key, name: sensor.charAt(0).toUpperCase() + sensor.slice(1), unit: '' };
+}
