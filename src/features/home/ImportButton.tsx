@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
+import { useOpenImport } from '../import/useOpenImport';
 
 /** Pale blue, because the light theme's accent has a contrast of only 2.8:1 on the navy. */
 export function ImportButton(): ReactElement {
   const { colors } = useTheme();
-  const navigation = useNavigation();
-  const openImport = (): void => navigation.navigate('Loggers');
+  const openImport = useOpenImport();
   return (
     <Touchable
       aria-label="Import"

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, Prompt } from '../../components/ui';
 import { useMayWrite } from '../../hooks/teams/useTeam';
+import { useOpenImport } from '../import/useOpenImport';
 
 export function NoSessions(): ReactElement {
   const mayImport = useMayWrite('session');
-  const navigation = useNavigation();
-  const openImport = (): void => navigation.navigate('Loggers');
+  const openImport = useOpenImport();
 
   if (!mayImport) {
     return (

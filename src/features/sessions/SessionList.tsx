@@ -5,6 +5,7 @@ import { formatCount } from '../../helpers/format';
 import { useFilteredSessions, type TeamSessions } from '../../hooks/sessions/useSessionList';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import { size, space } from '../../theme/tokens';
+import { UnfinishedImports } from '../import/UnfinishedImports';
 import { FilterBar } from './FilterBar';
 import { ListedSessionCard } from './ListedSessionCard';
 import { NoSessions } from './NoSessions';
@@ -32,6 +33,7 @@ export function SessionList({ sessions, choices }: TeamSessions): ReactElement {
         items={listed}
         keyOf={({ session }) => session.id}
         renderItem={(item) => <ListedSessionCard {...item} />}
+        header={<UnfinishedImports />}
         empty={hasSessions ? <NoMatch /> : <NoSessions />}
         refresh={refresh}
       />

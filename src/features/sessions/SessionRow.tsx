@@ -5,6 +5,7 @@ import { Text, Touchable } from '../../components/ui';
 import { formatLapTime } from '../../helpers/format';
 import { useSessionSummary } from '../../hooks/sessions/useSessionSummary';
 import { space } from '../../theme/tokens';
+import { SessionStatusPill } from '../import/SessionStatus';
 import { rowWording, type RowContext } from './rowWording';
 
 interface Props {
@@ -36,6 +37,7 @@ export function SessionRow({ sessionId, under }: Props): ReactElement | null {
         <Text variant="label" color="soft" style={styles.words}>
           {facts}
         </Text>
+        <SessionStatusPill sessionId={sessionId} />
       </View>
     </Touchable>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { HomeHeader } from '../../features/home/HomeHeader';
 import { ProgressLink } from '../../features/home/ProgressLink';
 import { RecentSessions } from '../../features/home/RecentSessions';
+import { UnfinishedImports } from '../../features/import/UnfinishedImports';
 import { ServiceDue } from '../../features/service/ServiceDue';
 import { NavyScreen } from '../../features/shell/NavyScreen';
 import { useToday } from '../../hooks/sessions/useToday';
@@ -12,6 +13,7 @@ export function HomeScreen(): ReactElement {
   useToday();
   return (
     <NavyScreen header={<HomeHeader />} refresh={usePullToRefresh()}>
+      <UnfinishedImports />
       <ProgressLink />
       <RecentSessions />
       <ServiceDue />

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Prompt, ScrollBody, Section } from '../../components/ui';
+import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import type { DriverProgress } from '../../services/sessions/driverProgress';
+import { CappedRows } from '../garage/CappedRows';
+import { SessionRow } from '../sessions/SessionRow';
+import { BestLaps } from './BestLaps';
+import { Progress } from './Progress';
+
+const SESSIONS_SHOWN_AT_FIRST = 5;
+
+export function DriverPage({ driver, courses, sessions }: DriverProgress): ReactElement {
+  return (
+    <ScrollBody refresh={usePullToRefresh()}>
+      {courses.length > 0 ? (
+        <>
+          <BestLaps courses={courses} />
+          <Progress courses={courses} />
+        </>
+      ) : (
+        <Prompt
+          icon="analytics-outline"
+          title="No lap times yet"
+          message={`Best laps and progress show here once ${driver.name} has set a valid lap.`}
+        />
+      )}
+      {sessions.length > 0 && (
+        <Section title="Recent sessions">
+          <CappedRows
+            items={sessions}
+            keyOf={({ id }) => id}
+            shownAtFirst={SESSIONS_SHOWN_AT_FIRST}
+            renderRow={({ id }) => <SessionRow sessionId={id} under="driver" />}
+          />
+        </Section>
+      )}
+    </ScrollBody>
+  );
+}
