@@ -8,10 +8,10 @@ const MORE_AT_A_TIME = 20;
 interface Props {
   jobs: ImportJob[];
   /** How many show at first. A new team may import all that its logger holds. */
-  firstCount: number;
+  firstCount?: number;
 }
 
-export function JobList({ jobs, firstCount }: Props): ReactElement {
+export function JobList({ jobs, firstCount = MORE_AT_A_TIME }: Props): ReactElement {
   const [count, setCount] = useState(firstCount);
   return (
     <>

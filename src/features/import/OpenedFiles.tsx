@@ -1,3 +1,19 @@
-export function OpenedFiles(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useOpenedFiles } from '../../hooks/imports/useTakeFiles';
+import { AwakeWhileImporting } from './AwakeWhileImporting';
+import { useShowTakenFiles } from './useShowTakenFiles';
+
+/**
+ * "Open with Kerbline". It mounts together with the navigator, and stores a file before it goes
+ * anywhere, so navigation is ready even for the file that launched the app.
+ */
+export function OpenedFiles(): ReactElement {
+  const { show, refusals } = useShowTakenFiles();
+  useOpenedFiles((file) => show([file]));
+  return (
+    <>
+      {refusals}
+      <AwakeWhileImporting />
+    </>
+  );
 }

@@ -16,3 +16,9 @@ export function trackOfJob({ facts, source }: ImportJob): RunTrack {
     isRead: facts !== null,
   };
 }
+
+export function trackOfLayout(layout: Course | undefined): RunTrack {
+  if (!layout) return { position: null, course: null, isRead: true };
+  const { path, lengthM, startLine, corners } = layout;
+  return { position: startLine, course: { path, lengthM, startLine, corners }, isRead: true };
+}

@@ -1,11 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { LoggerOrder } from '../../services/imports/addJobs';
-import { correctSession } from '../../services/imports/correctSession';
-import type { Answers, Assignment, ImportJob } from '../../services/imports/importJob';
+import type { Answers, ImportJob } from '../../services/imports/importJob';
 import type { Action } from '../core/action';
 import { useServices } from '../core/useServices';
 import { useTeamData } from '../core/useTeamData';
-import { useTeamContext } from './useTeamContext';
 
 export function useAddLoggerFiles(): Action<LoggerOrder> {
   return useMutation({ mutationFn: useTeamData().imports.addLoggerFiles });
@@ -34,12 +32,5 @@ export function useExportJob(): Action<ImportJob> {
       const bytes = await files.read(id);
       await sharing.shareFile({ name: fileName, mime: 'application/octet-stream', bytes });
     },
-  });
-}
-
-export function useCorrectSession(sessionId: string): Action<Assignment> {
-  const context = useTeamContext();
-  return useMutation({
-    mutationFn: (assignment) => correctSession(context, sessionId, assignment),
   });
 }

@@ -18,6 +18,10 @@ export interface JobDetails {
   circuitName?: string;
 }
 
+export function useImportJob(jobId: string): ImportJob | undefined {
+  return useStore(useTeamData().imports.state, (jobs) => jobs.find(({ id }) => id === jobId));
+}
+
 /** The imports that are no session yet, oldest first. */
 export function useUnsavedJobs(): ImportJob[] {
   return useStore(

@@ -1,8 +1,9 @@
 export type ImportRoutes = {
   Loggers: undefined;
   LoggerSetup: undefined;
-  /** Without a logger it imports from files. `jobIds` are those that have just been opened. */
-  Import: { loggerId?: string; jobIds?: string[]; opensPicker?: boolean };
+  Import: { loggerId: string };
+  /** `jobIds` are the files that have just been picked or opened. */
+  ImportFiles: { jobIds: string[] };
   AssignRun: { jobId: string };
   CorrectSession: { sessionId: string };
 };

@@ -1,6 +1,18 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../features/shell/Screen';
+import { CorrectSessionForm } from '../../features/import/CorrectSessionForm';
+import { WithChoices } from '../../features/import/WithChoices';
+import { RecordScreen } from '../../features/shell/RecordScreen';
+import { useSessionToCorrect } from '../../hooks/imports/useCorrectSession';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function CorrectSessionScreen(): ReactElement {
-  return <Screen title="CorrectSession">{null}</Screen>;
+export function CorrectSessionScreen({ route }: ScreenProps<'CorrectSession'>): ReactElement {
+  return (
+    <RecordScreen subject="Session" query={useSessionToCorrect(route.params.sessionId)}>
+      {(toCorrect) => (
+        <WithChoices title="Correct session">
+          {(choices) => <CorrectSessionForm {...toCorrect} choices={choices} />}
+        </WithChoices>
+      )}
+    </RecordScreen>
+  );
 }

@@ -1,6 +1,18 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../features/shell/Screen';
+import { LoggerImport } from '../../features/import/LoggerImport';
+import { WithChoices } from '../../features/import/WithChoices';
+import { RecordScreen } from '../../features/shell/RecordScreen';
+import { useLogger } from '../../hooks/loggers/useLoggers';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ImportScreen(): ReactElement {
-  return <Screen title="Import">{null}</Screen>;
+export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
+  return (
+    <RecordScreen subject="Logger" query={useLogger(route.params.loggerId)}>
+      {(logger) => (
+        <WithChoices title="Import">
+          {(choices) => <LoggerImport key={logger.id} logger={logger} choices={choices} />}
+        </WithChoices>
+      )}
+    </RecordScreen>
+  );
 }

@@ -2,7 +2,7 @@ import { Failure } from '../../lib/errors';
 import type { RecordingFile } from '../../telemetry/recording';
 import type { Shelf } from '../shelf';
 import { coalesce, takeTurns } from '../turns';
-import { addFile, addLoggerFiles, type LoggerOrder } from './addJobs';
+import { addFile, addLoggerFiles, answerJob, type LoggerOrder } from './addJobs';
 import { awaitsDownload, downloadJob } from './downloadJob';
 import { discardJob, followSessions, forgetFinished } from './followSessions';
 import type { ImportContext, TeamContext } from './importContext';
@@ -87,8 +87,7 @@ export async function openImportQueue(team: TeamContext, shelf: Shelf): Promise<
     },
     addLoggerFiles: (order) => inTurn(() => addLoggerFiles(context, order)).finally(wake),
     addFile: (file) => inTurn(() => addFile(context, file)).finally(wake),
-    answer: (jobId, answers) =>
-      jobs.update(jobId, { ...answers, failure: null, unfinishedReads: 0 }).then(wake),
+    answer: (jobId, answers) => inTurn(() => answerJob(context, jobId, answers)).finally(wake),
     discard: (jobId) => discardJob(context, jobId),
     idle: () => download().then(read).then(follow),
   };

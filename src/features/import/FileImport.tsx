@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { Prompt } from '../../components/ui';
+import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
+import { useAnswerJobs } from '../../hooks/imports/useImportActions';
+import { useJobsOfVisit } from '../../hooks/imports/useImportJobs';
+import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import type { ImportJob } from '../../services/imports/importJob';
+import { usualAssignment } from './assignmentForm';
+import { FileChoices } from './FileChoices';
+import { ImportFrame } from './ImportFrame';
+import { JobList } from './JobList';
+import { offerPickedFile } from './offeredFiles';
+import { PickFilesButton } from './PickFilesButton';
+import { useFileSelection } from './useFileSelection';
+
+function awaitsAssignment({ stage, assignment, failure }: ImportJob): boolean {
+  return stage === 'read' && assignment === null && failure === null;
+}
+
+interface Props {
+  jobIds: string[];
+  choices: AssignmentChoices;
+}
+
+export function FileImport({ jobIds, choices }: Props): ReactElement {
+  const answering = useAnswerJobs();
+  const refresh = usePullToRefresh();
+  const jobs = useJobsOfVisit(jobIds).filter(({ source }) => source === null);
+  const selection = useFileSelection(jobs.filter(awaitsAssignment).map(offerPickedFile));
+  const selectedIds = selection.selected.map(({ item }) => item.id);
+
+  return (
+    <ImportFrame
+      title="Import"
+      subtitle="From files"
+      refresh={refresh}
+      choices={choices}
+      usual={usualAssignment(choices)}
+      tracks={selection.selected.map(({ track }) => track)}
+      onImport={(assignment, detection) =>
+        answering.mutateAsync({ jobIds: selectedIds, assignment, detection })
+      }
+    >
+      <JobList jobs={jobs.filter((job) => !awaitsAssignment(job))} />
+      <FileChoices title="Files" selection={selection} />
+      {jobs.length === 0 && (
+        <Prompt
+          icon="documents-outline"
+          title="No files chosen"
+          message="Kerbline reads AiM, Alfano, RaceBox, RaceChrono, VBO and CSV recordings."
+        />
+      )}
+      <PickFilesButton
+        variant="plain"
+        label={jobs.length > 0 ? 'Choose more files' : 'Choose files'}
+      />
+    </ImportFrame>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useSchemaForm } from '../../components/form';
+import { ScrollBody, Section } from '../../components/ui';
+import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
+import type { Answers, Assignment } from '../../services/imports/importJob';
+import { DiscardGuard } from '../shell/DiscardGuard';
+import { Screen } from '../shell/Screen';
+import { AssignmentFields } from './AssignmentFields';
+import { assignmentSchema } from './assignmentForm';
+import { ImportFooter } from './ImportFooter';
+import type { RunTrack } from './runTrack';
+import { useDetection } from './useDetection';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  refresh: ComponentProps<typeof ScrollBody>['refresh'];
+  choices: AssignmentChoices;
+  usual: Assignment;
+  /** One for each selected file. */
+  tracks: RunTrack[];
+  onImport: (assignment: Assignment, detection: Answers['detection']) => Promise<unknown>;
+  /** The files, and the imports under way. */
+  children: ReactNode;
+}
+
+/** What importing from a logger and from files share: the form, once a file is selected. */
+export function ImportFrame(props: Props): ReactElement {
+  const { refresh, choices, usual, tracks, onImport, children, ...titleBar } = props;
+  const detection = useDetection();
+  const form = useSchemaForm({
+    schema: assignmentSchema,
+    defaultValues: usual,
+    onSubmit: (assignment) => onImport(assignment, detection),
+    // The next files may be from another day, so they get their own circuit and setup.
+    onDone: (): void => form.reset({ ...form.getValues(), circuitId: null, setupId: null }),
+  });
+  const hasSelection = tracks.length > 0;
+
+  return (
+    <Screen
+      {...titleBar}
+      footer={
+        hasSelection && <ImportFooter form={form} choices={choices} runCount={tracks.length} />
+      }
+    >
+      <ScrollBody refresh={refresh}>
+        {children}
+        {hasSelection && (
+          <Section title="Assign to">
+            <AssignmentFields form={form} choices={choices} tracks={tracks} detection={detection} />
+          </Section>
+        )}
+      </ScrollBody>
+      <DiscardGuard when={hasSelection && form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

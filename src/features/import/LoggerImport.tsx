@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Logger } from '../../../domain/records/logger';
+import { IconButton } from '../../components/ui';
+import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
+import { useAddLoggerFiles } from '../../hooks/imports/useImportActions';
+import { useJobsOfVisit } from '../../hooks/imports/useImportJobs';
+import { useListedFiles, useLoggerFiles } from '../../hooks/loggers/useLoggerFiles';
+import { LoggerConnection } from '../loggers/LoggerConnection';
+import { usualAssignment } from './assignmentForm';
+import { FileChoices } from './FileChoices';
+import { ImportFrame } from './ImportFrame';
+import { JobList } from './JobList';
+import { offerLoggerFile } from './offeredFiles';
+import { PickFilesButton } from './PickFilesButton';
+import { useFileSelection } from './useFileSelection';
+
+interface Props {
+  logger: Logger;
+  choices: AssignmentChoices;
+}
+
+export function LoggerImport({ logger, choices }: Props): ReactElement {
+  const { id: loggerId } = logger;
+  const navigation = useNavigation();
+  const adding = useAddLoggerFiles();
+  const query = useLoggerFiles(loggerId);
+  const jobs = useJobsOfVisit().filter(({ source }) => source?.loggerId === loggerId);
+  const withoutCard = useListedFiles(loggerId, query.data).filter(
+    ({ jobId }) => !jobs.some(({ id }) => id === jobId),
+  );
+  const selection = useFileSelection(withoutCard.map(offerLoggerFile));
+  const files = selection.selected.map(({ item }) => item);
+
+  return (
+    <ImportFrame
+      title="Import"
+      subtitle={logger.name}
+      actions={
+        <IconButton
+          icon="hardware-chip-outline"
+          label="Loggers"
+          onPress={() => navigation.navigate('Loggers', undefined, { pop: true })}
+        />
+      }
+      refresh={{ refreshing: query.isRefetching, onRefresh: () => void query.refetch() }}
+      choices={choices}
+      usual={usualAssignment(choices, logger)}
+      tracks={selection.selected.map(({ track }) => track)}
+      onImport={(assignment, detection) =>
+        adding.mutateAsync({ loggerId, files, assignment, detection })
+      }
+    >
+      <JobList jobs={jobs} />
+      <LoggerConnection query={query} logger={logger} />
+      <FileChoices title="On the logger" selection={selection} />
+      {files.length === 0 && <PickFilesButton variant="plain" />}
+    </ImportFrame>
+  );
+}

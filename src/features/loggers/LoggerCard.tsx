@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Pill, Row } from '../../components/ui';
+import type { LoggerEntry } from '../../hooks/loggers/useLoggers';
+import { useMayWrite } from '../../hooks/teams/useTeam';
+import { space } from '../../theme/tokens';
+import { LoggerMenu } from './LoggerMenu';
+import { loggerSubtitle } from './loggerWording';
+
+export function LoggerCard({ logger, isPending }: LoggerEntry): ReactElement {
+  const navigation = useNavigation();
+  const mayUse = useMayWrite('logger');
+  return (
+    <Card flush>
+      <Row
+        title={logger.name}
+        subtitle={loggerSubtitle(logger)}
+        trailing={isPending && <Pill label="Pending" tone="warning" />}
+        control={mayUse && <LoggerMenu logger={logger} />}
+      />
+      {mayUse && (
+        <Button
+          icon="wifi"
+          label="Connect"
+          spokenLabel={`Connect to ${logger.name}`}
+          onPress={() => navigation.navigate('Import', { loggerId: logger.id })}
+          style={styles.connect}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  connect: { marginHorizontal: space.lg, marginBottom: space.lg },
+});
