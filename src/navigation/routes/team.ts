@@ -1,3 +1,5 @@
 export type TeamRoutes = {
   DriverForm: { driverId?: string };
+  Member: { userId: string };
+  RenameTeam: undefined;
 };

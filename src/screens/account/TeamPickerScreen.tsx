@@ -1,25 +1,33 @@
 import type { ReactElement } from 'react';
-import { Row, RowGroup, ScrollBody } from '../../components/ui';
+import { Button, QueryView, ScrollBody } from '../../components/ui';
+import { AccountSection } from '../../features/account/AccountSection';
 import { Screen } from '../../features/shell/Screen';
-import { useTeams } from '../../hooks/teams/useTeam';
-import { useSelectTeam } from '../../hooks/teams/useTeamActions';
+import { TeamList } from '../../features/team/TeamList';
+import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { useCurrentTeam } from '../../hooks/teams/useTeam';
+import { useTeamList } from '../../hooks/teams/useTeamList';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function TeamPickerScreen(): ReactElement {
-  const teams = useTeams();
-  const selectTeam = useSelectTeam();
+export function TeamPickerScreen({ navigation }: ScreenProps<'TeamPicker'>): ReactElement {
+  const teamList = useTeamList();
+  const hasSettingsTab = useCurrentTeam() !== null;
+  const refresh = usePullToRefresh();
   return (
     <Screen title="Your teams">
-      <ScrollBody>
-        <RowGroup>
-          {teams?.map((team) => (
-            <Row
-              key={team.id}
-              icon="people-outline"
-              title={team.name}
-              onPress={() => selectTeam.mutate(team.id)}
-            />
-          ))}
-        </RowGroup>
+      <ScrollBody refresh={refresh}>
+        <QueryView query={teamList}>{(teams) => <TeamList teams={teams} />}</QueryView>
+        <Button
+          variant={teamList.data?.length === 0 ? 'filled' : 'quiet'}
+          icon="add"
+          label="Create team"
+          onPress={() => navigation.navigate('CreateTeam')}
+        />
+        <Button
+          icon="ticket-outline"
+          label="Join with invite code"
+          onPress={() => navigation.navigate('JoinTeam', {})}
+        />
+        {!hasSettingsTab && <AccountSection />}
       </ScrollBody>
     </Screen>
   );

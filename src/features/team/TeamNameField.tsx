@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import type { TeamName } from '../../../domain/teams';
+import { TextField, type SchemaForm } from '../../components/form';
+import { returnKey } from '../account/returnKey';
+
+export function TeamNameField({ form }: { form: SchemaForm<TeamName> }): ReactElement {
+  return (
+    <TextField
+      {...returnKey(form)}
+      form={form}
+      name="name"
+      label="Team name"
+      autoCapitalize="words"
+      autoCorrect={false}
+      autoFocus
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import type { Member } from '../../../domain/teams';
+import { ChoiceSheet, Confirmation, Row, Text } from '../../components/ui';
+import { useTeam } from '../../hooks/teams/useTeam';
+import { useTransferOwnership } from '../../hooks/teams/useTeamActions';
+import { ROLE_NAMES } from './teamWording';
+
+export function TransferOwnershipRow(): ReactElement {
+  const { members } = useTeam();
+  const transferring = useTransferOwnership();
+  const [picking, setPicking] = useState(false);
+  const [successor, setSuccessor] = useState<Member | null>(null);
+  const options = members
+    .filter(({ role }) => role !== 'owner')
+    .map((member) => ({
+      value: member,
+      label: member.displayName,
+      detail: ROLE_NAMES[member.role],
+    }));
+
+  return (
+    <>
+      <Row icon="ribbon-outline" title="Transfer ownership" onPress={() => setPicking(true)} />
+      {picking && (
+        <ChoiceSheet<Member>
+          title="Choose the new owner"
+          options={options}
+          value={undefined}
+          onChoose={setSuccessor}
+          onClose={() => setPicking(false)}
+          footer={
+            options.length === 0 && (
+              <Text color="soft">
+                You’re the only member. Share the invite on the Team tab first.
+              </Text>
+            )
+          }
+        />
+      )}
+      {successor && (
+        <Confirmation
+          title={`Make ${successor.displayName} the owner?`}
+          message="You stay in the team as a mechanic. Only the new owner can give the team back."
+          confirmLabel="Transfer ownership"
+          onConfirm={() => transferring.mutateAsync(successor.userId)}
+          onClose={() => setSuccessor(null)}
+        />
+      )}
+    </>
+  );
+}
