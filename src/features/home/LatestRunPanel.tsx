@@ -19,9 +19,16 @@ export function LatestRunPanel({ run }: { run: LatestRun }): ReactElement {
           <Text variant="label" color="softOnHeader">
             {when}
           </Text>
-          <Text variant="display" color="onHeader" tabular>
-            {time}
-          </Text>
+          <View style={styles.time}>
+            <Text variant="display" color="onHeader" tabular>
+              {time}
+            </Text>
+            {run.bestLap && (
+              <Text variant="label" color="softOnHeader">
+                Best lap
+              </Text>
+            )}
+          </View>
           {standing?.isNewBest && <Pill tone="best" label={standing.text} />}
           {standing && !standing.isNewBest && (
             <Text variant="label" color="softOnHeader">
@@ -48,5 +55,6 @@ export function LatestRunPanel({ run }: { run: LatestRun }): ReactElement {
 const styles = StyleSheet.create({
   panel: { gap: space.md },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   words: { flex: 1, alignItems: 'flex-start' },
 });

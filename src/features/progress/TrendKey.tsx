@@ -1,29 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, type IconName } from '../../components/ui';
-import { space, type ColorName } from '../../theme/tokens';
+import { Icon, Text } from '../../components/ui';
+import { useTheme } from '../../theme/ThemeProvider';
+import { space } from '../../theme/tokens';
+import { LineSample } from '../charts/LineSample';
 
 export function TrendKey({ hasOffScale }: { hasOffScale: boolean }): ReactElement {
+  const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.key}>
-      <Entry icon="ellipse" color="accent" label="Session’s best" />
-      <Entry icon="remove" color="best" label="Best so far" />
-      {hasOffScale && <Entry icon="ellipse-outline" color="accent" label="Off the scale" />}
-      <Entry icon="arrow-down" color="soft" label="Faster" />
+      <Entry label="Session’s best" mark={<Icon name="ellipse" color="accent" size={12} />} />
+      <Entry label="Best so far" mark={<LineSample color={colors.best} />} />
+      <Entry label="Faster" mark={<Icon name="arrow-down" color="soft" size={12} />} />
+      {hasOffScale && (
+        <Entry
+          label="Off the scale"
+          mark={<Icon name="ellipse-outline" color="accent" size={12} />}
+        />
+      )}
     </View>
   );
 }
 
-interface EntryProps {
-  icon: IconName;
-  color: ColorName;
-  label: string;
-}
-
-function Entry({ icon, color, label }: EntryProps): ReactElement {
+function Entry({ label, mark }: { label: string; mark: ReactElement }): ReactElement {
   return (
     <View style={styles.entry}>
-      <Icon name={icon} color={color} size={12} />
+      {mark}
       <Text variant="caption" color="soft">
         {label}
       </Text>

@@ -8,13 +8,14 @@ interface Props {
   onPress: () => void;
 }
 
+/** It keeps its subject as its label, so that a long name never pushes the others out of sight. */
 export function FilterChip({ subject, choice, onPress }: Props): ReactElement {
   return (
     <Chip
-      label={choice ?? subject}
+      label={subject}
       spokenLabel={`${subject}: ${choice ?? 'all'}`}
       selected={choice !== undefined}
-      icon="chevron-down"
+      icon={choice === undefined ? 'chevron-down' : 'checkmark-circle'}
       onPress={onPress}
     />
   );

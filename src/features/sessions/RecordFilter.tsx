@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ChoiceSheet } from '../../components/ui';
 import type { Choice } from '../../services/sessions/filterChoices';
 import { FilterChip } from './FilterChip';
+import { choiceName } from './filterWording';
 
 interface Props {
   subject: 'Driver' | 'Kart' | 'Circuit';
@@ -16,7 +17,7 @@ export function RecordFilter({ subject, choices, chosenId, onChange }: Props): R
     <>
       <FilterChip
         subject={subject}
-        choice={choices.find(({ id }) => id === chosenId)?.name}
+        choice={choiceName(choices, chosenId)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

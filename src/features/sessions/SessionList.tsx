@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, ListBody, Prompt, Text } from '../../components/ui';
-import { formatCount } from '../../helpers/format';
+import { View } from 'react-native';
+import { ListBody, Prompt } from '../../components/ui';
 import { useFilteredSessions, type TeamSessions } from '../../hooks/sessions/useSessionList';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
-import { size, space } from '../../theme/tokens';
 import { UnfinishedImports } from '../import/UnfinishedImports';
 import { FilterBar } from './FilterBar';
+import { FilterSummary } from './FilterSummary';
+import { filterName } from './filterWording';
 import { ListedSessionCard } from './ListedSessionCard';
 import { NoSessions } from './NoSessions';
 
@@ -14,26 +14,30 @@ export function SessionList({ sessions, choices }: TeamSessions): ReactElement {
   const refresh = usePullToRefresh();
   const { listed, filter, setFilter } = useFilteredSessions({ sessions, choices });
   const hasSessions = sessions.length > 0;
-  const isFiltered = hasSessions && Object.values(filter).some(Boolean);
+  const name = filterName(filter, choices);
 
   return (
     <>
       {hasSessions && <FilterBar choices={choices} filter={filter} onChange={setFilter} />}
-      {isFiltered && (
-        <View style={styles.tally}>
-          <Text variant="label" color="soft" aria-live="polite" style={styles.count}>
-            {listed.length} of {formatCount(sessions.length, 'session')}
-          </Text>
-          <Button variant="plain" label="Clear filters" onPress={() => setFilter({})} />
-        </View>
-      )}
       <ListBody
         // Another filter starts again from the top.
-        key={JSON.stringify(filter)}
+        key={name}
         items={listed}
         keyOf={({ session }) => session.id}
         renderItem={(item) => <ListedSessionCard {...item} />}
-        header={<UnfinishedImports />}
+        header={
+          <View>
+            {hasSessions && name !== '' && (
+              <FilterSummary
+                name={name}
+                matchCount={listed.length}
+                sessionCount={sessions.length}
+                onClear={() => setFilter({})}
+              />
+            )}
+            <UnfinishedImports />
+          </View>
+        }
         empty={hasSessions ? <NoMatch /> : <NoSessions />}
         refresh={refresh}
       />
@@ -50,16 +54,3 @@ function NoMatch(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  tally: {
-    width: '100%',
-    maxWidth: size.readableWidth,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.gutter,
-    paddingRight: space.xs,
-  },
-  count: { flex: 1 },
-});

@@ -5,7 +5,7 @@ import { Text, Touchable } from '../../components/ui';
 import { formatLapTime } from '../../helpers/format';
 import { useSessionSummary } from '../../hooks/sessions/useSessionSummary';
 import { space } from '../../theme/tokens';
-import { SessionStatusPill } from '../import/SessionStatus';
+import { RowStatus } from './RowStatus';
 import { rowWording, type RowContext } from './rowWording';
 
 interface Props {
@@ -37,7 +37,7 @@ export function SessionRow({ sessionId, under }: Props): ReactElement | null {
         <Text variant="label" color="soft" style={styles.words}>
           {facts}
         </Text>
-        <SessionStatusPill sessionId={sessionId} />
+        <RowStatus sessionId={sessionId} />
       </View>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { QueryView } from '../../components/ui';
+import { ImportAction } from '../../features/sessions/ImportAction';
 import { SessionList } from '../../features/sessions/SessionList';
 import { Screen } from '../../features/shell/Screen';
 import { useTeamSessions } from '../../hooks/sessions/useSessionList';
@@ -7,7 +8,7 @@ import { useTeamSessions } from '../../hooks/sessions/useSessionList';
 export function SessionsScreen(): ReactElement {
   const query = useTeamSessions();
   return (
-    <Screen title="Sessions">
+    <Screen title="Sessions" actions={<ImportAction />}>
       <QueryView query={query} wholePage>
         {(teamSessions) => <SessionList {...teamSessions} />}
       </QueryView>
