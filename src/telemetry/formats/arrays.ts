@@ -14,6 +14,17 @@ export async function convertInPlace(
   });
 }
 
+export async function scaleInPlace(
+  values: Float32Array | Float64Array,
+  factor: number,
+  pause: Pause,
+): Promise<void> {
+  if (factor === 1) return;
+  await inSlices(values.length, pause, (from, to) => {
+    for (let row = from; row < to; row++) values[row] *= factor;
+  });
+}
+
 /** Rows from all over a file. They are unevenly spaced, so no logging rhythm hides from them. */
 export function spreadRows(count: number): number[] {
   if (count <= SPREAD_ROWS) return range(count);

@@ -1,6 +1,6 @@
 import type { Pause } from '../../pause';
 import { viewOf } from '../arrays';
-import { addPayload, layoutOf, type XrkIndex } from './xrkIndex';
+import { addPayload, layoutOf, payloadLength, type XrkIndex } from './xrkIndex';
 
 const STEP_BYTES = 32 * 1024;
 /** Only a channel table is longer, and that is read record by record. */
@@ -31,7 +31,7 @@ function noteTagged(index: XrkIndex, at: number): number {
   const { bytes, view } = index;
   if (bytes[at + 1] !== HEADER || bytes[at + 11] !== CLOSE_TAG) return at + 1;
   const tag = tagAt(bytes, at + 2);
-  const payload = { at: at + 12, length: view.getUint32(at + 6, true) };
+  const payload = { at: at + 12, length: payloadLength(index, at + 12) };
   if (tag === 'CNF') return payload.at;
 
   const end = payload.at + payload.length;
@@ -103,7 +103,7 @@ function noteRecords(index: XrkIndex, from: number, to: number): number {
 
 /** An XRK file is a flat run of records with no index, so this makes one. */
 export async function scanXrk(bytes: Uint8Array, pause: Pause): Promise<XrkIndex> {
-  const index = { bytes, view: viewOf(bytes), channels: [], groups: [], payloads: new Map() };
+  const index = { bytes, view: viewOf(bytes), channels: [], groups: [], payloadsAt: new Map() };
   let at = 0;
   while (at < bytes.length) {
     at = noteRecords(index, at, Math.min(bytes.length, at + STEP_BYTES));

@@ -2,7 +2,8 @@ import { median } from 'd3-array';
 import { RADIANS_PER_DEGREE } from '../../geo';
 import { inSlices, stageOf, type Pause } from '../../pause';
 import { convertInPlace } from '../arrays';
-import { payloadsOf, type XrkIndex } from './xrkIndex';
+import { PositionList } from './positionList';
+import { payloadLength, type XrkIndex } from './xrkIndex';
 
 const FIX_BYTES = 56;
 export const WEEK_MS = 604_800_000;
@@ -28,14 +29,16 @@ interface Motion {
   courseDeg: Float64Array;
 }
 
-export interface XrkGps extends Motion {
+interface XrkGps extends Motion {
   clockMs: Float64Array;
   /** The UTC time at which the logger's clock read 0. */
   poweredOnAtMs: number;
 }
 
 /** Fix types 2 to 4 have a position. Records of nothing but zeros occur with any type. */
-function hasFix({ bytes, view }: XrkIndex, at: number): boolean {
+function hasFix(index: XrkIndex, at: number): boolean {
+  const { bytes, view } = index;
+  if (payloadLength(index, at) < FIX_BYTES) return false;
   return bytes[at + 14] >= 2 && bytes[at + 14] <= 4 && view.getInt32(at + 16, true) !== 0;
 }
 
@@ -63,7 +66,11 @@ function readMotion(view: DataView, at: number, motion: Motion, row: number): vo
 }
 
 /** The logger's time of each fix. Where that is corrupt, it is rebuilt from the time of week. */
-async function readClock(view: DataView, fixesAt: number[], pause: Pause): Promise<Float64Array> {
+async function readClock(
+  view: DataView,
+  fixesAt: Uint32Array,
+  pause: Pause,
+): Promise<Float64Array> {
   const firstOfWeekMs = view.getUint32(fixesAt[0] + 4, true);
   const gpsMsAt = (at: number): number => {
     const elapsedMs = view.getUint32(at + 4, true) - firstOfWeekMs;
@@ -86,15 +93,18 @@ function utcMsAt(view: DataView, at: number): number {
   return GPS_EPOCH_MS + view.getUint16(at + 12, true) * WEEK_MS + view.getUint32(at + 4, true);
 }
 
+async function findFixes(index: XrkIndex, pause: Pause): Promise<Uint32Array> {
+  const payloadsAt = (index.payloadsAt.get('GPS') ?? index.payloadsAt.get('GPS1'))?.all ?? [];
+  const fixesAt = new PositionList();
+  await inSlices(payloadsAt.length, pause, (from, to) => {
+    for (let n = from; n < to; n++) if (hasFix(index, payloadsAt[n])) fixesAt.push(payloadsAt[n]);
+  });
+  return fixesAt.all;
+}
+
 export async function xrkGps(index: XrkIndex, pause: Pause): Promise<XrkGps | null> {
   const { view } = index;
-  const payloads = payloadsOf(index, index.payloads.has('GPS') ? 'GPS' : 'GPS1');
-  const fixesAt: number[] = [];
-  await inSlices(payloads.length, stageOf(pause, 0, 0.1), (from, to) => {
-    for (const { at, length } of payloads.slice(from, to)) {
-      if (length >= FIX_BYTES && hasFix(index, at)) fixesAt.push(at);
-    }
-  });
+  const fixesAt = await findFixes(index, stageOf(pause, 0, 0.1));
   if (fixesAt.length === 0) return null;
 
   const clockMs = await readClock(view, fixesAt, stageOf(pause, 0.1, 0.3));

@@ -8,7 +8,7 @@ export interface XrkIndex {
   channels: (XrkChannel | undefined)[];
   groups: (XrkGroup | undefined)[];
   /** The payloads of the other tagged records, by tag. */
-  payloads: Map<string, Payload[]>;
+  payloadsAt: Map<string, PositionList>;
 }
 
 export interface Payload {
@@ -63,13 +63,18 @@ function defineGroup({ view, groups }: XrkIndex, { at, length }: Payload): void 
 export function addPayload(index: XrkIndex, tag: string, payload: Payload): void {
   if (tag === 'CHS') return defineChannel(index, payload);
   if (tag === 'GRP') return defineGroup(index, payload);
-  const payloads = index.payloads.get(tag);
-  if (payloads) payloads.push(payload);
-  else index.payloads.set(tag, [payload]);
+  const positions = index.payloadsAt.get(tag) ?? new PositionList();
+  positions.push(payload.at);
+  index.payloadsAt.set(tag, positions);
+}
+
+export function payloadLength({ view }: XrkIndex, payloadAt: number): number {
+  return view.getUint32(payloadAt - 6, true);
 }
 
 export function payloadsOf(index: XrkIndex, tag: string): Payload[] {
-  return index.payloads.get(tag) ?? [];
+  const positions = index.payloadsAt.get(tag)?.all ?? [];
+  return Array.from(positions, (at) => ({ at, length: payloadLength(index, at) }));
 }
 
 /** A member that the channel table lacks takes no bytes. */

@@ -22,6 +22,11 @@ interface XrkSensor {
   sampleCount: number;
 }
 
+interface Samples {
+  clockMs: Int32Array;
+  values: Float32Array;
+}
+
 /** The positions of each channel's records, its groups' included, by channel number. */
 function recordsByChannel({ channels, groups }: XrkIndex): Uint32Array[][] {
   const lists = channels.map((channel) => (channel ? [channel.recordsAt.all] : []));
@@ -71,40 +76,52 @@ export function recordClockMs({ bytes, view }: XrkIndex, at: number): number {
   return view.getInt32(at + (bytes[at + 1] === EXPANSION ? 7 : 2), true);
 }
 
-function offsetInGroup({ view, groups }: XrkIndex, recordAt: number, channel: number): number {
-  return groups[view.getUint16(recordAt + 6, true)]?.layout?.offsets.get(channel) ?? 0;
+/** Where a record's first sample of a channel lies. */
+function samplesAt({ bytes, view, groups }: XrkIndex, at: number, channel: number): number {
+  const kind = bytes[at + 1];
+  if (kind === BURST) return at + 10;
+  if (kind === EXPANSION) return at + 11;
+  if (kind !== GROUP) return at + 8;
+  return at + 8 + (groups[view.getUint16(at + 6, true)]?.layout?.offsets.get(channel) ?? 0);
+}
+
+/** Reads one record into `samples` from row `from` on, and returns the next free row. */
+function readRecord(
+  index: XrkIndex,
+  at: number,
+  sensor: XrkSensor,
+  samples: Samples,
+  from: number,
+): number {
+  const { width, periodMs, valueAt } = sensor;
+  const { clockMs, values } = samples;
+  const to = from + (index.bytes[at + 1] === BURST ? index.view.getUint16(at + 8, true) : 1);
+  let sampleMs = recordClockMs(index, at);
+  let sampleAt = samplesAt(index, at, sensor.number);
+  for (let row = from; row < to; row++) {
+    clockMs[row] = sampleMs;
+    values[row] = valueAt(sampleAt);
+    sampleMs += periodMs;
+    sampleAt += width;
+  }
+  return to;
 }
 
 async function readSamples(
   index: XrkIndex,
-  { number, width, periodMs, valueAt, recordsAt, sampleCount }: XrkSensor,
+  sensor: XrkSensor,
   zeroMs: number,
   pause: Pause,
 ): Promise<RawSamples> {
-  const { bytes, view } = index;
-  const clockMs = new Float64Array(sampleCount);
-  const values = new Float32Array(sampleCount);
+  const { recordsAt, sampleCount } = sensor;
+  const samples = { clockMs: new Int32Array(sampleCount), values: new Float32Array(sampleCount) };
   let record = 0;
   let filled = 0;
-
   await inSlices(sampleCount, stageOf(pause, 0, 0.7), (_, to) => {
-    while (filled < to) {
-      const at = recordsAt[record++];
-      const kind = bytes[at + 1];
-      const firstMs = recordClockMs(index, at);
-      const count = kind === BURST ? view.getUint16(at + 8, true) : 1;
-      let firstAt = at + 8;
-      if (kind === BURST) firstAt += 2;
-      else if (kind === EXPANSION) firstAt += 3;
-      else if (kind === GROUP) firstAt += offsetInGroup(index, at, number);
-
-      for (let n = 0; n < count; n++) {
-        clockMs[filled] = firstMs + n * periodMs;
-        values[filled++] = valueAt(firstAt + n * width);
-      }
-    }
+    while (filled < to) filled = readRecord(index, recordsAt[record++], sensor, samples, filled);
   });
-  return { timeline: await timelineOf(clockMs, stageOf(pause, 0.7, 1), zeroMs), values };
+  const timeline = await timelineOf(samples.clockMs, stageOf(pause, 0.7, 1), zeroMs);
+  return { timeline, values: samples.values };
 }
 
 export function toRawSensor(index: XrkIndex, sensor: XrkSensor, zeroMs: number): RawSensor {

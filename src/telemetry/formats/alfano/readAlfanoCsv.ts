@@ -1,7 +1,7 @@
 import { median } from 'd3-array';
 import { inSlices, type Pause } from '../../pause';
 import type { Recording } from '../../recording';
-import { convertInPlace, spreadRows } from '../arrays';
+import { convertInPlace, scaleInPlace, spreadRows } from '../arrays';
 import { cleanRecording } from '../cleaning/cleanRecording';
 import { kmhPerUnit } from '../cleaning/speed';
 import { localDate } from '../dates';
@@ -50,10 +50,10 @@ async function tidyGps(
   if (!lat || !lon) return;
   if (speed) {
     const scale = kmhPerUnit(speedUnit, { timeMs: clockMs, lat, lon }, speed);
-    if (scale !== 1) await convertInPlace(speed, pause, (value) => value * scale);
+    await scaleInPlace(speed, scale, pause);
   }
   if (courseDeg && (median(spreadRows(lat.length), (row) => courseDeg[row] || null) ?? 0) > 360) {
-    await convertInPlace(courseDeg, pause, (hundredths) => hundredths / 100);
+    await scaleInPlace(courseDeg, 1 / 100, pause);
   }
   await convertInPlace(lat, pause, (value, row) => (clockMs[row] % FIX_MS === 0 ? value : NaN));
 }

@@ -3,7 +3,7 @@ import type { Position } from '../../../../domain/records/circuit';
 import { Failure } from '../../../lib/errors';
 import { inSlices, stageOf, type Pause } from '../../pause';
 import type { GpsTrack } from '../../recording';
-import { convertInPlace, spreadRows } from '../arrays';
+import { convertInPlace, scaleInPlace, spreadRows } from '../arrays';
 import { kmhPerUnit, pathSpeedKmh } from './speed';
 import type { Timeline } from './timeline';
 
@@ -110,7 +110,7 @@ export async function goodFixes(raw: RawFixes, pause: Pause): Promise<GpsTrack |
   const lastStage = stageOf(pause, 0.8, 1);
   if (speed) {
     const scale = kmhPerUnit(raw.speedUnit, track, track.speedKmh);
-    if (scale !== 1) await convertInPlace(track.speedKmh, lastStage, (value) => value * scale);
+    await scaleInPlace(track.speedKmh, scale, lastStage);
   } else {
     await convertInPlace(track.speedKmh, lastStage, (_, fix) => pathSpeedKmh(track, fix));
   }

@@ -52,8 +52,8 @@ function kmhPerUnitFromPath(path: Path, speeds: ArrayLike<number>): number {
 
 /** What to multiply a path's speeds by: from the stated unit, or else from the whole path. */
 export function kmhPerUnit(statedUnit: string, path: Path, speeds: ArrayLike<number>): number {
-  if (statedUnit === '') return kmhPerUnitFromPath(path, speeds);
   const { unit, scale } = conversionFrom(statedUnit);
+  if (unit === '') return kmhPerUnitFromPath(path, speeds);
   if (unit === 'km/h') return scale;
   throw new Failure(
     'invalid',

@@ -9,6 +9,9 @@ const LONGEST_END_STEP_MS = 10 * 60 * 1000;
 /** A row this far back isn't jitter: the clock has started again. */
 const RESTART_MS = 5000;
 
+/** Whole numbers are much faster than fractions on an engine without a JIT. */
+type Clock = Float64Array | Int32Array;
+
 /** The rows of a file that are in order of time. */
 export interface Timeline {
   rows: Uint32Array;
@@ -20,12 +23,12 @@ export interface Timeline {
   restartedRows: number;
 }
 
-function isSteady(clockMs: Float64Array, row: number): boolean {
+function isSteady(clockMs: Clock, row: number): boolean {
   const stepMs = clockMs[row + 1] - clockMs[row];
   return stepMs > 0 && stepMs < LONGEST_END_STEP_MS;
 }
 
-function steadyRange(clockMs: Float64Array): { first: number; count: number } {
+function steadyRange(clockMs: Clock): { first: number; count: number } {
   let first = 0;
   let last = clockMs.length - 1;
   while (first < last && !isSteady(clockMs, first)) first++;
@@ -34,8 +37,30 @@ function steadyRange(clockMs: Float64Array): { first: number; count: number } {
 }
 
 /** Keeping a time that leapt ahead would lose every row until the clock caught up with it. */
-function leapsAhead(clockMs: Float64Array, row: number): boolean {
+function leapsAhead(clockMs: Clock, row: number): boolean {
   return clockMs[row] > clockMs[row + 1] || clockMs[row] > clockMs[row + LOOK_AHEAD_ROWS];
+}
+
+/** Adds the rows that are in order to a timeline of `length` rows, and returns its new length. */
+function extend(
+  timeline: Timeline,
+  length: number,
+  clockMs: Clock,
+  from: number,
+  to: number,
+): number {
+  const { rows, timeMs, zeroMs } = timeline;
+  let kept = length;
+  let lastMs = kept > 0 ? timeMs[kept - 1] : -Infinity;
+  for (let row = from; row < to; row++) {
+    const rowMs = clockMs[row] - zeroMs;
+    const stepMs = rowMs - lastMs;
+    if (stepMs > 0 && (stepMs <= USUAL_STEP_MS || (rowMs >= 0 && !leapsAhead(clockMs, row)))) {
+      rows[kept] = row;
+      timeMs[kept++] = lastMs = rowMs;
+    } else if (stepMs < -RESTART_MS) timeline.restartedRows++;
+  }
+  return kept;
 }
 
 /**
@@ -43,29 +68,19 @@ function leapsAhead(clockMs: Float64Array, row: number): boolean {
  * `startMs` on the file's clock, or else at its first row.
  */
 export async function timelineOf(
-  clockMs: Float64Array,
+  clockMs: Clock,
   pause: Pause,
   startMs?: number,
 ): Promise<Timeline> {
   const { first, count } = steadyRange(clockMs);
-  const zeroMs = startMs ?? clockMs[first];
   const rows = new Uint32Array(count);
   const timeMs = new Float64Array(count);
-  let kept = 0;
-  let restartedRows = 0;
-  let lastMs = -Infinity;
-
+  const timeline = { rows, timeMs, zeroMs: startMs ?? clockMs[first], restartedRows: 0 };
+  let length = 0;
   await inSlices(count, pause, (from, to) => {
-    for (let row = first + from, end = first + to; row < end; row++) {
-      const rowMs = clockMs[row] - zeroMs;
-      const stepMs = rowMs - lastMs;
-      if (stepMs > 0 && rowMs >= 0 && (stepMs <= USUAL_STEP_MS || !leapsAhead(clockMs, row))) {
-        rows[kept] = row;
-        timeMs[kept++] = lastMs = rowMs;
-      } else if (stepMs < -RESTART_MS) restartedRows++;
-    }
+    length = extend(timeline, length, clockMs, first + from, first + to);
   });
-  return { rows: rows.subarray(0, kept), timeMs: timeMs.subarray(0, kept), zeroMs, restartedRows };
+  return { ...timeline, rows: rows.subarray(0, length), timeMs: timeMs.subarray(0, length) };
 }
 
 export function endOf({ timeMs }: { timeMs: Float64Array }): number {

@@ -3,6 +3,7 @@ import type { Pause } from '../../pause';
 import { joinNumbers } from '../arrays';
 import { checkSampleCount } from '../limits';
 import type { Column, Header } from './header';
+import { numberReader } from './numbers';
 import { firstSlice, rowsIn, type Table } from './table';
 
 /** More rows than this with too many values are a fault of the whole file, not damage. */
@@ -11,7 +12,12 @@ const MAX_OVERFULL_SHARE = 0.1;
 function readColumn(rows: string[][], { index, read }: Column): Float64Array {
   const count = rows.length;
   const values = new Float64Array(count);
-  for (let row = 0; row < count; row++) values[row] = read(rows[row][index] ?? '');
+  // Nearly every cell is a plain number, and those are converted here without a call.
+  const isPlain = read === numberReader('.');
+  for (let row = 0; row < count; row++) {
+    const cell = rows[row][index];
+    values[row] = (isPlain && +cell) || read(cell ?? '');
+  }
   return values;
 }
 

@@ -1,6 +1,6 @@
 import type { Pause } from '../../pause';
 import type { Recording } from '../../recording';
-import { convertInPlace } from '../arrays';
+import { convertInPlace, scaleInPlace } from '../arrays';
 import { cleanRecording } from '../cleaning/cleanRecording';
 import { lapsBetween } from '../cleaning/lapSpans';
 import { endOf } from '../cleaning/timeline';
@@ -26,8 +26,8 @@ function timeOfDayMs(hhmmss: number): number {
 async function convertUnits({ clockMs, lat, lon }: Log, pause: Pause): Promise<void> {
   await convertInPlace(clockMs, pause, timeOfDayMs);
   await unwrapMidnight(clockMs, pause);
-  if (lat) await convertInPlace(lat, pause, (minutes) => minutes / 60);
-  if (lon) await convertInPlace(lon, pause, (minutes) => minutes / -60);
+  if (lat) await scaleInPlace(lat, 1 / 60, pause);
+  if (lon) await scaleInPlace(lon, -1 / 60, pause);
 }
 
 export async function readVbo(table: Table, pause: Pause): Promise<Recording> {
