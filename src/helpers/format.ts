@@ -10,6 +10,11 @@ export function formatLapTime(timeMs: number): string {
   return minutes === 0 ? seconds : `${minutes}:${seconds.padStart(6, '0')}`;
 }
 
+/** "52.3", for the round values on a chart's axis. */
+export function formatLapTimeToTenths(timeMs: number): string {
+  return formatLapTime(timeMs).slice(0, -2);
+}
+
 /** "+3" or "−3". What rounds to zero has no sign. */
 export function formatSigned(value: number, decimals: number): string {
   const size = Math.abs(value).toFixed(decimals);

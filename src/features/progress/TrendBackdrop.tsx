@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { G, Line } from 'react-native-svg';
-import { formatClock, formatDay, formatLapTime } from '../../helpers/format';
+import { formatClock, formatDay, formatLapTimeToTenths } from '../../helpers/format';
 import type { TrendPoint } from '../../services/sessions/trends';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
@@ -15,10 +15,6 @@ interface Props {
   points: TrendPoint[];
   marks: SetupMark[];
   geometry: TrendGeometry;
-}
-
-function formatToTenths(timeMs: number): string {
-  return formatLapTime(timeMs).slice(0, -2);
 }
 
 /** The axes, and a numbered line at each setup change. */
@@ -35,7 +31,7 @@ export function TrendBackdrop({ points, marks, geometry }: Props): ReactElement 
         scale={y}
         left={left - space.sm}
         right={right + space.sm}
-        format={formatToTenths}
+        format={formatLapTimeToTenths}
         tickCount={TICK_COUNT}
       />
       <AxisLabel x={left - space.sm} y={bottom + space.gutter} anchor="start">
