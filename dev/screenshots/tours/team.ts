@@ -9,7 +9,7 @@ export const tour: Tour = async ({ user, signInAs, shoot }) => {
 
   await signInAs('owner');
   await user.press('Team', 'tab');
-  await user.see(/^No\. \d+/);
+  await user.see('Members');
   await shoot('tab', { whole: true });
   await visit('Switch team', 'picker', 'Back');
   await visit('Add driver', 'new-driver', 'Back');
@@ -18,4 +18,9 @@ export const tour: Tour = async ({ user, signInAs, shoot }) => {
   await visit('Rename team', 'rename', 'Back');
   await visit('Transfer ownership', 'transfer', 'Close');
   await visit('Delete team', 'delete', 'Close');
+  await user.press(/Junior driver.*sessions$/);
+  await user.press('Edit driver');
+  await shoot('edit-driver');
+  await user.press('Delete driver');
+  await shoot('delete-driver');
 };

@@ -27,7 +27,10 @@ export interface Submission {
 }
 
 export type SchemaForm<Values extends FieldValues> = Submission &
-  Pick<UseFormReturn<Values, unknown, unknown>, 'control' | 'getValues' | 'setValue' | 'reset'>;
+  Pick<
+    UseFormReturn<Values, unknown, unknown>,
+    'control' | 'getValues' | 'setValue' | 'setFocus' | 'reset'
+  >;
 
 export interface FieldProps<Values extends FieldValues> {
   form: SchemaForm<Values>;
@@ -43,14 +46,11 @@ export function useSchemaForm<Values extends FieldValues, Parsed>({
   onSubmit,
   onDone,
 }: Options<Values, Parsed>): SchemaForm<Values> {
-  const { control, getValues, setValue, reset, setError, handleSubmit, formState } = useForm<
-    Values,
-    unknown,
-    unknown
-  >({
-    resolver: zodResolver(schema),
-    defaultValues,
-  });
+  const { control, getValues, setValue, setFocus, reset, setError, handleSubmit, formState } =
+    useForm<Values, unknown, unknown>({
+      resolver: zodResolver(schema),
+      defaultValues,
+    });
   const { isDirty, isSubmitting } = formState;
   const [failure, setFailure] = useState<unknown>(null);
   const [isDone, setIsDone] = useState(false);
@@ -83,6 +83,7 @@ export function useSchemaForm<Values extends FieldValues, Parsed>({
     control,
     getValues,
     setValue,
+    setFocus,
     reset,
     isSubmitting,
     failure,

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { TextField, type FieldProps } from '../../components/form';
+import { returnKey, TextField, type FieldProps } from '../../components/form';
 import { IconButton } from '../../components/ui';
-import { returnKey } from './returnKey';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   /** The field that the return key moves to. The last field has none, and sends the form. */

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { driverSchema } from '../../../domain/records/driver';
-import { NumberField, SubmitButton, TextField, useSchemaForm } from '../../components/form';
-import { Card, ScrollBody } from '../../components/ui';
+import { NumberField, returnKey, TextField, useSchemaForm } from '../../components/form';
+import { Card } from '../../components/ui';
 import type { DriverEntry } from '../../hooks/drivers/useDrivers';
 import { useRecordId } from '../../hooks/garage/useRecordId';
 import { useSaveRecords } from '../../hooks/records/useEdits';
-import { returnKey } from '../account/returnKey';
-import { DiscardGuard } from '../shell/DiscardGuard';
-import { Screen } from '../shell/Screen';
+import { FormScreen } from '../shell/FormScreen';
 import { DeleteDriverButton } from './DeleteDriverButton';
 
 const schema = driverSchema.omit({ id: true });
@@ -26,39 +24,39 @@ export function DriverForm({ entry }: { entry?: DriverEntry }): ReactElement {
   });
 
   return (
-    <Screen title={entry ? 'Edit driver' : 'New driver'}>
-      <ScrollBody>
-        <Card>
-          <TextField
-            {...returnKey(form, 'category')}
-            form={form}
-            name="name"
-            label="Name"
-            autoCapitalize="words"
-            autoCorrect={false}
-            autoFocus={!entry}
-          />
-          <TextField
-            {...returnKey(form, 'number')}
-            form={form}
-            name="category"
-            label="Category"
-            hint="Optional, such as Mini or X30 Junior."
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-          <NumberField
-            form={form}
-            name="number"
-            label="Race number"
-            hint="Optional."
-            keypad="whole"
-          />
-        </Card>
-        <SubmitButton form={form} label="Save driver" />
-        {entry && <DeleteDriverButton {...entry} />}
-      </ScrollBody>
-      <DiscardGuard when={form.hasUnsavedChanges} />
-    </Screen>
+    <FormScreen
+      title={entry ? 'Edit driver' : 'New driver'}
+      form={form}
+      submitLabel="Save driver"
+      below={entry && <DeleteDriverButton {...entry} />}
+    >
+      <Card>
+        <TextField
+          {...returnKey(form, 'category')}
+          form={form}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus={!entry}
+        />
+        <TextField
+          {...returnKey(form, 'number')}
+          form={form}
+          name="category"
+          label="Category"
+          hint="Optional, such as Mini or X30 Junior."
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <NumberField
+          form={form}
+          name="number"
+          label="Race number"
+          hint="Optional."
+          keypad="whole"
+        />
+      </Card>
+    </FormScreen>
   );
 }

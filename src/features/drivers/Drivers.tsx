@@ -4,7 +4,7 @@ import { Card, Pill, Prompt, QueryView, Row, RowGroup, Section } from '../../com
 import { formatCount, joinFacts } from '../../helpers/format';
 import { useDrivers, type DriverEntry } from '../../hooks/drivers/useDrivers';
 import { useMayWrite } from '../../hooks/teams/useTeam';
-import { driverFacts } from './driverWording';
+import { NumberPlate } from './NumberPlate';
 
 export function Drivers(): ReactElement {
   const navigation = useNavigation();
@@ -50,9 +50,9 @@ function DriverRow({ driver, sessionCount, pending }: DriverEntry): ReactElement
   const navigation = useNavigation();
   return (
     <Row
-      icon="speedometer-outline"
+      leading={<NumberPlate number={driver.number} />}
       title={driver.name}
-      subtitle={joinFacts(driverFacts(driver), formatCount(sessionCount, 'session'))}
+      subtitle={joinFacts(driver.category, formatCount(sessionCount, 'session'))}
       trailing={pending && <Pill label="Pending" tone="warning" />}
       onPress={() => navigation.navigate('Driver', { driverId: driver.id })}
     />

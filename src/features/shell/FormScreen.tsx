@@ -10,16 +10,26 @@ interface Props {
   subtitle?: string;
   form: Submission;
   submitLabel: string;
+  /** Lesser actions, under the submit button. */
+  below?: ReactNode;
   /** A card for each group of fields. */
   children: ReactNode;
 }
 
-export function FormScreen({ title, subtitle, form, submitLabel, children }: Props): ReactElement {
+export function FormScreen({
+  title,
+  subtitle,
+  form,
+  submitLabel,
+  below,
+  children,
+}: Props): ReactElement {
   return (
     <Screen title={title} subtitle={subtitle}>
       <ScrollBody>
         {children}
         <SubmitButton form={form} label={submitLabel} />
+        {below}
       </ScrollBody>
       <DiscardGuard when={form.hasUnsavedChanges} />
     </Screen>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
+import type { Team } from '../../../domain/teams';
 import { TextField, useSchemaForm } from '../../components/form';
 import { Button, FailureNotice, Row, Sheet, Text } from '../../components/ui';
-import { useTeam } from '../../hooks/teams/useTeam';
 import { useDeleteTeam } from '../../hooks/teams/useTeamActions';
 
 // Everyone's seasons go at once, so two stray taps must not be enough.
@@ -13,7 +13,7 @@ const confirmationSchema = z.object({
     .regex(/^delete$/i, 'Type the word DELETE'),
 });
 
-export function DeleteTeamRow(): ReactElement {
+export function DeleteTeamRow({ team }: { team: Team }): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -23,21 +23,20 @@ export function DeleteTeamRow(): ReactElement {
         title="Delete team"
         onPress={() => setAsking(true)}
       />
-      {asking && <DeleteTeamSheet onClose={() => setAsking(false)} />}
+      {asking && <DeleteTeamSheet team={team} onClose={() => setAsking(false)} />}
     </>
   );
 }
 
-function DeleteTeamSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { name } = useTeam();
-  const deleting = useDeleteTeam();
+function DeleteTeamSheet({ team, onClose }: { team: Team; onClose: () => void }): ReactElement {
+  const deleting = useDeleteTeam(team.id);
   const form = useSchemaForm({
     schema: confirmationSchema,
     defaultValues: { word: '' },
     onSubmit: () => deleting.mutateAsync(),
   });
   return (
-    <Sheet title={`Delete ${name}?`} onClose={onClose}>
+    <Sheet title={`Delete ${team.name}?`} onClose={onClose}>
       <Text color="soft">
         All of its sessions, drivers, karts, setups, service records, notes and files are deleted
         for every member. This can’t be undone.

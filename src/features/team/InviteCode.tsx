@@ -19,6 +19,8 @@ export function InviteCode({
         <Text
           variant="display"
           selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
           aria-label={`Invite code ${[...inviteCode].join(' ')}`}
           style={[styles.centred, styles.code]}
         >

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import type { Driver } from '../../../domain/records/driver';
 import { JOINABLE_ROLES } from '../../../domain/roles';
 import { memberChangeSchema, type Member } from '../../../domain/teams';
-import { ChoiceField, SubmitButton, useSchemaForm } from '../../components/form';
-import { Card, Notice, ScrollBody } from '../../components/ui';
+import { ChoiceField, useSchemaForm } from '../../components/form';
+import { Card, Notice } from '../../components/ui';
 import { useChangeMember } from '../../hooks/teams/useTeamActions';
-import { DiscardGuard } from '../shell/DiscardGuard';
-import { Screen } from '../shell/Screen';
+import { FormScreen } from '../shell/FormScreen';
 import { RemoveMemberButton } from './RemoveMemberButton';
 import { RoleField } from './RoleField';
 
@@ -32,29 +31,29 @@ export function MemberForm({
   });
 
   return (
-    <Screen title={displayName}>
-      <ScrollBody>
-        {role === 'owner' ? (
-          <Notice message="You own this team. To take another role, transfer ownership first." />
-        ) : (
-          <RoleField form={form} name="role" label="Role" roles={JOINABLE_ROLES} />
-        )}
-        <Card>
-          <ChoiceField
-            form={form}
-            name="driverId"
-            label="Linked driver"
-            hint="The driver that this member is, or follows."
-            options={[
-              { value: null, label: 'None' },
-              ...drivers.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-          />
-        </Card>
-        <SubmitButton form={form} label="Save member" />
-        {role !== 'owner' && <RemoveMemberButton member={member} />}
-      </ScrollBody>
-      <DiscardGuard when={form.hasUnsavedChanges} />
-    </Screen>
+    <FormScreen
+      title={displayName}
+      form={form}
+      submitLabel="Save member"
+      below={role !== 'owner' && <RemoveMemberButton member={member} />}
+    >
+      {role === 'owner' ? (
+        <Notice message="You own this team. To take another role, transfer ownership first." />
+      ) : (
+        <RoleField form={form} name="role" label="Role" roles={JOINABLE_ROLES} />
+      )}
+      <Card>
+        <ChoiceField
+          form={form}
+          name="driverId"
+          label="Linked driver"
+          hint="The driver that this member is, or follows."
+          options={[
+            { value: null, label: 'None' },
+            ...drivers.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+        />
+      </Card>
+    </FormScreen>
   );
 }

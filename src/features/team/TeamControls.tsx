@@ -8,8 +8,8 @@ import { TransferOwnershipRow } from './TransferOwnershipRow';
 
 export function TeamControls(): ReactElement {
   const navigation = useNavigation();
-  const { role } = useTeam();
-  if (role !== 'owner') {
+  const team = useTeam();
+  if (team.role !== 'owner') {
     return (
       <RowGroup>
         <LeaveTeamRow />
@@ -24,8 +24,8 @@ export function TeamControls(): ReactElement {
           title="Rename team"
           onPress={() => navigation.navigate('RenameTeam')}
         />
-        <TransferOwnershipRow />
-        <DeleteTeamRow />
+        <TransferOwnershipRow team={team} />
+        <DeleteTeamRow team={team} />
       </RowGroup>
     </Section>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TeamName } from '../../../domain/teams';
-import { TextField, type SchemaForm } from '../../components/form';
-import { returnKey } from '../account/returnKey';
+import { returnKey, TextField, type SchemaForm } from '../../components/form';
 
 export function TeamNameField({ form }: { form: SchemaForm<TeamName> }): ReactElement {
   return (

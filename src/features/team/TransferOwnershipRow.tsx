@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import type { Member } from '../../../domain/teams';
+import type { Member, Team } from '../../../domain/teams';
 import { ChoiceSheet, Confirmation, Row, Text } from '../../components/ui';
-import { useTeam } from '../../hooks/teams/useTeam';
 import { useTransferOwnership } from '../../hooks/teams/useTeamActions';
 import { ROLE_NAMES } from './teamWording';
 
-export function TransferOwnershipRow(): ReactElement {
-  const { members } = useTeam();
-  const transferring = useTransferOwnership();
+export function TransferOwnershipRow({ team }: { team: Team }): ReactElement {
+  const transferring = useTransferOwnership(team.id);
   const [picking, setPicking] = useState(false);
   const [successor, setSuccessor] = useState<Member | null>(null);
-  const options = members
+  const options = team.members
     .filter(({ role }) => role !== 'owner')
     .map((member) => ({
       value: member,

@@ -1,4 +1,4 @@
-import type { Role } from '../../../domain/roles';
+import type { JoinableRole, Role } from '../../../domain/roles';
 import type { Team } from '../../../domain/teams';
 import { formatCount, joinFacts } from '../../helpers/format';
 import { inviteLink } from '../account/inviteLink';
@@ -11,12 +11,11 @@ export const ROLE_NAMES: Record<Role, string> = {
   parent: 'Parent',
 };
 
-export const ROLE_RIGHTS: Record<Role, string> = {
-  owner: 'Can do everything, and manages members and drivers.',
-  mechanic: 'Imports sessions, and edits karts, setups and service.',
-  coach: 'Writes notes, and marks laps valid or invalid.',
-  driver: 'Studies sessions and compares laps. Read only.',
-  parent: 'Follows sessions and the garage. Read only.',
+export const ROLE_RIGHTS: Record<JoinableRole, string> = {
+  mechanic: 'Imports sessions, edits the garage',
+  coach: 'Writes notes, marks invalid laps',
+  driver: 'Studies laps, can’t edit',
+  parent: 'Follows a driver, can’t edit',
 };
 
 export function teamFacts({ role, members }: Team): string {

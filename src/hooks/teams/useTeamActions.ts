@@ -55,8 +55,11 @@ export function useChangeMember(): Action<MemberChange & { userId: string }, Tea
 }
 
 /** Takes the new owner's user id. */
-export function useTransferOwnership(): Action<string, Team> {
-  return useTeamChange(calls.transferOwnership);
+export function useTransferOwnership(teamId: string): Action<string, Team> {
+  const { api, teams } = useWorkspace();
+  return useMutation({
+    mutationFn: (userId) => calls.transferOwnership(api, teamId, userId).then(teams.put),
+  });
 }
 
 /** Takes the member's user id. */
@@ -81,8 +84,9 @@ export function useLeaveTeam(): Action {
   });
 }
 
-export function useDeleteTeam(): Action {
+export function useDeleteTeam(teamId: string): Action {
   const { api, teams } = useWorkspace();
-  const { id } = useTeam();
-  return useMutation({ mutationFn: () => calls.deleteTeam(api, id).then(() => teams.drop(id)) });
+  return useMutation({
+    mutationFn: () => calls.deleteTeam(api, teamId).then(() => teams.drop(teamId)),
+  });
 }

@@ -19,7 +19,12 @@ export function ConfirmResetScreen({ route }: ScreenProps<'ConfirmReset'>): Reac
     onSubmit: (fields) => confirming.mutateAsync({ ...fields, email }),
   });
   return (
-    <FormScreen title="Check your e-mail" form={form} submitLabel="Save and sign in">
+    <FormScreen
+      title="Check your e-mail"
+      form={form}
+      submitLabel="Save and sign in"
+      below={<ResendCode email={email} />}
+    >
       <Text color="soft">
         If {email} has an account, a code is on its way there. Look in your spam folder too.
       </Text>
@@ -34,7 +39,6 @@ export function ConfirmResetScreen({ route }: ScreenProps<'ConfirmReset'>): Reac
         />
         <PasswordField form={form} name="newPassword" label="New password" isNew />
       </Card>
-      <ResendCode email={email} />
     </FormScreen>
   );
 }

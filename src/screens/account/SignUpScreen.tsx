@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { signUpSchema } from '../../../domain/accounts';
-import { TextField, useSchemaForm } from '../../components/form';
+import { returnKey, TextField, useSchemaForm } from '../../components/form';
 import { Card } from '../../components/ui';
 import { EmailField, PasswordField } from '../../features/account/AccountFields';
-import { returnKey } from '../../features/account/returnKey';
 import { FormScreen } from '../../features/shell/FormScreen';
 import { useSignUp } from '../../hooks/account/useAccountActions';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,7 +21,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
           form={form}
           name="displayName"
           label="Your name"
-          hint="Your team sees it beside your notes and setups."
+          hint="As your team will see it."
           autoCapitalize="words"
           autoCorrect={false}
           autoComplete="name"

@@ -14,7 +14,8 @@ import type { Workspace } from '../workspace';
 import { openSignIn, type OpenSignIn } from './openSignIn';
 import { forgetSignIn, readSignIn, storeSignIn } from './storedSignIn';
 
-export type AccountStatus = 'restoring' | 'signedOut' | 'signedIn';
+/** `ended` is signed out by the server, not by the user. */
+export type AccountStatus = 'restoring' | 'signedOut' | 'ended' | 'signedIn';
 
 interface AccountState {
   status: AccountStatus;
@@ -62,7 +63,7 @@ export function createAccount(services: Services, nowMs = (): number => Date.now
   /** The server ended the sign-in. The queue stays, for when the same user signs in again. */
   function expire(signIn: OpenSignIn): void {
     if (signIn !== current) return;
-    leave('signedOut');
+    leave('ended');
     inTurn(() => forgetSignIn(services)).catch(report);
   }
 

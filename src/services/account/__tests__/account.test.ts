@@ -124,8 +124,8 @@ describe('a sign-in that the server has ended', () => {
     await owner.sync().catch(() => {});
   });
 
-  it('returns to signed out', () => {
-    expect(owner.account.state.getState()).toEqual({ status: 'signedOut', workspace: null });
+  it('closes the workspace, and says that the sign-in has ended', () => {
+    expect(owner.account.state.getState()).toEqual({ status: 'ended', workspace: null });
   });
 
   it('sends the queue once the same user has signed in again', async () => {

@@ -1,6 +1,6 @@
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import type { SchemaForm } from '../../components/form';
-import type { InputProps } from '../../components/ui';
+import type { InputProps } from '../ui';
+import type { SchemaForm } from './useSchemaForm';
 
 /** Makes the keyboard's return key move on to the `next` field or, without one, send the form. */
 export function returnKey<Values extends FieldValues>(
