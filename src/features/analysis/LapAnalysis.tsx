@@ -13,10 +13,10 @@ interface Props {
 }
 
 /** Compares the selected laps, and says why where one can't be. */
-export function LapAnalysis(props: Props): ReactElement {
-  const { selection } = props;
+export function LapAnalysis({ selection, firstCorner, onChooseReference }: Props): ReactElement {
   const navigation = useNavigation();
   const query = useAnalysis(selection);
+  const picker = { selection, isChanging: query.isPlaceholderData, onChoose: onChooseReference };
   const sessionId = selection.laps[0].session.id;
 
   return (
@@ -25,7 +25,16 @@ export function LapAnalysis(props: Props): ReactElement {
         const notices = (
           <LapProblems problems={problems} selection={selection} onRetry={query.refetch} />
         );
-        if (analysis) return <Workbench {...props} analysis={analysis} notices={notices} />;
+        if (analysis) {
+          return (
+            <Workbench
+              analysis={analysis}
+              referencePicker={picker}
+              firstCorner={firstCorner}
+              notices={notices}
+            />
+          );
+        }
         return (
           <ScrollBody>
             <Prompt icon="analytics-outline" title="Nothing to chart" />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, size, space } from '../../theme/tokens';
@@ -12,6 +12,7 @@ interface Props {
   trace: Trace | undefined;
   /** Set on a card that is one of a choice. Any other card opens a picker. */
   isChosen?: boolean;
+  busy?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
@@ -22,6 +23,7 @@ export function LapCard({
   spokenLabel,
   trace,
   isChosen,
+  busy,
   onPress,
   children,
 }: Props): ReactElement {
@@ -32,6 +34,7 @@ export function LapCard({
       role={opensPicker ? 'button' : 'radio'}
       aria-label={spokenLabel}
       aria-checked={isChosen}
+      aria-busy={busy}
       onPress={() => onPress()}
       style={[
         styles.card,
@@ -47,7 +50,8 @@ export function LapCard({
         </View>
         <View style={styles.line}>{children}</View>
       </View>
-      {opensPicker && <Icon name="chevron-down" color="soft" size={16} />}
+      {busy && <ActivityIndicator color={colors.soft} />}
+      {opensPicker && !busy && <Icon name="chevron-down" color="soft" size={16} />}
     </Touchable>
   );
 }

@@ -2,21 +2,19 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Notice, Text } from '../../components/ui';
 import { formatDelta, formatLapTime, joinFacts } from '../../helpers/format';
-import type { ReferenceChoice, Selection } from '../../services/analysis/selection';
 import { space } from '../../theme/tokens';
 import { toneOfDelta } from '../charts/readings';
 import { LapCard } from './LapCard';
-import { ReferenceCard } from './reference/ReferenceCard';
+import { ReferenceCard, type ReferencePicker } from './reference/ReferenceCard';
 import type { Bench } from './useWorkbench';
 
 interface Props {
   bench: Bench;
-  selection: Selection;
-  onChooseReference: (choice: ReferenceChoice) => void;
+  picker: ReferencePicker;
 }
 
 /** The reference and the laps. Tapping a lap makes it the one that the map and the table show. */
-export function LapStrip({ bench, selection, onChooseReference }: Props): ReactElement {
+export function LapStrip({ bench, picker }: Props): ReactElement {
   const { traces, focus, setFocusId, rival } = bench;
   const laps = traces.filter(({ isReference }) => !isReference);
 
@@ -27,7 +25,7 @@ export function LapStrip({ bench, selection, onChooseReference }: Props): ReactE
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
       >
-        <ReferenceCard bench={bench} selection={selection} onChoose={onChooseReference} />
+        <ReferenceCard bench={bench} picker={picker} />
         {laps.map((trace) => {
           const time = formatLapTime(trace.lap.lapTimeMs);
           const gapMs = rival && trace.lap.lapTimeMs - rival.lap.lapTimeMs;

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Analysis } from '../../services/analysis/analyseLaps';
-import type { ReferenceChoice, Selection } from '../../services/analysis/selection';
 import { channelsOf } from '../charts/channelNames';
 import { ViewPicker } from '../views/ViewPicker';
 import { CornerTable } from './corners/CornerTable';
 import { LapCharts } from './LapCharts';
 import { LapMap, type MapOptions } from './lapMap/LapMap';
 import { LapStrip } from './LapStrip';
+import type { ReferencePicker } from './reference/ReferenceCard';
 import { LapReplay } from './replay/LapReplay';
 import { useWorkbench } from './useWorkbench';
 import { WorkbenchLayout } from './WorkbenchLayout';
@@ -16,17 +16,15 @@ const FIRST_MAP_OPTIONS: MapOptions = { colouring: 'time', isFollowing: false, i
 
 interface Props {
   analysis: Analysis;
-  selection: Selection;
+  referencePicker: ReferencePicker;
   firstCorner?: number;
-  onChooseReference: (choice: ReferenceChoice) => void;
   notices: ReactNode;
 }
 
 export function Workbench({
   analysis,
-  selection,
+  referencePicker,
   firstCorner,
-  onChooseReference,
   notices,
 }: Props): ReactElement {
   const bench = useWorkbench(analysis, firstCorner);
@@ -37,7 +35,7 @@ export function Workbench({
       isMapEnlarged={mapOptions.isEnlarged}
       laps={
         <>
-          <LapStrip bench={bench} selection={selection} onChooseReference={onChooseReference} />
+          <LapStrip bench={bench} picker={referencePicker} />
           {notices}
         </>
       }

@@ -1,15 +1,19 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Segments, usePageScroll, type Option } from '../../components/ui';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Segments, type Option } from '../../components/ui';
 import { useTheme } from '../../theme/ThemeProvider';
 import { size, space } from '../../theme/tokens';
+import { Pane } from './Pane';
 
 /** Holds the map's three buttons and its legend. */
 const LEAST_MAP_HEIGHT = 172;
 
-/** In a lower window the map scrolls away with the corner table, which would have no room else. */
-const LEAST_HEIGHT_TO_PIN_MAP = 600;
+/** How much of the window's height the map takes on a phone. */
+const UPRIGHT_MAP_SHARE = 0.27;
+const SIDEWAYS_MAP_SHARE = 0.55;
+
+/** In a lower window the laps and the map scroll away, or they would leave no room for the rest. */
+const LEAST_HEIGHT_TO_PIN = 600;
 
 const TABS: Option<'charts' | 'corners'>[] = [
   { value: 'charts', label: 'Charts' },
@@ -51,7 +55,7 @@ function Stacked({ laps, viewPicker, charts, map, corners }: Parts): ReactElemen
   const [tab, setTab] = useState(TABS[0].value);
   return (
     <View style={styles.column}>
-      <View style={{ height: Math.max(LEAST_MAP_HEIGHT, height * 0.27) }}>{map}</View>
+      <View style={{ height: Math.max(LEAST_MAP_HEIGHT, height * UPRIGHT_MAP_SHARE) }}>{map}</View>
       <Pane>
         {laps}
         <View style={styles.row}>
@@ -68,34 +72,39 @@ function Stacked({ laps, viewPicker, charts, map, corners }: Parts): ReactElemen
 
 function SideBySide({ laps, viewPicker, charts, map, corners }: Parts): ReactElement {
   const { height } = useWindowDimensions();
-  const isMapPinned = height >= LEAST_HEIGHT_TO_PIN_MAP;
-  return (
-    <View style={[styles.fill, styles.row]}>
-      <Pane>
-        <View style={styles.row}>
-          <View style={styles.column}>{laps}</View>
-          <View style={styles.viewPicker}>{viewPicker}</View>
-        </View>
-        {charts}
-      </Pane>
-      <View style={styles.side}>
-        {isMapPinned && <View style={styles.fill}>{map}</View>}
-        <Pane>
-          {!isMapPinned && <View style={{ height: height * 0.55 }}>{map}</View>}
-          {corners}
-        </Pane>
-      </View>
+  const choices = (
+    <View style={styles.row}>
+      <View style={styles.column}>{laps}</View>
+      <View style={styles.viewPicker}>{viewPicker}</View>
     </View>
   );
-}
 
-function Pane({ children }: { children: ReactNode }): ReactElement {
-  const { refreshControl } = usePageScroll(usePullToRefresh());
+  if (height < LEAST_HEIGHT_TO_PIN) {
+    return (
+      <View style={[styles.fill, styles.row]}>
+        <Pane>
+          {choices}
+          {charts}
+        </Pane>
+        <View style={styles.side}>
+          <Pane reveals={false}>
+            <View style={{ height: height * SIDEWAYS_MAP_SHARE }}>{map}</View>
+            {corners}
+          </Pane>
+        </View>
+      </View>
+    );
+  }
   return (
-    <View style={styles.fill}>
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.pane}>
-        {children}
-      </ScrollView>
+    <View style={styles.column}>
+      {choices}
+      <View style={[styles.fill, styles.row]}>
+        <Pane>{charts}</Pane>
+        <View style={styles.side}>
+          <View style={styles.fill}>{map}</View>
+          <Pane>{corners}</Pane>
+        </View>
+      </View>
     </View>
   );
 }
@@ -107,7 +116,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
   side: { width: '42%', minWidth: 320, gap: space.sm },
-  pane: { gap: space.sm, paddingBottom: space.md },
   tabs: { flexGrow: 1 },
   viewPicker: { maxWidth: '50%' },
   controls: { borderTopWidth: size.hairline, paddingHorizontal: space.md, paddingBottom: space.sm },

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Card } from '../../components/ui';
@@ -41,7 +41,8 @@ export function ChartStack({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const [measured, measure] = useSize();
-  const width = measured?.width ?? 0;
+  // Deferred, so that React draws one chart at a time and lets touches through in between.
+  const width = useDeferredValue(measured?.width ?? 0);
   const rightMargin = charts.some(({ series }) => series.length > 1) ? SCALE_MARGIN_DP : space.md;
   const axis = useMemo(
     () => ({ span, width, left: SCALE_MARGIN_DP, right: width - rightMargin }),
@@ -60,7 +61,7 @@ export function ChartStack({
             >
               <Readouts chart={chart} cursorM={cursor.metre} />
               {chart.isDelta && <DeltaKey trace={focus} />}
-              {measured && chart.series.length > 0 && (
+              {width > 0 && chart.series.length > 0 && (
                 <DistanceChart
                   chart={chart}
                   axis={axis}

@@ -14,6 +14,9 @@ export const PLOT_TOP = 22;
 export const PLOT_BOTTOM = 126;
 const HEIGHT = 148;
 
+/** Sets a pair's scales apart. Without a gearbox, speed and rpm would be one line. */
+const STAGGER_DP = 24;
+
 /** A lap keeps its colour and dashes in both channels of a pair, so the second is the fainter. */
 export const SERIES_LOOKS = [
   { side: 'left', thickness: 2, opacity: 1 },
@@ -30,8 +33,11 @@ interface Props {
 
 /** All of a chart that stands still. It knows nothing of the cursor. */
 export const Plot = memo(function Plot({ chart, axis, stretches, focusId }: Props): ReactElement {
-  const scales = chart.series.map(({ lines }) =>
-    valueScale(lines, axis.span, PLOT_TOP, PLOT_BOTTOM),
+  const stagger = chart.series.length > 1 ? STAGGER_DP : 0;
+  const scales = chart.series.map(({ lines }, index) =>
+    index === 0
+      ? valueScale(lines, axis.span, PLOT_TOP, PLOT_BOTTOM - stagger)
+      : valueScale(lines, axis.span, PLOT_TOP + stagger, PLOT_BOTTOM),
   );
   const pairedScale = scales.at(1);
   const shaded = chart.isDelta && chart.series[0].lines.find(({ trace }) => trace.id === focusId);

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { Text } from '../../components/ui';
-import { joinFacts } from '../../helpers/format';
 import { space } from '../../theme/tokens';
 import type { ChartData, Series, TraceLine } from './chartData';
 import { LineSample } from './LineSample';
@@ -18,11 +17,12 @@ interface Props {
 
 function captionOf({ title, series }: ChartData, { name, unit }: Series, side: string): string {
   const isPaired = series.length > 1;
-  return joinFacts(
+  const words = [
     (isPaired || name !== title) && name,
-    unit.toLowerCase() !== name.toLowerCase() && unit,
-    isPaired && side,
-  );
+    unit !== '' && unit !== name.toLowerCase() && `(${unit})`,
+    isPaired && `on the ${side}`,
+  ];
+  return words.filter(Boolean).join(' ');
 }
 
 /** A chart's title and units, and each lap's value at the cursor. */
@@ -40,7 +40,6 @@ export const Readouts = memo(function Readouts({ chart, cursorM }: Props): React
       {chart.series.map((series, index) => {
         const { side, ...look } = SERIES_LOOKS[index];
         const style = readingStyleOf(series, chart.isDelta);
-        const lines = series.lines.filter(({ trace }) => !(chart.isDelta && trace.isReference));
         return (
           <View key={side} style={styles.row}>
             <View style={styles.caption}>
@@ -50,7 +49,7 @@ export const Readouts = memo(function Readouts({ chart, cursorM }: Props): React
               </Text>
             </View>
             <View style={[styles.row, styles.shrinks]}>
-              {lines.map((line) => (
+              {series.lines.map((line) => (
                 <View key={line.trace.id} style={styles.reading}>
                   <LineSample color={line.trace.color} dash={line.trace.dash} {...look} />
                   <Text variant="caption" color="soft" aria-hidden>

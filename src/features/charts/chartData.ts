@@ -1,6 +1,6 @@
 import type { Chart, SpeedUnit } from '../../../domain/records/personal';
 import { SPEED_UNIT_NAMES, speedIn } from '../../helpers/units';
-import { CHANNELS, type ChannelInfo } from '../../telemetry/channels';
+import type { ChannelInfo } from '../../telemetry/channels';
 import { channelByMetre } from '../../telemetry/comparison/channelByMetre';
 import { channelNamed, channelsOf } from './channelNames';
 import type { Trace } from './trace';
@@ -68,12 +68,14 @@ export function chartDataOf(
   };
 }
 
-/** Seconds behind the reference, which is itself the line along zero. */
+/** Each lap's seconds behind the reference. */
 export function deltaChartOf(traces: Trace[]): ChartData {
-  const lines = traces.map((trace) => ({
-    trace,
-    values: trace.lap.deltaMs.map((deltaMs) => deltaMs / 1000),
-  }));
+  const lines = traces
+    .filter(({ isReference }) => !isReference)
+    .map((trace) => ({
+      trace,
+      values: trace.lap.deltaMs.map((deltaMs) => deltaMs / 1000),
+    }));
   return {
     title: 'Delta',
     series: [{ key: 'delta', name: 'Delta', unit: 's', lines }],

@@ -33,7 +33,7 @@ export function readingStyleOf({ key, lines }: Series, isDelta: boolean): Readin
 /** Short enough for a chart's margin: "12k", "0.5", "−2". */
 export function formatTick(value: number, signed = false): string {
   const size = Math.abs(value);
-  const digits = size >= 10_000 ? `${Number((size / 1000).toFixed(1))}k` : String(size);
+  const digits = size >= 1000 ? `${Number((size / 1000).toFixed(2))}k` : String(size);
   if (value < 0) return `−${digits}`;
   return signed && value > 0 ? `+${digits}` : digits;
 }

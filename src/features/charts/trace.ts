@@ -7,8 +7,7 @@ export interface Trace {
   name: string;
   /** "L3" or "Ref". */
   shortName: string;
-  /** What fits on its marker: "3" or "R". */
-  initial: string;
+
   color: string;
   /** The lengths of dashes and gaps. Undefined for a solid line. */
   dash: number[] | undefined;

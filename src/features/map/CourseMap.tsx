@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Position } from '../../../domain/records/circuit';
 import { toPosition, type Point } from '../../telemetry/geo';
+import { CornerPaint } from './CornerPaint';
 import { cornerNear, CourseMarks, type Marks } from './CourseMarks';
 import { MapFrame } from './MapFrame';
 import { areaOf, planeOf, pointsRound } from './projection';
@@ -25,7 +26,8 @@ export function CourseMap({
   onTapCorner,
   ...marks
 }: Props): ReactElement {
-  const { loop } = marks;
+  const { loop, corners = [], highlighted = [] } = marks;
+  const painted = corners.filter(({ n }) => highlighted.includes(n));
   const points = useMemo(() => pointsRound(loop), [loop]);
   const area = useMemo(() => areaOf(points), [points]);
 
@@ -45,6 +47,7 @@ export function CourseMap({
         draw={(canvas) => (
           <>
             <Road canvas={canvas} points={points} color="soft" />
+            {painted.length > 0 && <CornerPaint canvas={canvas} loop={loop} corners={painted} />}
             <CourseMarks canvas={canvas} {...marks} />
           </>
         )}

@@ -1,37 +1,40 @@
 import { least, range } from 'd3-array';
 import { useMemo, type ReactElement } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { Circle, G } from 'react-native-svg';
 import type { Corner, Loop, StartLine } from '../../../domain/records/circuit';
 import { toPoint, type Point } from '../../telemetry/geo';
 import { pointAt, resampleLoop } from '../../telemetry/layouts/metrePath';
 import { useTheme } from '../../theme/ThemeProvider';
 import { size, space } from '../../theme/tokens';
-import { AxisLabel } from '../charts/AxisLabel';
 import { gapBetween, labelPlaces } from './cornerLabels';
+import { BADGE_DP, CornerNumber } from './CornerNumber';
 import { onCanvas, planeOf, type Canvas } from './projection';
 import { roadWidthOn } from './Road';
-
-const BADGE_RADIUS = 10;
+import { StartMark } from './StartMark';
+import { turnedBy } from './turning';
 
 /** Enough points of the track for a label to keep clear of it. */
 const TRACK_POINTS = 250;
 
 export interface Marks {
   loop: Loop;
+  /** Null where it isn't known. Corners are then dots, since their numbers count from the line. */
   startLine?: StartLine | null;
   corners?: readonly Corner[];
   /** The numbers of the corners that stand out. */
   highlighted?: readonly number[];
+  /** How far the map is turned clockwise from north up. */
+  turnDeg?: number;
 }
 
 /** The corner that a finger meant, if it came down near one. */
 export function cornerNear(
-  { loop, corners = [] }: Marks,
+  { loop, corners = [], turnDeg = 0 }: Marks,
   tap: Point,
   dpPerM: number,
 ): Corner | undefined {
   const gapDp = (corner: Corner): number =>
-    gapBetween(tap, toPoint(planeOf(loop), corner)) * dpPerM;
+    gapBetween(tap, turnedBy(turnDeg)(toPoint(planeOf(loop), corner))) * dpPerM;
   return least(
     corners.filter((corner) => gapDp(corner) <= size.target),
     gapDp,
@@ -45,60 +48,39 @@ export function CourseMarks({
   startLine,
   corners = [],
   highlighted = [],
+  turnDeg = 0,
 }: Marks & { canvas: Canvas }): ReactElement {
   const { colors } = useTheme();
   const path = useMemo(() => resampleLoop(loop), [loop]);
+  const turn = turnedBy(turnDeg);
+  const drawnAt = (point: Point): Point => onCanvas(canvas, turn(point));
   const edge = roadWidthOn(canvas) / 2 + space.xs;
-  const places = labelPlaces(
-    corners.map((corner) => onCanvas(canvas, toPoint(path.plane, corner))),
-    range(0, path.lengthM, path.lengthM / TRACK_POINTS).map((m) =>
-      onCanvas(canvas, pointAt(path, m)),
-    ),
-    edge + BADGE_RADIUS,
-  );
+  const cornerPoints = corners.map((corner) => drawnAt(toPoint(path.plane, corner)));
+  if (startLine === null) {
+    return (
+      <G fill={colors.accent} stroke={colors.card}>
+        {cornerPoints.map(({ x, y }, index) => (
+          <Circle key={index} cx={x} cy={y} r={space.xs} />
+        ))}
+      </G>
+    );
+  }
 
+  const trackMetres = range(0, path.lengthM, path.lengthM / TRACK_POINTS);
+  const track = trackMetres.map((metre) => drawnAt(pointAt(path, metre)));
+  const places = labelPlaces(cornerPoints, track, edge + BADGE_DP / 2);
   return (
     <G>
       {startLine && (
         <StartMark
-          at={onCanvas(canvas, toPoint(path.plane, startLine))}
-          headingDeg={startLine.heading}
+          at={drawnAt(toPoint(path.plane, startLine))}
+          headingDeg={startLine.heading + turnDeg}
           edge={edge}
         />
       )}
-      {corners.map(({ n }, index) => {
-        const { x, y } = places[index];
-        const standsOut = highlighted.includes(n);
-        return (
-          <G key={n}>
-            {standsOut && <Circle cx={x} cy={y} r={BADGE_RADIUS} fill={colors.accent} />}
-            <AxisLabel x={x} y={y} color={standsOut ? 'onAccent' : 'text'}>
-              {n}
-            </AxisLabel>
-          </G>
-        );
-      })}
-    </G>
-  );
-}
-
-/** A bar across the track, with an arrow beside it that points the way. */
-function StartMark({
-  at,
-  headingDeg,
-  edge,
-}: {
-  at: Point;
-  headingDeg: number;
-  edge: number;
-}): ReactElement {
-  const { colors } = useTheme();
-  const bar = `M${-edge},0H${edge}`;
-  return (
-    <G transform={`translate(${at.x} ${at.y}) rotate(${headingDeg})`}>
-      <Path d={bar} stroke={colors.card} strokeWidth={6} />
-      <Path d={bar} stroke={colors.text} strokeWidth={3} />
-      <Path d={`M${-edge - space.sm},6v-12m-4,4l4,-4l4,4`} stroke={colors.text} strokeWidth={1.5} />
+      {corners.map(({ n }, index) => (
+        <CornerNumber key={n} n={n} {...places[index]} standsOut={highlighted.includes(n)} />
+      ))}
     </G>
   );
 }

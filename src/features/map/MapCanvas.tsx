@@ -15,6 +15,7 @@ interface Props {
  * under the camera. Neither needs the other's numbers, so a fresh drawing appears without a jump.
  */
 export function MapCanvas({ canvas, camera, children }: Props): ReactElement {
+  const { width, height } = canvas;
   const underCamera = useAnimatedStyle(() => {
     const { x, y, dpPerM } = camera.get();
     return { transform: [{ scale: dpPerM }, { translateX: -x }, { translateY: y }] };
@@ -24,9 +25,9 @@ export function MapCanvas({ canvas, camera, children }: Props): ReactElement {
   };
 
   return (
-    <Animated.View style={[styles.ground, underCamera]}>
+    <Animated.View style={[styles.ground, { width, height }, underCamera]}>
       <View style={onGround}>
-        <Svg width={canvas.width} height={canvas.height}>
+        <Svg width={width} height={height}>
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
             {children}
           </G>

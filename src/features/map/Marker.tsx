@@ -18,11 +18,11 @@ interface Props {
   clockMs: SharedValue<number>;
   camera: DerivedValue<Camera>;
   color: string;
-  initial?: string;
+  label?: string;
 }
 
 /** Where a kart is at the replay's time. */
-export function Marker({ journey, clockMs, camera, color, initial }: Props): ReactElement {
+export function Marker({ journey, clockMs, camera, color, label }: Props): ReactElement {
   const { colors } = useTheme();
   const place = usePlaceOn(journey, clockMs);
   const atPlace = useAnimatedStyle(() => {
@@ -40,7 +40,7 @@ export function Marker({ journey, clockMs, camera, color, initial }: Props): Rea
       style={[styles.marker, { backgroundColor: color, borderColor: colors.card }, atPlace]}
     >
       <Text variant="caption" color="card" medium allowFontScaling={false}>
-        {initial}
+        {label}
       </Text>
     </Animated.View>
   );
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.round,
     borderWidth: 2,
+    paddingHorizontal: 2,
   },
 });

@@ -18,23 +18,34 @@ function outlinePath(loop: Loop): string {
   return mapPath({ ...cameraFitting(areaOf(points), DRAWN, DRAWN_MARGIN), ...DRAWN }, points);
 }
 
+interface Props {
+  loop: Loop | null;
+  size: number;
+  /** For the navy header, where it has no tile. */
+  onHeader?: boolean;
+}
+
 /** A square thumbnail of a circuit, or a flag where its shape isn't known. */
-export function OutlinePreview({ loop, size }: { loop: Loop | null; size: number }): ReactElement {
+export function OutlinePreview({ loop, size, onHeader }: Props): ReactElement {
   const { colors } = useTheme();
   const path = useMemo(() => loop && outlinePath(loop), [loop]);
   return (
     <View
       aria-hidden
-      style={[styles.tile, { width: size, height: size, backgroundColor: colors.field }]}
+      style={[
+        styles.tile,
+        { width: size, height: size },
+        !onHeader && { backgroundColor: colors.field },
+      ]}
     >
       {path === null ? (
-        <Icon name="flag-outline" color="soft" size={20} />
+        <Icon name="flag-outline" color={onHeader ? 'softOnHeader' : 'soft'} size={20} />
       ) : (
         <Svg width={size} height={size} viewBox={`0 0 ${DRAWN.width} ${DRAWN.height}`}>
           <Path
             d={path}
             fill="none"
-            stroke={colors.accent}
+            stroke={onHeader ? colors.softOnHeader : colors.accent}
             strokeWidth={(LINE_WIDTH_DP * DRAWN.width) / size}
             strokeLinejoin="round"
           />

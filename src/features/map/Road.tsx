@@ -8,7 +8,7 @@ import type { Canvas } from './projection';
 
 /** A usual kart track. The true edges aren't known. */
 const ROAD_WIDTH_M = 8;
-const LEAST_WIDTH_DP = 6;
+const LEAST_WIDTH_DP = 3;
 
 export function roadWidthOn({ dpPerM }: Canvas): number {
   return Math.max(LEAST_WIDTH_DP, ROAD_WIDTH_M * dpPerM);

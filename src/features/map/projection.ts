@@ -50,7 +50,7 @@ export function cameraFitting({ x, y, widthM, heightM }: Area, size: Size, margi
   return { x, y, dpPerM: Math.min(inside(size.width) / widthM, inside(size.height) / heightM) };
 }
 
-/** Where a point of the ground lies on the canvas, with north up. */
+/** Where a point of the ground lies on the canvas, whose `y` runs down. */
 export function onCanvas(canvas: Canvas, { x, y }: Point): Point {
   return {
     x: canvas.width / 2 + (x - canvas.x) * canvas.dpPerM,

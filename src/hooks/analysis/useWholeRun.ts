@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { CancelledError, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Session } from '../../../domain/records/session';
 import { queryKeys } from '../../lib/queryKeys';
@@ -25,9 +25,12 @@ export function useWholeRun({ rawKey, fileName }: Session, mostLinePoints: numbe
     staleTime: Infinity,
     // Megabytes for a long run.
     gcTime: 0,
-    async queryFn() {
+    async queryFn({ signal }) {
       const file = { name: fileName, bytes: await files.read(rawKey) };
-      const pause = pauseForScreen(setFractionDone);
+      const pause = pauseForScreen((fraction) => {
+        if (signal.aborted) throw new CancelledError();
+        setFractionDone(fraction);
+      });
       const { gps } = await readRecording(file, stageOf(pause, 0, READING_SHARE));
       return gps && wholeRunOf(gps, mostLinePoints, stageOf(pause, READING_SHARE, 1));
     },

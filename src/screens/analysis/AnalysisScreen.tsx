@@ -3,7 +3,7 @@ import { LapAnalysis } from '../../features/analysis/LapAnalysis';
 import { SetupsButton } from '../../features/analysis/SetupsButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
-import { joinFacts } from '../../helpers/format';
+import { formatDayAndClock, joinFacts } from '../../helpers/format';
 import { useSelection } from '../../hooks/analysis/useSelection';
 import type { ScreenProps } from '../../navigation/routes';
 import type { ReferenceChoice } from '../../services/analysis/selection';
@@ -20,7 +20,10 @@ export function AnalysisScreen({ route }: ScreenProps<'Analysis'>): ReactElement
         <Screen
           wide
           title="Analysis"
-          subtitle={joinFacts(selection.laps[0].driverName, selection.circuitName)}
+          subtitle={joinFacts(
+            selection.laps[0].driverName,
+            formatDayAndClock(selection.laps[0].session.startedAt),
+          )}
           actions={<SetupsButton selection={selection} />}
         >
           <LapAnalysis selection={selection} firstCorner={corner} onChooseReference={setChoice} />

@@ -3,7 +3,6 @@ import type { Layout } from '../../../domain/records/circuit';
 import type { Session } from '../../../domain/records/session';
 import { layoutOfSession } from '../circuits/layouts';
 import { referenceLap, type SessionLap } from '../circuits/referenceLap';
-import { circuitName } from '../circuits/teamCircuits';
 import { isValidLap } from '../records/lapValidity';
 import type { Records } from '../records/records';
 
@@ -17,7 +16,6 @@ export type ReferenceChoice =
 
 /** The laps that Analysis was opened with, and what they are held against. */
 export interface Selection {
-  circuitName: string;
   layout: Layout | null;
   /** Never empty. */
   laps: DrivenLap[];
@@ -77,7 +75,6 @@ export function selectionOf(
   const [{ session }] = laps;
   const choice = wanted && chosenLap(records, session, wanted) ? wanted : defaultChoice(laps);
   return {
-    circuitName: circuitName(records, session.circuitId),
     layout: layoutOfSession(records, session),
     laps,
     choice,

@@ -20,18 +20,22 @@ export interface Cell {
   tone?: ColorName;
 }
 
-function brakingDifference(corner: CornerResult, reference: CornerResult): string {
+/** Such a braking point lies in the lap before, so how far back it was isn't known. */
+function brakesOverLine({ approach, entryM }: CornerResult): boolean {
+  return approach === 'brake' && entryM === 0;
+}
+
+function brakingDifference(corner: CornerResult, reference: CornerResult): string | undefined {
   if (corner.approach !== reference.approach) return REFERENCE_APPROACHES[reference.approach];
+  if (brakesOverLine(corner) || brakesOverLine(reference)) return undefined;
   const laterM = corner.entryM - reference.entryM;
   if (corner.approach !== 'brake' || laterM === 0) return 'Same';
   return `${Math.abs(laterM)} m ${laterM > 0 ? 'later' : 'earlier'}`;
 }
 
-function brakingCell(corner: CornerResult, reference?: CornerResult): Cell {
-  return {
-    value: corner.approach === 'brake' ? `${corner.entryM} m` : APPROACH_NAMES[corner.approach],
-    difference: reference && brakingDifference(corner, reference),
-  };
+function brakingPoint(corner: CornerResult): string {
+  if (corner.approach !== 'brake') return APPROACH_NAMES[corner.approach];
+  return brakesOverLine(corner) ? 'Before line' : `${corner.entryM} m`;
 }
 
 function speedCell(speedKmh: number, referenceKmh: number | undefined, unit: SpeedUnit): Cell {
@@ -51,7 +55,7 @@ export function cornerCells(
   unit: SpeedUnit,
 ): Cell[] {
   return [
-    brakingCell(corner, reference),
+    { value: brakingPoint(corner), difference: reference && brakingDifference(corner, reference) },
     speedCell(corner.entryKmh, reference?.entryKmh, unit),
     speedCell(corner.apexKmh, reference?.apexKmh, unit),
     speedCell(corner.exitKmh, reference?.exitKmh, unit),

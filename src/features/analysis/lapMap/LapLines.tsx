@@ -49,9 +49,6 @@ export const LapLines = memo(function LapLines({
         strokeWidth={roadWidthOn(canvas) + space.sm}
         strokeLinecap="butt"
       />
-      {shaded.map(({ color, thickness, spans }) => (
-        <Path key={color} d={pathAlong(spans)} stroke={color} strokeWidth={thickness} />
-      ))}
       {plain.map(({ trace, points }) => (
         <Path
           key={trace.id}
@@ -61,6 +58,9 @@ export const LapLines = memo(function LapLines({
           strokeDasharray={trace.dash}
           strokeLinecap="butt"
         />
+      ))}
+      {shaded.map(({ color, thickness, spans }, index) => (
+        <Path key={index} d={pathAlong(spans)} stroke={color} strokeWidth={thickness} />
       ))}
     </G>
   );

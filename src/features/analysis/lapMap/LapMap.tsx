@@ -1,19 +1,20 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/ui';
 import type { Point } from '../../../telemetry/geo';
 import { cornerNear, CourseMarks } from '../../map/CourseMarks';
 import { MapButton, MapButtons } from '../../map/MapButtons';
 import { MapFrame } from '../../map/MapFrame';
 import { Marker } from '../../map/Marker';
-import { areaOf, planeOf } from '../../map/projection';
+import { areaOf } from '../../map/projection';
 import { usePlaceOn } from '../../map/usePlaceOn';
 import type { Bench } from '../useWorkbench';
 import type { Colouring } from './colouring';
 import { ColouringButton } from './ColouringButton';
 import { LapLines } from './LapLines';
 import { MapLegend } from './MapLegend';
-import { mappedLap, pointsIn } from './mappedLap';
+import { pointsIn } from './mappedLap';
+import { useMappedLaps } from './useMappedLaps';
 
 export interface MapOptions {
   colouring: Colouring;
@@ -35,12 +36,10 @@ export function LapMap({ bench, options, onChange }: Props): ReactElement {
   // During a pinch on the charts, the map catches up when there is time.
   const { span, corner, isWholeLap, toCorner } = useDeferredValue(bench.zoom);
 
-  const laps = useMemo(
-    () => traces.map((trace) => mappedLap(trace, planeOf(loop))),
-    [traces, loop],
-  );
+  const { width, height } = useWindowDimensions();
+  const { laps, area, turnDeg } = useMappedLaps(bench, isEnlarged && height > width);
+  const marks = { loop, startLine, corners, turnDeg, highlighted: corner && [corner.n] };
   const focus = laps[traces.indexOf(bench.focus)];
-  const area = useMemo(() => areaOf(laps.flatMap(({ points }) => points)), [laps]);
   const inView = useMemo(
     () => (isWholeLap ? area : areaOf(pointsIn(focus, span))),
     [isWholeLap, area, focus, span],
@@ -48,7 +47,7 @@ export function LapMap({ bench, options, onChange }: Props): ReactElement {
   const place = usePlaceOn(focus.journey, clockMs);
 
   function tap(point: Point, dpPerM: number): void {
-    const tapped = cornerNear({ loop, corners }, point, dpPerM);
+    const tapped = cornerNear(marks, point, dpPerM);
     if (tapped) toCorner(tapped.n);
   }
 
@@ -65,13 +64,7 @@ export function LapMap({ bench, options, onChange }: Props): ReactElement {
         draw={(canvas) => (
           <>
             <LapLines canvas={canvas} laps={laps} focus={focus} colouring={colouring} />
-            <CourseMarks
-              canvas={canvas}
-              loop={loop}
-              startLine={startLine}
-              corners={corners}
-              highlighted={corner && [corner.n]}
-            />
+            <CourseMarks canvas={canvas} {...marks} />
           </>
         )}
         markers={(camera) =>
@@ -82,7 +75,7 @@ export function LapMap({ bench, options, onChange }: Props): ReactElement {
               clockMs={clockMs}
               camera={camera}
               color={trace.color}
-              initial={trace.initial}
+              label={trace.shortName}
             />
           ))
         }

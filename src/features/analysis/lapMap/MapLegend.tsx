@@ -23,17 +23,17 @@ export function MapLegend({
 }): ReactElement {
   const theme = useTheme();
   const { traces, focus, rival } = bench;
-  const { gaining, losing } = timeShades(theme);
+  const { gain, loss } = timeShades(theme);
 
   return (
     <View style={styles.legend}>
       {colouring === 'time' && (
         <>
           <Entry label="Gain">
-            <LineSample {...gaining} />
+            <LineSample {...gain} />
           </Entry>
           <Entry label="Loss">
-            <LineSample {...losing} />
+            <LineSample {...loss} />
           </Entry>
         </>
       )}

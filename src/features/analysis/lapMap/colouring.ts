@@ -1,4 +1,4 @@
-import { extent, range } from 'd3-array';
+import { extent, max, range } from 'd3-array';
 import { scaleLinear, scaleQuantize, scaleThreshold } from 'd3-scale';
 import type { ComparedLap, Span } from '../../../telemetry/comparison/comparison';
 import type { Theme } from '../../../theme/ThemeProvider';
@@ -11,25 +11,31 @@ const RATE_REACH_M = 12;
 /** Below this a lap counts as level with the reference: 30 ms in 100 m. */
 const LEVEL_MS_PER_M = 0.3;
 
+/** A much slower lap loses everywhere, so losses from this share of its worst stand out. */
+const HEAVY_SHARE = 0.5;
+
 const SPEED_SHADES = 10;
 
-/** Thickness repeats what the colour says. */
-export interface Shade {
+interface Shade {
   color: string;
   thickness: number;
 }
 
-export interface ShadedSpans extends Shade {
+interface ShadedSpans extends Shade {
   spans: Span[];
 }
 
 type Palette = Pick<Theme, 'colors' | 'traces'>;
 
-export function timeShades({ colors }: Palette): Record<'gaining' | 'level' | 'losing', Shade> {
+/** A loss is drawn thicker than any gain, so the two differ in more than colour. */
+export function timeShades({
+  colors,
+}: Palette): Record<'gain' | 'level' | 'loss' | 'heavyLoss', Shade> {
   return {
-    gaining: { color: colors.gain, thickness: 3 },
+    gain: { color: colors.gain, thickness: 2.5 },
     level: { color: colors.soft, thickness: 1.5 },
-    losing: { color: colors.loss, thickness: 5 },
+    loss: { color: colors.loss, thickness: 3.5 },
+    heavyLoss: { color: colors.loss, thickness: 7 },
   };
 }
 
@@ -63,16 +69,20 @@ function spansByShade(
   return shaded;
 }
 
-/** Where the lap gains, is level and loses, in that order. */
+/** Where the lap gains, is level, loses and loses most, in that order. */
 export function shadeByTime({ deltaMs }: ComparedLap, palette: Palette): ShadedSpans[] {
-  const { gaining, level, losing } = timeShades(palette);
+  const { gain, level, loss, heavyLoss } = timeShades(palette);
   const lengthM = deltaMs.length - 1;
-  const shadeOf = scaleThreshold([-LEVEL_MS_PER_M, LEVEL_MS_PER_M], [0, 1, 2]);
-  return spansByShade([gaining, level, losing], lengthM, (metre) => {
+  const lossMsPerM = deltaMs.map((_, metre) => {
     const fromM = Math.max(0, metre - RATE_REACH_M);
     const toM = Math.min(lengthM, metre + RATE_REACH_M);
-    return shadeOf((deltaMs[toM] - deltaMs[fromM]) / (toM - fromM));
+    return (deltaMs[toM] - deltaMs[fromM]) / (toM - fromM);
   });
+  const heavyMsPerM = Math.max(LEVEL_MS_PER_M, HEAVY_SHARE * (max(lossMsPerM) ?? 0));
+  const shadeOf = scaleThreshold([-LEVEL_MS_PER_M, LEVEL_MS_PER_M, heavyMsPerM], range(4));
+  return spansByShade([gain, level, loss, heavyLoss], lengthM, (metre) =>
+    shadeOf(lossMsPerM[metre]),
+  );
 }
 
 export function shadeBySpeed(lap: ComparedLap, palette: Palette): ShadedSpans[] {

@@ -1,6 +1,7 @@
 import type { Span } from '../../../telemetry/comparison/comparison';
 import { toPoint, type Plane, type Point } from '../../../telemetry/geo';
 import type { Trace } from '../../charts/trace';
+import { turnedBy } from '../../map/turning';
 import type { Journey } from '../../map/usePlaceOn';
 
 export interface MappedLap {
@@ -10,7 +11,8 @@ export interface MappedLap {
   journey: Journey;
 }
 
-export function mappedLap(trace: Trace, plane: Plane): MappedLap {
+export function mappedLap(trace: Trace, plane: Plane, turnDeg: number): MappedLap {
+  const turn = turnedBy(turnDeg);
   const { lat, lon, elapsedMs } = trace.lap;
   const points: Point[] = [];
   const journey = {
@@ -19,7 +21,7 @@ export function mappedLap(trace: Trace, plane: Plane): MappedLap {
     y: new Float64Array(lat.length),
   };
   for (let metre = 0; metre < lat.length; metre++) {
-    const point = toPoint(plane, { lat: lat[metre], lon: lon[metre] });
+    const point = turn(toPoint(plane, { lat: lat[metre], lon: lon[metre] }));
     points.push(point);
     journey.x[metre] = point.x;
     journey.y[metre] = point.y;

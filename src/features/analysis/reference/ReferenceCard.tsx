@@ -8,13 +8,21 @@ import type { Bench } from '../useWorkbench';
 import { ReferenceSheet } from './ReferenceSheet';
 import { originOf } from './referenceWording';
 
-interface Props {
-  bench: Bench;
+export interface ReferencePicker {
   selection: Selection;
+  /** True while a newly chosen lap is fetched and compared. */
+  isChanging: boolean;
   onChoose: (choice: ReferenceChoice) => void;
 }
 
-export function ReferenceCard({ bench, selection, onChoose }: Props): ReactElement {
+export function ReferenceCard({
+  bench,
+  picker,
+}: {
+  bench: Bench;
+  picker: ReferencePicker;
+}): ReactElement {
+  const { selection, isChanging, onChoose } = picker;
   const [isPicking, setIsPicking] = useState(false);
   const { reference } = bench.analysis;
   const time = reference ? formatLapTime(reference.lap.timeMs) : 'No reference yet';
@@ -27,6 +35,7 @@ export function ReferenceCard({ bench, selection, onChoose }: Props): ReactEleme
         title={joinFacts('Reference', lapName)}
         spokenLabel={`Reference: ${joinFacts(time, lapName, origin)}`}
         trace={bench.traces.find(({ isReference }) => isReference)}
+        busy={isChanging}
         onPress={() => setIsPicking(true)}
       >
         <Text medium tabular>

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+import type { Point } from '../../telemetry/geo';
+import { useTheme } from '../../theme/ThemeProvider';
+import { space } from '../../theme/tokens';
+
+interface Props {
+  at: Point;
+  headingDeg: number;
+  /** From the middle of the track to either end of the bar. */
+  edge: number;
+}
+
+/** A bar across the track, with an arrow beside it that points the way. */
+export function StartMark({ at, headingDeg, edge }: Props): ReactElement {
+  const { colors } = useTheme();
+  const bar = `M${-edge},0H${edge}`;
+  const arrow = `M${-edge - space.sm},6v-12m-4,4l4,-4l4,4`;
+  return (
+    <G transform={`translate(${at.x} ${at.y}) rotate(${headingDeg})`}>
+      <Path d={bar} stroke={colors.card} strokeWidth={6} />
+      <Path d={bar} stroke={colors.text} strokeWidth={3} />
+      <Path d={arrow} stroke={colors.text} strokeWidth={1.5} />
+    </G>
+  );
+}
