@@ -27,7 +27,7 @@ export function stepTeeth(gearing: string, sprocket: keyof Teeth, change: number
   const teeth = teethOf(gearing);
   if (!teeth) return gearing;
 
-  const { front, rear } = { ...teeth, [sprocket]: teeth[sprocket] + change };
+  const { front, rear }: Teeth = { ...teeth, [sprocket]: teeth[sprocket] + change };
   const stepped = `${front}/${rear}`;
   return teethOf(stepped) ? stepped : gearing;
 }

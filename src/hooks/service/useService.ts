@@ -59,8 +59,17 @@ export function useMachineName(machine: Machine): string | undefined {
   return useTeamRecords((records) => nameOfMachine(records, machine)).data;
 }
 
-/** Looks up an item's latest record by its name, whatever the letter case. */
-export function useLatestRecordOf(machine: Machine): (item: string) => ServiceRecord | undefined {
+interface KnownItems {
+  /** Most urgent first. */
+  names: string[];
+  /** Matches whatever the letter case. */
+  latestRecordOf: (name: string) => ServiceRecord | undefined;
+}
+
+export function useKnownItems(machine: Machine): KnownItems {
   const items = useServiceLog(machine).data?.items ?? [];
-  return (item) => findItem(items, item)?.record;
+  return {
+    names: items.map(({ record }) => record.item),
+    latestRecordOf: (name) => findItem(items, name)?.record,
+  };
 }

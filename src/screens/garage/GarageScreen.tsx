@@ -1,6 +1,17 @@
 import type { ReactElement } from 'react';
+import { QueryView } from '../../components/ui';
+import { GarageInventory } from '../../features/garage/GarageInventory';
+import { SyncedBody } from '../../features/garage/SyncedBody';
 import { Screen } from '../../features/shell/Screen';
+import { useInventory } from '../../hooks/garage/useGarage';
 
 export function GarageScreen(): ReactElement {
-  return <Screen title="Garage">{null}</Screen>;
+  const query = useInventory();
+  return (
+    <Screen title="Garage">
+      <SyncedBody>
+        <QueryView query={query}>{(inventory) => <GarageInventory {...inventory} />}</QueryView>
+      </SyncedBody>
+    </Screen>
+  );
 }
