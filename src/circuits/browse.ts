@@ -1,6 +1,7 @@
 import { groups } from 'd3-array';
 import type { Circuit } from './circuit';
 import { countryName } from './countries';
+import { foldText } from './foldText';
 
 const NO_REGION = 'Other';
 
@@ -17,7 +18,7 @@ export interface RegionCircuits {
 }
 
 export function inNameOrder<Named extends { name: string }>(items: readonly Named[]): Named[] {
-  const { compare } = new Intl.Collator('en');
+  const { compare } = new Intl.Collator('en', { numeric: true });
   return [...items].sort((a, b) => compare(a.name, b.name));
 }
 
@@ -37,4 +38,18 @@ export function circuitsByRegion(
   const inCountry = circuits.filter(({ country }) => country === countryCode);
   const regions = groups(inNameOrder(inCountry), ({ region }) => region || NO_REGION);
   return inNameOrder(regions.map(([name, inRegion]) => ({ name, circuits: inRegion })));
+}
+
+/** A country's regions that the typed text could be the start of, or another spelling of. */
+export function regionsLike(
+  circuits: readonly Circuit[],
+  countryCode: string | null,
+  typed: string,
+): string[] {
+  const wanted = foldText(typed).trim();
+  const regions = new Set(
+    circuits.filter(({ country }) => country === countryCode).map(({ region }) => region),
+  );
+  if (wanted === '' || regions.has(typed.trim())) return [];
+  return [...regions].filter((region) => ` ${foldText(region)}`.includes(` ${wanted}`)).sort();
 }

@@ -1,15 +1,19 @@
 import names from './countries.json';
+import { foldText } from './foldText';
 
 const COUNTRY_NAMES: Record<string, string | undefined> = names;
 
-export interface Country {
+interface Country {
   code: string;
   name: string;
 }
 
-/** Every country, in order of name. */
-export function allCountries(): Country[] {
-  return Object.entries(names).map(([code, name]) => ({ code, name }));
+/** The countries whose name holds the query, in order of name. */
+export function searchCountries(query: string): Country[] {
+  const wanted = foldText(query).trim();
+  return Object.entries(names)
+    .filter(([, name]) => foldText(name).includes(wanted))
+    .map(([code, name]) => ({ code, name }));
 }
 
 export function countryName(code: string | null): string {

@@ -1,3 +1,4 @@
+import type { Pause } from '../telemetry/pause';
 import type { Circuit } from './circuit';
 import { countryName } from './countries';
 import { foldText } from './foldText';
@@ -21,6 +22,14 @@ function searchTextOf(circuit: Circuit): SearchText {
   const text = { name, nameAndPlace: `${name} ${place}` };
   searchTexts.set(circuit, text);
   return text;
+}
+
+/** Does ahead of time the work that the first keystroke would otherwise wait for. */
+export async function prepareSearch(circuits: readonly Circuit[], pause: Pause): Promise<void> {
+  for (const [index, circuit] of circuits.entries()) {
+    await pause(index / circuits.length);
+    searchTextOf(circuit);
+  }
 }
 
 function holdsAll(text: string, words: string[]): boolean {

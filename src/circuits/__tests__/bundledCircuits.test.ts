@@ -3,7 +3,7 @@ import { RADIANS_PER_DEGREE } from '../../telemetry/geo';
 import { findCornerMetres } from '../../telemetry/corners/findCorners';
 import { lineAt, nearestMetre, resampleLoop } from '../../telemetry/layouts/metrePath';
 import { bundledCircuit, bundledCircuits } from '../bundledCircuits';
-import { allCountries } from '../countries';
+import { searchCountries } from '../countries';
 
 const mapped = bundledCircuits().flatMap(({ name, lengthM, shape }) =>
   shape() ? [{ name, lengthM, ...shape(), path: resampleLoop(shape().outline) }] : [],
@@ -27,7 +27,7 @@ it('gives every circuit an id of its own that a session can hold', () => {
 });
 
 it('has a name for every circuit’s country', () => {
-  const codes = new Set(allCountries().map(({ code }) => code));
+  const codes = new Set(searchCountries('').map(({ code }) => code));
 
   expect(namesOf(bundledCircuits().filter(({ country }) => !codes.has(country)))).toEqual([]);
 });

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../features/shell/Screen';
+import { NewCircuitForm } from '../../features/circuits/forms/NewCircuitForm';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function NewCircuitScreen(): ReactElement {
-  return <Screen title="NewCircuit">{null}</Screen>;
+export function NewCircuitScreen({ route, navigation }: ScreenProps<'NewCircuit'>): ReactElement {
+  const { opensPage, ...track } = route.params;
+  const openPage = (): void => navigation.replace('Circuit', { circuitId: track.circuitId });
+  return <NewCircuitForm {...track} onDone={opensPage ? openPage : navigation.goBack} />;
 }

@@ -1,22 +1,15 @@
-import { ascending, least } from 'd3-array';
-import type { Conditions, Lap, Session } from '../../../domain/records/session';
-import { isValidLap } from '../records/lapValidity';
+import { least } from 'd3-array';
+import type { Lap, Session } from '../../../domain/records/session';
 import type { Records } from '../records/records';
+import { bestLapAmong, fastestFirst, type SessionLap } from '../sessions/bestLap';
+import { surfaceOf } from '../sessions/surface';
 import { layoutOfSession, sessionsOnLayout } from './layouts';
 
-export interface SessionLap {
-  session: Session;
-  lap: Lap;
-}
+export type { SessionLap };
 
 export interface ReferenceOptions {
   /** Leaves out sessions on another surface, so that a wet run isn't held against a dry one. */
   sameSurface?: boolean;
-}
-
-/** Teams seldom note that a day was dry. */
-function surfaceOf(records: Records, session: Session): Conditions['surface'] {
-  return records.get('conditions', session.id)?.surface ?? 'dry';
 }
 
 function comparableSessions(
@@ -39,12 +32,7 @@ function canBeCompared(lap: Lap): boolean {
 
 /** The session's fastest valid lap with samples. */
 export function bestLapOf(records: Records, session: Session): Lap | undefined {
-  let best: Lap | undefined;
-  for (const lap of records.where('lap', 'sessionId', session.id)) {
-    if (best && lap.timeMs >= best.timeMs) continue;
-    if (canBeCompared(lap) && isValidLap(records, lap)) best = lap;
-  }
-  return best;
+  return bestLapAmong(records, records.where('lap', 'sessionId', session.id).filter(canBeCompared));
 }
 
 function bestOfEach(records: Records, sessions: Session[]): SessionLap[] {
@@ -52,11 +40,6 @@ function bestOfEach(records: Records, sessions: Session[]): SessionLap[] {
     const lap = bestLapOf(records, session);
     return lap ? { session, lap } : [];
   });
-}
-
-/** As on a timing sheet, of two equal times the one set first leads. */
-function fastestFirst(a: SessionLap, b: SessionLap): number {
-  return a.lap.timeMs - b.lap.timeMs || ascending(a.session.startedAt, b.session.startedAt);
 }
 
 /** The driver's best valid lap with samples on this session's layout, its own laps included. */

@@ -2,19 +2,20 @@ import {
   isBundledCircuitId,
   type CustomCircuit,
   type Layout,
+  type Loop,
 } from '../../../domain/records/circuit';
 import { inNameOrder } from '../../circuits/browse';
 import { bundledCircuit, bundledCircuits } from '../../circuits/bundledCircuits';
 import type { Circuit, CircuitShape } from '../../circuits/circuit';
 import type { Records } from '../records/records';
-import { storedLayoutsAt } from './layouts';
+import { layoutsAt } from './layouts';
 
-function shapeOfLayout({ path, corners, startLine }: Layout): CircuitShape {
+export function shapeOfLayout({ path, corners, startLine }: Layout): CircuitShape {
   return { outline: path, directionKnown: true, corners, startLine };
 }
 
 function customCircuit(records: Records, record: CustomCircuit): Circuit {
-  const oldest = storedLayoutsAt(records, record.id).at(0);
+  const oldest = layoutsAt(records, record.id).at(0);
   if (!oldest) return { ...record, custom: true, lengthM: null, shape: () => null };
 
   const shape = shapeOfLayout(oldest);
@@ -40,4 +41,23 @@ export function circuitName(records: Records, circuitId: string): string {
     ? bundledCircuit(circuitId)
     : records.get('circuit', circuitId);
   return circuit?.name ?? 'Unknown circuit';
+}
+
+/** A circuit that the list has no outline for takes its shape from the team's first run there. */
+export function outlineOf(records: Records, circuit: Circuit): Loop | null {
+  return circuit.shape()?.outline ?? layoutsAt(records, circuit.id).at(0)?.path ?? null;
+}
+
+/** The team's custom circuits and those that it has driven, in order of name. */
+export function ownCircuits(records: Records): Circuit[] {
+  const ids = new Set([
+    ...records.list('circuit').map(({ id }) => id),
+    ...records.list('session').map(({ circuitId }) => circuitId),
+  ]);
+  return findCircuits(records, [...ids]);
+}
+
+/** In order of name, less those that this team doesn't have. */
+export function findCircuits(records: Records, circuitIds: readonly string[]): Circuit[] {
+  return inNameOrder(circuitIds.flatMap((circuitId) => findCircuit(records, circuitId) ?? []));
 }

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import type { Circuit } from '../../circuits/circuit';
+import { Pill, Row } from '../../components/ui';
+import { joinFacts } from '../../helpers/format';
+import { useOutline } from '../../hooks/circuits/useCircuits';
+import { useTeamRecords } from '../../hooks/records/useRecords';
+import { size } from '../../theme/tokens';
+import { OutlinePreview } from '../map/OutlinePreview';
+import { lengthOf, placeOf } from './circuitFacts';
+import { FavoriteButton } from './FavoriteButton';
+
+interface Props {
+  circuit: Circuit;
+  /** Said in place of the region and country. */
+  whereabouts?: string;
+}
+
+/** A circuit with its outline and star, as a line of a RowGroup. It opens the circuit. */
+export const CircuitRow = memo(function CircuitRow({
+  circuit,
+  whereabouts = placeOf(circuit),
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const outline = useOutline(circuit);
+  const isPending = useTeamRecords((records) => records.isPending('circuit', circuit.id)).data;
+  return (
+    <Row
+      leading={<OutlinePreview loop={outline} size={size.row} />}
+      title={circuit.name}
+      subtitle={joinFacts(whereabouts, outline ? lengthOf(circuit) : 'No map yet')}
+      trailing={isPending && <Pill label="Pending" />}
+      control={<FavoriteButton circuit={circuit} />}
+      onPress={() => navigation.navigate('Circuit', { circuitId: circuit.id })}
+    />
+  );
+});

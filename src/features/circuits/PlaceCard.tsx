@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { Circuit } from '../../circuits/circuit';
+import { Card, Icon, Row, Text } from '../../components/ui';
+import { formatCount } from '../../helpers/format';
+
+interface Props {
+  place: { name: string; circuits: Circuit[] };
+  onPress: () => void;
+}
+
+/** A country or a region. */
+export function PlaceCard({ place: { name, circuits }, onPress }: Props): ReactElement {
+  return (
+    <Card flush>
+      <Row
+        title={name}
+        trailing={
+          <>
+            <Text variant="label" color="soft">
+              {formatCount(circuits.length, 'circuit')}
+            </Text>
+            <Icon name="chevron-forward" color="soft" size={18} />
+          </>
+        }
+        onPress={onPress}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ScrollBody } from '../../../components/ui';
+import { usePullToRefresh } from '../../../hooks/sync/usePullToRefresh';
+import type { CircuitDetail } from '../../../services/circuits/circuitDetail';
+import { DeleteCircuit } from './DeleteCircuit';
+import { ListedMap } from './ListedMap';
+import { TeamLayouts } from './TeamLayouts';
+import { TeamResults } from './TeamResults';
+
+interface Props {
+  detail: CircuitDetail;
+  firstLayoutId?: string | null;
+}
+
+export function CircuitPage({ detail, firstLayoutId }: Props): ReactElement {
+  return (
+    <ScrollBody refresh={usePullToRefresh()}>
+      {detail.layouts.length > 0 ? (
+        <TeamLayouts detail={detail} firstLayoutId={firstLayoutId} />
+      ) : (
+        <>
+          <ListedMap {...detail} />
+          <TeamResults {...detail.withoutLayout} />
+        </>
+      )}
+      {detail.circuit.custom && <DeleteCircuit {...detail} />}
+    </ScrollBody>
+  );
+}

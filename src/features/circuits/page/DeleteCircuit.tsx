@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text } from '../../../components/ui';
+import { formatCount } from '../../../helpers/format';
+import { useMayWrite } from '../../../hooks/teams/useTeam';
+import type { CircuitDetail } from '../../../services/circuits/circuitDetail';
+import { DeleteButton } from '../../garage/DeleteButton';
+
+export function DeleteCircuit({ circuit, sessionCount }: CircuitDetail): ReactElement | null {
+  if (!useMayWrite('circuit')) return null;
+  if (sessionCount > 0) {
+    return (
+      <Text variant="label" color="soft">
+        To delete this circuit, first move or delete its {formatCount(sessionCount, 'session')}.
+      </Text>
+    );
+  }
+  return (
+    <DeleteButton
+      target={{ kind: 'circuit', id: circuit.id }}
+      label="Delete circuit"
+      question={`Delete ${circuit.name}?`}
+      consequence="The circuit and its layouts go for the whole team."
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Layout } from '../../../domain/records/circuit';
+import { storedIdsOf } from '../../services/circuits/layouts';
+import { sketchIdOf } from '../../services/circuits/sketchId';
+import type { Action } from '../core/action';
+import { useTeamData } from '../core/useTeamData';
+import { useNewId } from '../records/useNewId';
+
+type LayoutIdentity = Pick<Layout, 'id' | 'circuitId' | 'createdAt'>;
+
+/** What a form adds to a course to save it as a new layout. Saving twice makes one record. */
+export function useNewLayout(circuitId: string): (from: { isSketch: boolean }) => LayoutIdentity {
+  const [freshId] = useState(useNewId());
+  return ({ isSketch }) => ({
+    id: isSketch ? sketchIdOf(circuitId) : freshId,
+    circuitId,
+    createdAt: new Date().toISOString(),
+  });
+}
+
+/** Also removes the layouts that are read as one with it, which would show in its place. */
+export function useDeleteLayout(): Action<Layout> {
+  const { book } = useTeamData();
+  return useMutation({
+    async mutationFn(layout) {
+      for (const id of storedIdsOf(book.records(), layout).reverse())
+        await book.remove({ kind: 'layout', id });
+    },
+  });
+}
