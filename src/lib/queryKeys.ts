@@ -5,6 +5,7 @@ export const queryKeys = {
   removal: (target: object | null) => ['removal', target] as const,
   lapSamples: (sampleKey: string) => ['lapSamples', sampleKey] as const,
   recording: (rawKey: string) => ['recording', rawKey] as const,
+  photo: (storageKey: string) => ['photo', storageKey] as const,
   comparison: (inputs: object) => ['comparison', inputs] as const,
   insights: (inputs: object) => ['insights', inputs] as const,
   loggerFiles: (loggerId: string) => ['loggerFiles', loggerId] as const,

@@ -56,6 +56,8 @@ export interface FileStorage {
   move(fromPath: string, toPath: string): Promise<void>;
   /** Null when there is no such file. */
   sizeOf(path: string): Promise<number | null>;
+  /** The address at which an `Image` can load the file. */
+  uriOf(path: string): Promise<string>;
   /** The names of the files in a folder. Empty when there is no such folder. */
   list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it exists. */
@@ -101,8 +103,16 @@ export interface FilePicker {
   pickPhotos(): Promise<OutsideFile[]>;
 }
 
+export interface OutgoingFile {
+  name: string;
+  mime: string;
+  bytes: Uint8Array;
+}
+
 export interface Sharing {
-  shareFile(file: { name: string; mime: string; bytes: Uint8Array }): Promise<void>;
+  shareFile(file: OutgoingFile): Promise<void>;
+  /** Opens the file in another app. Absent where the share sheet is the way to do that. */
+  viewFile?: (file: OutgoingFile) => Promise<void>;
   shareText(text: string): Promise<void>;
 }
 

@@ -42,6 +42,7 @@ export function browserFiles(): FileStorage {
     append: async (path, bytes) =>
       set(path, new Blob([(await get<Blob>(path)) ?? '', bytes.slice()])),
     sizeOf: async (path) => (await get<Blob>(path))?.size ?? null,
+    uriOf: async (path) => URL.createObjectURL(await blobAt(path)),
     remove: async (path) => delMany([path, ...(await pathsIn(path))]),
     upload: async (path, request) => post(await blobAt(path), request),
 

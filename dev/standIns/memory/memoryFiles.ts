@@ -18,6 +18,7 @@ export function memoryFiles(
     read,
     write: async (path, bytes) => void contents.set(path, new Uint8Array(bytes)),
     sizeOf: async (path) => contents.get(path)?.length ?? null,
+    uriOf: async (path) => `file:///${path}`,
 
     async append(path, bytes) {
       const start = contents.get(path) ?? new Uint8Array();

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import type { FileAsset } from '../../../domain/records/fileAsset';
-import { Button, Confirmation, FailureNotice, Sheet, Text } from '../../components/ui';
-import { useShareAttachment } from '../../hooks/files/useAttachments';
+import { Button, Confirmation, Sheet, Text } from '../../components/ui';
 import { useRemoveRecord } from '../../hooks/records/useEdits';
 import { useMayWrite } from '../../hooks/teams/useTeam';
-import { fileSummary } from './fileWording';
+import { fileSummary, isPhoto } from './fileWording';
+import { OpenFileButtons } from './OpenFileButtons';
+import { Photo } from './Photo';
 
 interface Props {
   asset: FileAsset;
@@ -13,10 +14,8 @@ interface Props {
 
 export function AttachmentSheet({ asset, onClose }: Props): ReactElement {
   const mayWrite = useMayWrite('fileAsset');
-  const sharing = useShareAttachment();
   const removing = useRemoveRecord();
   const [confirming, setConfirming] = useState(false);
-  const share = (): void => sharing.mutate(asset);
 
   if (confirming) {
     return (
@@ -31,16 +30,17 @@ export function AttachmentSheet({ asset, onClose }: Props): ReactElement {
   }
   return (
     <Sheet title={asset.name} onClose={onClose}>
+      {isPhoto(asset) && <Photo asset={asset} />}
       <Text color="soft">{fileSummary(asset)}</Text>
-      <FailureNotice error={sharing.error} onRetry={share} />
-      <Button
-        variant="filled"
-        icon="share-outline"
-        label="Open or share"
-        busy={sharing.isPending}
-        onPress={share}
-      />
-      {mayWrite && <Button variant="danger" label="Delete" onPress={() => setConfirming(true)} />}
+      <OpenFileButtons asset={asset} />
+      {mayWrite && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label="Delete"
+          onPress={() => setConfirming(true)}
+        />
+      )}
     </Sheet>
   );
 }

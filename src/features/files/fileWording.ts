@@ -3,8 +3,13 @@ import type { FileAsset } from '../../../domain/records/fileAsset';
 import type { IconName } from '../../components/ui';
 import { formatDay, formatFileSize, joinFacts } from '../../helpers/format';
 
-export function fileIcon({ mime }: { mime: string }): IconName {
-  return mime.startsWith('image/') ? 'image-outline' : 'document-text-outline';
+/** Of the types that both systems draw by themselves. */
+export function isPhoto({ mime }: { mime: string }): boolean {
+  return /^image\/(jpeg|png|webp|gif)$/.test(mime);
+}
+
+export function fileIcon(file: { mime: string }): IconName {
+  return isPhoto(file) ? 'image-outline' : 'document-text-outline';
 }
 
 export function fileSummary({ size, createdAt }: FileAsset): string {

@@ -1,13 +1,14 @@
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { FileAsset } from '../../../domain/records/fileAsset';
+import { queryKeys } from '../../lib/queryKeys';
 import {
   attachFiles,
   attachmentsOf,
   type Attachment,
   type FileOwner,
 } from '../../services/garage/attachments';
-import type { OutsideFile } from '../../services/services';
+import type { OutsideFile, Sharing } from '../../services/services';
 import type { Action } from '../core/action';
 import { useServices } from '../core/useServices';
 import { useTeamData } from '../core/useTeamData';
@@ -39,11 +40,34 @@ export function useAttachFiles(owner: FileOwner): Action<OutsideFile[]> {
   });
 }
 
-export function useShareAttachment(): Action<FileAsset> {
-  const { sharing } = useServices();
+/** Fetches the file if need be, and hands it to another app. */
+function useHandOff(send: Sharing['shareFile']): Action<FileAsset> {
   const { files } = useTeamData();
   return useMutation({
     mutationFn: async ({ name, mime, storageKey }) =>
-      sharing.shareFile({ name, mime, bytes: await files.read(storageKey) }),
+      send({ name, mime, bytes: await files.read(storageKey) }),
+  });
+}
+
+export function useShareAttachment(): Action<FileAsset> {
+  return useHandOff(useServices().sharing.shareFile);
+}
+
+/** Null on a phone that opens files through its share sheet. */
+export function useViewAttachment(): Action<FileAsset> | null {
+  const { viewFile, shareFile } = useServices().sharing;
+  const viewing = useHandOff(viewFile ?? shareFile);
+  return viewFile ? viewing : null;
+}
+
+export function usePhotoUri(storageKey: string): UseQueryResult<string> {
+  const disk = useServices().files;
+  const { files } = useTeamData();
+  return useQuery({
+    queryKey: queryKeys.photo(storageKey),
+    async queryFn() {
+      await files.fetch(storageKey);
+      return disk.uriOf(files.pathOf(storageKey));
+    },
   });
 }

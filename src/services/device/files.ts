@@ -40,6 +40,8 @@ export const files: FileStorage = {
     return file.exists ? file.size : null;
   },
 
+  uriOf: async (path) => fileAt(path).uri,
+
   async list(path) {
     const folder = folderAt(path);
     const entries = folder.exists ? folder.list() : [];

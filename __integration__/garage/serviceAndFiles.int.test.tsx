@@ -146,3 +146,54 @@ describe('a kart’s file that is added offline', () => {
     expect(await screen.findByText('No files yet')).toBeOnTheScreen();
   });
 });
+
+describe('an engine’s files', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await garage.openAs('mechanic');
+    await openPage(/X30/, 'Files');
+  });
+
+  it('show how far an upload has got', async () => {
+    let carryOn;
+    const { upload } = phone.services.files;
+    phone.services.files.upload = async (path, request) => {
+      request.onProgress(1, 2);
+      await new Promise((resolve) => (carryOn = resolve));
+      return upload(path, request);
+    };
+    phone.filesToPick = [invoice];
+
+    await press('Add a document');
+
+    expect(await screen.findByLabelText('Uploading invoice.pdf')).toHaveAccessibilityValue({
+      now: 50,
+    });
+    carryOn();
+    await waitFor(() => expect(screen.queryByLabelText(/^Uploading/)).not.toBeOnTheScreen());
+  });
+
+  it('show a photo without leaving the app', async () => {
+    phone.filesToPick = [{ ...invoice, name: 'piston.jpg', mime: 'image/jpeg' }];
+    await press('Add a photo');
+
+    await press('piston.jpg');
+
+    const photo = await waitFor(() => screen.UNSAFE_getByType(Image));
+    expect(phone.stored.files.get(photo.props.source.uri.replace('file:///', ''))).toEqual(
+      invoice.bytes,
+    );
+  });
+
+  it('open in another app on a phone that has viewers', async () => {
+    const viewFile = jest.fn();
+    phone.services.sharing.viewFile = viewFile;
+    phone.filesToPick = [invoice];
+    await press('Add a document');
+
+    await press('invoice.pdf');
+    await press('Open');
+
+    await waitFor(() => expect(viewFile).toHaveBeenCalledWith(invoice));
+  });
+});
