@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { openTab, press } from '../../test/app';
 import { openSession, setOwnerPreferences, teamAtTheTrack, teamWithSession } from './sessionScene';
 
@@ -36,6 +36,33 @@ it('gives speeds in mph to a user who prefers them', async () => {
   const [finding] = await screen.findAllByRole('button', { name: FINDING });
   expect(finding).toHaveTextContent(/\d mph slower/);
   expect(screen.queryByText(/km\/h/)).toBeNull();
+});
+
+it('opens a finding in Analysis, on its two laps and zoomed to its corner', async () => {
+  const { team } = await teamWithALoss();
+  await openSession(await team.phoneOf('driver'));
+  const [finding] = await screen.findAllByRole('button', { name: FINDING });
+  const [turn] = within(finding).getByText(FINDING).props.children.split(',');
+
+  fireEvent.press(finding);
+
+  expect(await screen.findByText('Lap 1 ends at +0.510 s')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Reference: 51\.800/ })).toBeOnTheScreen();
+  expect(screen.getByText(turn)).toBeOnTheScreen();
+  expect(screen.queryByText('Whole lap')).toBeNull();
+});
+
+it('opens a personal best’s finding against the lap that it names', async () => {
+  const team = await teamAtTheTrack();
+  const losses = [1, 2].map((lap) => ({ lap, atM: 400, lossMs: 500 }));
+  await team.drive({ ...EVEN, lapTimesMs: [52_310, 52_400, 52_570], losses });
+  await openSession(await team.phoneOf('driver'));
+  const [finding] = await screen.findAllByRole('button', { name: /than on lap 3\./ });
+
+  fireEvent.press(finding);
+
+  expect(await screen.findByText('Lap 1 ends at −0.260 s')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Reference: 52\.570/ })).toBeOnTheScreen();
 });
 
 it('calls the driver’s fastest lap a personal best', async () => {

@@ -10,7 +10,7 @@ export const OBSTACLE_WORDING: Record<Obstacle, { title: string; subtitle: strin
   },
   noGps: {
     title: 'No GPS in these laps',
-    subtitle: 'They have times, but the debrief and the charts need the logger’s GPS.',
+    subtitle: 'The file has their times, but nothing to chart or compare.',
   },
   noReference: {
     title: 'No reference yet',

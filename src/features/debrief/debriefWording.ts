@@ -49,7 +49,7 @@ export function debriefHeadline({ personalBest, gapMs, findings }: Debrief): str
       ? 'A personal best! Your other laps show where there is even more time.'
       : 'A personal best! No corner has clear time to gain.';
   }
-  if (findings.length > 0) return 'Here is where you can gain the most time.';
+  if (findings.length > 0) return 'Where you can gain the most time:';
   return gapMs >= LEAST_LOSS_MS
     ? `No corner stands out. The ${inSeconds(gapMs)} to the reference is spread round the lap.`
     : 'Nothing to gain: you keep up with the reference in every corner.';

@@ -19,7 +19,7 @@ export function ConsistencyCard({ laps }: { laps: LapLine[] }): ReactElement {
   }
 
   return (
-    <Card title="Consistency">
+    <Card title={`Consistency of ${validLaps.length} valid laps`}>
       <View style={styles.figures}>
         {figures.map(({ label, value }) => (
           <View key={label} accessible>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { formatLapTime } from '../../helpers/format';
+import { formatLapTimeToTenths } from '../../helpers/format';
 import type { LapLine } from '../../services/sessionDetail/lapLines';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
@@ -13,10 +13,6 @@ import { lapTimePlot, PLOT_MARGIN } from './lapTimePlot';
 /** More dots would run into each other on a phone, so a long run marks only its best lap. */
 const MOST_DOTS = 30;
 
-function inTenths(timeMs: number): string {
-  return formatLapTime(timeMs).slice(0, -2);
-}
-
 function Drawing({ laps, size }: { laps: LapLine[]; size: Size }): ReactElement {
   const { colors } = useTheme();
   const { timeScale, lapLabels, dots, path } = lapTimePlot(laps, size);
@@ -24,7 +20,12 @@ function Drawing({ laps, size }: { laps: LapLine[]; size: Size }): ReactElement 
 
   return (
     <Svg {...size}>
-      <ValueAxis scale={timeScale} left={PLOT_MARGIN.left} right={size.width} format={inTenths} />
+      <ValueAxis
+        scale={timeScale}
+        left={PLOT_MARGIN.left}
+        right={size.width}
+        format={formatLapTimeToTenths}
+      />
       {lapLabels.map(({ number, x }) => (
         <AxisLabel key={number} x={x} y={size.height - space.sm}>
           {number}

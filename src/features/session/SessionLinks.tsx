@@ -8,7 +8,7 @@ import { SetupRow } from './SetupRow';
 /** Who drove what, and where. Each leads to its own page. */
 export function SessionLinks({ detail }: { detail: SessionDetail }): ReactElement {
   const navigation = useNavigation();
-  const { session, driver, kart, engine, setup, circuitName, layoutName } = detail;
+  const { session, driver, kart, engine, setup, circuitName, layout } = detail;
   return (
     <RowGroup>
       {driver && (
@@ -39,8 +39,10 @@ export function SessionLinks({ detail }: { detail: SessionDetail }): ReactElemen
       <Row
         icon="flag-outline"
         title={circuitName}
-        subtitle={joinFacts('Circuit', layoutName)}
-        onPress={() => navigation.navigate('Circuit', { circuitId: session.circuitId })}
+        subtitle={joinFacts('Circuit', layout?.name)}
+        onPress={() =>
+          navigation.navigate('Circuit', { circuitId: session.circuitId, layoutId: layout?.id })
+        }
       />
     </RowGroup>
   );

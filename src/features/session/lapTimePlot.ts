@@ -14,13 +14,13 @@ const LEAST_SPAN_MS = 500;
 
 const DP_PER_LAP_LABEL = 36;
 
-export interface LapDot {
+interface LapDot {
   line: LapLine;
   x: number;
   y: number;
 }
 
-export interface LapTimePlot {
+interface LapTimePlot {
   timeScale: ScaleLinear<number, number>;
   lapLabels: { number: number; x: number }[];
   dots: LapDot[];

@@ -18,7 +18,7 @@ function verdict({ lap, isValid }: LapLine): string {
 /** Why a lap is invalid or can't be charted. Empty for an ordinary lap. */
 export function lapRemark(line: LapLine): string {
   const lacksSamples = line.lap.kind === 'full' && !line.canBeCharted;
-  return joinFacts(verdict(line), lacksSamples && 'No GPS, so it can’t be charted');
+  return joinFacts(verdict(line), lacksSamples && 'Can’t be charted: no GPS');
 }
 
 /** "Lap 3, 52.900, +0.590", for screen readers. */

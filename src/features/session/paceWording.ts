@@ -1,5 +1,5 @@
 import { mean } from 'd3-array';
-import { formatCount, formatLapTime } from '../../helpers/format';
+import { formatLapTime } from '../../helpers/format';
 import { lapSpread } from '../../telemetry/insights/consistency';
 import { gearingOptions } from '../../telemetry/insights/gearing';
 import type { PossibleLap, Revs } from '../../telemetry/insights/insights';
@@ -7,7 +7,7 @@ import type { PossibleLap, Revs } from '../../telemetry/insights/insights';
 /** A reading is no more exact than this. */
 const RPM_STEP = 10;
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
 }
@@ -27,7 +27,7 @@ export function formatDeviation(deviationMs: number): string {
 
 export function possibleLapSentence({ gainMs }: PossibleLap): string {
   return gainMs > 0
-    ? `Your best corners in one lap: ${formatLapTime(gainMs)} s quicker.`
+    ? `Put all your best corners into one lap, and it is ${formatLapTime(gainMs)} s quicker.`
     : 'Your best lap was also your best in every corner.';
 }
 
@@ -36,10 +36,7 @@ export function consistencyFigures(validTimesMs: number[]): Figure[] {
   const spread = lapSpread(validTimesMs);
   if (!spread) return [];
   return [
-    {
-      label: `Average of ${formatCount(validTimesMs.length, 'lap')}`,
-      value: formatLapTime(mean(validTimesMs) ?? 0),
-    },
+    { label: 'Average', value: formatLapTime(mean(validTimesMs) ?? 0) },
     { label: 'Best to slowest', value: `${formatLapTime(spread.rangeMs)} s` },
     { label: 'Usually within', value: formatDeviation(spread.deviationMs) },
   ];
@@ -62,7 +59,7 @@ export function gearingLines(revs: Revs, gearing: string): GearingLine[] {
     ...revsText(option),
   }));
   return [
-    { title: gearing || 'Not set', detail: 'As driven', isUsed: true, ...revsText(revs) },
+    { title: gearing || 'Not noted', detail: 'As driven', isUsed: true, ...revsText(revs) },
     ...others,
   ];
 }

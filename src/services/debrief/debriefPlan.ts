@@ -16,7 +16,7 @@ export interface DebriefLaps {
   reference: SessionLap;
 }
 
-export interface DebriefPlan extends DebriefLaps {
+interface DebriefPlan extends DebriefLaps {
   /** The driver's best on this session's surface. Null where that is the reference anyway. */
   sameSurfaceReference: SessionLap | null;
 }

@@ -1,10 +1,10 @@
 import type { Lap } from '../../../domain/records/session';
-import { Failure, isFailure } from '../../lib/errors';
+import { Failure } from '../../lib/errors';
 import type { Finding, SessionInsights } from '../../telemetry/insights/insights';
 import { sessionInsights } from '../../telemetry/insights/sessionInsights';
-import type { LapSamples } from '../../telemetry/laps/lapSamples';
 import type { Pause } from '../../telemetry/pause';
 import type { DebriefLaps } from './debriefPlan';
+import { ownLapInsights } from './ownLapInsights';
 import { readLap, readLaps, type ReadSamples } from './readLaps';
 
 /** What became of the reference. Unless it is `compared`, the session's other laps are the measure. */
@@ -22,27 +22,25 @@ export interface SessionDebrief extends DebriefLaps {
 type Measured = Pick<SessionDebrief, 'referenceUse' | 'insights'>;
 
 async function measure(
-  { layout, laps, reference }: DebriefLaps,
+  { layout: course, laps: validLaps, reference }: DebriefLaps,
   read: ReadSamples,
   pause: Pause,
 ): Promise<Measured> {
-  const sampled = await readLaps(laps, read, pause);
-  const against = (samples: LapSamples | null): Promise<SessionInsights> =>
-    sessionInsights({ course: layout, laps: sampled, reference: samples }, pause);
-
-  if (laps.some(({ id }) => id === reference.lap.id)) {
-    const insights = await against(null);
+  const laps = await readLaps(validLaps, read, pause);
+  if (validLaps.some(({ id }) => id === reference.lap.id)) {
+    const insights = await ownLapInsights(course, laps, pause);
     const isMeasured = insights.lapNumber === reference.lap.number;
     return { referenceUse: isMeasured ? 'personalBest' : 'unusable', insights };
   }
 
   try {
     const samples = await readLap(reference.lap, read);
-    return { referenceUse: samples ? 'compared' : 'unusable', insights: await against(samples) };
+    const insights = await sessionInsights({ course, laps, reference: samples }, pause);
+    return { referenceUse: 'compared', insights };
   } catch (error) {
     if (!(error instanceof Failure)) throw error;
-    const referenceUse = isFailure(error, 'invalid') ? 'unusable' : 'notOnPhone';
-    return { referenceUse, insights: await against(null) };
+    const referenceUse = error.kind === 'invalid' ? 'unusable' : 'notOnPhone';
+    return { referenceUse, insights: await ownLapInsights(course, laps, pause) };
   }
 }
 

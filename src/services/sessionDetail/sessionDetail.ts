@@ -16,7 +16,7 @@ export interface SessionDetail {
   engine: Engine | undefined;
   setup: Setup | undefined;
   circuitName: string;
-  layoutName: string | null;
+  layout: { id: string; name: string } | null;
   laps: LapLine[];
   conditions: Conditions | undefined;
   areConditionsPending: boolean;
@@ -37,7 +37,7 @@ export function sessionDetail(records: Records, sessionId: string): SessionDetai
     engine: records.get('engine', session.engineId),
     setup: records.get('setup', session.setupId),
     circuitName: circuitName(records, session.circuitId),
-    layoutName: layout && layoutName(records, layout),
+    layout: layout && { id: layout.id, name: layoutName(records, layout) },
     laps: lapLines(records, session),
     conditions: records.get('conditions', sessionId),
     areConditionsPending: records.isPending('conditions', sessionId),

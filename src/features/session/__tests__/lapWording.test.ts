@@ -17,7 +17,7 @@ it('keeps the reason in view when a member has overruled it', () => {
 });
 
 it('says that a lap without samples can’t be charted', () => {
-  expect(remarkOn({ canBeCharted: false })).toBe('No GPS, so it can’t be charted');
+  expect(remarkOn({ canBeCharted: false })).toBe('Can’t be charted: no GPS');
 });
 
 it('doesn’t blame the GPS for an out-lap', () => {

@@ -4,7 +4,7 @@ const revs = { peakRpm: 15_004, lowestRpm: 8200, slowestCorner: 4 };
 
 it('gives the average, the range and the deviation of the laps', () => {
   expect(consistencyFigures([52_000, 52_300, 52_600])).toEqual([
-    { label: 'Average of 3 laps', value: '52.300' },
+    { label: 'Average', value: '52.300' },
     { label: 'Best to slowest', value: '0.600 s' },
     { label: 'Usually within', value: '±0.30 s' },
   ]);
@@ -29,5 +29,5 @@ it('lowers the revs with a rear tooth less, and raises them with one more', () =
 });
 
 it('gives only the measured revs when the setup has no gearing', () => {
-  expect(gearingLines(revs, '')).toMatchObject([{ title: 'Not set', peak: '15,000' }]);
+  expect(gearingLines(revs, '')).toMatchObject([{ title: 'Not noted', peak: '15,000' }]);
 });

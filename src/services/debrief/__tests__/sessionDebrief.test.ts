@@ -3,6 +3,7 @@ import { runOf } from '../../../../dev/inspect/readRun';
 import { simulateRun } from '../../../../dev/simulator/simulateRun';
 import { aLap, aLayout, aSession } from '../../../../test/builders';
 import { Failure } from '../../../lib/errors';
+import { compareLaps } from '../../../telemetry/comparison/compareLaps';
 import { neverPause } from '../../../telemetry/pause';
 import { sessionDebrief } from '../sessionDebrief';
 
@@ -54,6 +55,16 @@ it('measures a personal best against the lap that was faster in that corner', as
 
   expect(debrief).toMatchObject({ referenceUse: 'personalBest', lap: best });
   expect(debrief.findings[0].fasterLap).toBe(second);
+});
+
+it('gives a personal best the very loss that comparing those two laps shows', async () => {
+  const [, bestLap, fasterLap] = run.sampledLaps;
+  const [{ deltaMs, corners }] = compareLaps(run.course, fasterLap.samples, [bestLap.samples]).laps;
+
+  const [{ finding }] = (await debriefAgainst(own)).findings;
+
+  const { fromM, toM } = corners.find(({ n }) => n === finding.corner);
+  expect(finding.lossMs).toBeCloseTo(deltaMs[toM] - deltaMs[fromM]);
 });
 
 it('goes by the session’s own laps while the reference isn’t on the phone', async () => {
