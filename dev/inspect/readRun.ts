@@ -8,13 +8,11 @@ import { nearestCircuit } from '../../src/circuits/nearby';
 import { Failure } from '../../src/lib/errors';
 import { readRecording } from '../../src/telemetry/formats/readRecording';
 import { centreOf } from '../../src/telemetry/laps/centreOf';
-import { findLaps } from '../../src/telemetry/laps/findLaps';
 import type { JudgedLap } from '../../src/telemetry/laps/judgeLaps';
-import { decodeLapSamples, encodeLapSamples } from '../../src/telemetry/laps/lapFile';
+import { decodeLapSamples } from '../../src/telemetry/laps/lapFile';
 import type { LapSamples } from '../../src/telemetry/laps/lapSamples';
-import { sampleLap } from '../../src/telemetry/laps/sampleLap';
-import { courseOfRun } from '../../src/telemetry/layouts/courseOfRun';
 import { neverPause } from '../../src/telemetry/pause';
+import { processRun } from '../../src/telemetry/processRun';
 import type { Recording } from '../../src/telemetry/recording';
 
 export interface SampledLap extends JudgedLap {
@@ -34,19 +32,6 @@ export interface Run {
   course: Course | null;
 }
 
-async function storedSamples(recording: Recording, laps: JudgedLap[]): Promise<SampledLap[]> {
-  const sampledLaps: SampledLap[] = [];
-  for (const lap of laps) {
-    const samples = await sampleLap(recording, lap, neverPause);
-    if (!samples) continue;
-    sampledLaps.push({
-      ...lap,
-      samples: decodeLapSamples(await encodeLapSamples(samples, neverPause)),
-    });
-  }
-  return sampledLaps;
-}
-
 export async function runOf(
   fileName: string,
   recording: Recording,
@@ -56,20 +41,17 @@ export async function runOf(
   const circuit = centre && nearestCircuit(bundledCircuits(), centre);
   const knownLine = circuit?.shape()?.startLine;
   const startLines = knownLine ? [knownLine] : [];
-  const { laps, startLine } = await findLaps(
+  const { laps, course } = await processRun(
     recording,
     { startLines, ignoreLoggerLaps },
     neverPause,
   );
-  const sampledLaps = await storedSamples(recording, laps);
+  const sampledLaps = laps.flatMap(({ file, ...lap }) =>
+    file ? [{ ...lap, samples: decodeLapSamples(file) }] : [],
+  );
   const validLaps = sort(
     sampledLaps.filter(({ valid }) => valid),
     ({ timeMs }) => timeMs,
-  );
-  const course = await courseOfRun(
-    validLaps.map(({ samples }) => samples),
-    startLine,
-    neverPause,
   );
   return { fileName, recording, circuit, laps, sampledLaps, validLaps, course };
 }
