@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { InviteLinks } from '../features/account/InviteLinks';
+import { AwakeWhileImporting } from '../features/import/AwakeWhileImporting';
 import { OpenedFiles } from '../features/import/OpenedFiles';
 import { useAccount } from '../hooks/account/useAccount';
 import { useCurrentTeam } from '../hooks/teams/useTeam';
@@ -26,6 +27,7 @@ export function Navigation(): ReactElement {
         <RootStack />
         {user && <InviteLinks />}
         {team && <OpenedFiles />}
+        {team && <AwakeWhileImporting />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -7,7 +7,7 @@ import type { ImportJob } from '../../services/imports/importJob';
 import { FormScreen } from '../shell/FormScreen';
 import { AssignmentFields } from './AssignmentFields';
 import { assignmentSchema, usualAssignment, whatIsLeftOf } from './assignmentForm';
-import { trackOfJob } from './runTrack';
+import { previewOfJob } from './runPreview';
 import { useDetection } from './useDetection';
 
 interface Props {
@@ -34,7 +34,7 @@ export function AssignRunForm({ job, choices }: Props): ReactElement {
       <AssignmentFields
         form={form}
         choices={choices}
-        tracks={[trackOfJob(job)]}
+        runs={[previewOfJob(job)]}
         detection={detection}
       />
     </FormScreen>

@@ -13,7 +13,7 @@ interface Props extends CircuitFieldProps {
   choices: AssignmentChoices;
 }
 
-export function AssignmentFields({ form, choices, tracks, detection }: Props): ReactElement {
+export function AssignmentFields({ form, choices, runs, detection }: Props): ReactElement {
   const engines = choices.engines.map(({ id, name }) => ({ value: id, label: name }));
   return (
     <Card>
@@ -26,8 +26,8 @@ export function AssignmentFields({ form, choices, tracks, detection }: Props): R
         hint={engines.length === 0 ? 'Add engines in the Garage to count their hours.' : undefined}
         options={[...engines, NO_ENGINE]}
       />
-      <CircuitField form={form} tracks={tracks} detection={detection} />
-      <SetupField form={form} />
+      <CircuitField form={form} runs={runs} detection={detection} />
+      <SetupField form={form} runs={runs} />
     </Card>
   );
 }

@@ -6,17 +6,17 @@ import { useChosenCircuitName, useCircuitAt } from '../../hooks/imports/useCircu
 import type { Answers, Assignment } from '../../services/imports/importJob';
 import { CircuitSheet } from './CircuitSheet';
 import { circuitFieldWording } from './circuitWording';
-import type { RunTrack } from './runTrack';
+import type { RunPreview } from './runPreview';
 
 export interface CircuitFieldProps {
   form: SchemaForm<Assignment>;
   /** One for each run that the form is about, and at least one. */
-  tracks: RunTrack[];
+  runs: RunPreview[];
   detection: Answers['detection'];
 }
 
 /** A circuit found by position only shows here. The form holds none until the user chooses one. */
-export function CircuitField({ form, tracks, detection }: CircuitFieldProps): ReactElement {
+export function CircuitField({ form, runs, detection }: CircuitFieldProps): ReactElement {
   const {
     field: { value, onChange },
     fieldState,
@@ -25,20 +25,20 @@ export function CircuitField({ form, tracks, detection }: CircuitFieldProps): Re
   const mayDetect = detection !== null;
   const chosenName = useChosenCircuitName(value);
   const found = useCircuitAt(
-    detection ? tracks.map(({ position }) => position ?? detection.phonePosition) : [],
+    detection ? runs.map(({ position }) => position ?? detection.phonePosition) : [],
   );
 
   return (
     <>
       <Select
         label="Circuit"
-        {...circuitFieldWording({ chosenName, foundName: found?.name ?? null, mayDetect, tracks })}
+        {...circuitFieldWording({ chosenName, foundName: found?.name ?? null, mayDetect, runs })}
         error={fieldState.error?.message}
         onPress={() => setPicking(true)}
       />
       {picking && (
         <CircuitSheet
-          track={tracks[0]}
+          run={runs[0]}
           value={value}
           mayDetect={mayDetect}
           onChoose={onChange}

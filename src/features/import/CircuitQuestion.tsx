@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/ui';
 import type { Answers, ImportJob } from '../../services/imports/importJob';
 import { CircuitSheet } from './CircuitSheet';
-import { trackOfJob } from './runTrack';
+import { previewOfJob } from './runPreview';
 import { useAddCircuit } from './useAddCircuit';
 
 interface Props {
@@ -14,23 +14,21 @@ interface Props {
 export function CircuitQuestion({ job, isUnlisted, onAnswer }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const addCircuit = useAddCircuit();
-  const track = trackOfJob(job);
+  const run = previewOfJob(job);
   const choose = (circuitId: string | null): void =>
     onAnswer({ assignment: job.assignment && { ...job.assignment, circuitId } });
 
   return (
     <>
       {isUnlisted && (
-        <Button icon="add" label="Add this circuit" onPress={() => choose(addCircuit(track))} />
+        <Button icon="add" label="Add this circuit" onPress={() => choose(addCircuit(run))} />
       )}
       <Button
         variant={isUnlisted ? 'plain' : 'quiet'}
         label="Choose circuit"
         onPress={() => setPicking(true)}
       />
-      {picking && (
-        <CircuitSheet track={track} onChoose={choose} onClose={() => setPicking(false)} />
-      )}
+      {picking && <CircuitSheet run={run} onChoose={choose} onClose={() => setPicking(false)} />}
     </>
   );
 }

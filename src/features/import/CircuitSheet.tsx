@@ -3,13 +3,13 @@ import { Button, ChoiceSheet, Notice, SearchInput, Text, type Option } from '../
 import { useCircuitSearch, useCircuitSuggestions } from '../../hooks/imports/useCircuitChoices';
 import { usePhonePosition } from '../../hooks/location/usePhonePosition';
 import { circuitOption, suggestionOption } from './circuitWording';
-import type { RunTrack } from './runTrack';
+import type { RunPreview } from './runPreview';
 import { useAddCircuit } from './useAddCircuit';
 
 const FIND_FROM_GPS: Option<null> = { value: null, label: 'Find from GPS' };
 
 interface Props {
-  track: RunTrack;
+  run: RunPreview;
   value?: string | null;
   /** Offers to leave the circuit to each run's GPS, which chooses null. */
   mayDetect?: boolean;
@@ -18,17 +18,17 @@ interface Props {
 }
 
 /** The likely circuits first, and a search through all the rest. */
-export function CircuitSheet({ track, value, mayDetect, onChoose, onClose }: Props): ReactElement {
+export function CircuitSheet({ run, value, mayDetect, onChoose, onClose }: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const query = typed.trim();
   const phone = usePhonePosition();
-  const suggested = useCircuitSuggestions(track.position ?? phone.position).map(suggestionOption);
+  const suggested = useCircuitSuggestions(run.position ?? phone.position).map(suggestionOption);
   const found = useCircuitSearch(query).map((circuit) => circuitOption(circuit));
   const addCircuit = useAddCircuit();
 
   function add(): void {
     onClose();
-    onChoose(addCircuit(track));
+    onChoose(addCircuit(run));
   }
 
   return (
@@ -44,13 +44,13 @@ export function CircuitSheet({ track, value, mayDetect, onChoose, onClose }: Pro
           {query !== '' && found.length === 0 && (
             <Text color="soft">No circuit has that name, region or country.</Text>
           )}
-          {query === '' && !track.position && phone.permission === 'undetermined' && (
+          {query === '' && !run.position && phone.permission === 'undetermined' && (
             <Notice
               message="Kerbline can use this phone’s location to suggest the circuit that you are at. It stays on the phone."
               action={{ label: 'Allow', onPress: phone.ask }}
             />
           )}
-          {track.isRead ? (
+          {run.isRead ? (
             <Button icon="add" label="Add a circuit" onPress={add} />
           ) : (
             <Text variant="label" color="soft">

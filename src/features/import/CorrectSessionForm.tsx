@@ -8,7 +8,7 @@ import { useCorrectSession, type SessionToCorrect } from '../../hooks/imports/us
 import { FormScreen } from '../shell/FormScreen';
 import { AssignmentFields } from './AssignmentFields';
 import { assignmentSchema } from './assignmentForm';
-import { trackOfLayout } from './runTrack';
+import { previewOfSession } from './runPreview';
 
 interface Props extends SessionToCorrect {
   choices: AssignmentChoices;
@@ -34,7 +34,7 @@ export function CorrectSessionForm({ session, layout, choices }: Props): ReactEl
       <AssignmentFields
         form={form}
         choices={choices}
-        tracks={[trackOfLayout(layout)]}
+        runs={[previewOfSession(session, layout)]}
         detection={null}
       />
       <Notice message="Lap times and notes stay as they are. Running hours move with the kart and engine." />

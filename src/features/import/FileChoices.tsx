@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button, CheckRow, Pill, RowGroup, Section } from '../../components/ui';
+import { Button, RowGroup, Section } from '../../components/ui';
+import { FileRow } from './FileRow';
 import type { FileSelection } from './useFileSelection';
 
 /** A logger holds hundreds of runs, and the form under them has to stay within reach. */
@@ -32,14 +33,10 @@ export function FileChoices<Item>({ title, selection }: Props<Item>): ReactEleme
     <Section title={title} action={selectable.length > 2 ? selectAll : undefined}>
       <RowGroup>
         {shown.map((file) => (
-          <CheckRow
+          <FileRow
             key={file.key}
-            role="checkbox"
-            title={file.name}
-            subtitle={file.subtitle}
-            trailing={<Pill {...file.flag} />}
-            checked={selected.includes(file)}
-            disabled={!file.isSelectable}
+            file={file}
+            isSelected={selected.includes(file)}
             onPress={() => select([file], !selected.includes(file))}
           />
         ))}

@@ -36,7 +36,7 @@ export function FileImport({ jobIds, choices }: Props): ReactElement {
       refresh={refresh}
       choices={choices}
       usual={usualAssignment(choices)}
-      tracks={selection.selected.map(({ track }) => track)}
+      runs={selection.selected.map(({ run }) => run)}
       onImport={(assignment, detection) =>
         answering.mutateAsync({ jobIds: selectedIds, assignment, detection })
       }

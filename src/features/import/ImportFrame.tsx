@@ -8,7 +8,7 @@ import { Screen } from '../shell/Screen';
 import { AssignmentFields } from './AssignmentFields';
 import { assignmentSchema } from './assignmentForm';
 import { ImportFooter } from './ImportFooter';
-import type { RunTrack } from './runTrack';
+import type { RunPreview } from './runPreview';
 import { useDetection } from './useDetection';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
   choices: AssignmentChoices;
   usual: Assignment;
   /** One for each selected file. */
-  tracks: RunTrack[];
+  runs: RunPreview[];
   onImport: (assignment: Assignment, detection: Answers['detection']) => Promise<unknown>;
   /** The files, and the imports under way. */
   children: ReactNode;
@@ -27,7 +27,7 @@ interface Props {
 
 /** What importing from a logger and from files share: the form, once a file is selected. */
 export function ImportFrame(props: Props): ReactElement {
-  const { refresh, choices, usual, tracks, onImport, children, ...titleBar } = props;
+  const { refresh, choices, usual, runs, onImport, children, ...titleBar } = props;
   const detection = useDetection();
   const form = useSchemaForm({
     schema: assignmentSchema,
@@ -36,20 +36,18 @@ export function ImportFrame(props: Props): ReactElement {
     // The next files may be from another day, so they get their own circuit and setup.
     onDone: (): void => form.reset({ ...form.getValues(), circuitId: null, setupId: null }),
   });
-  const hasSelection = tracks.length > 0;
+  const hasSelection = runs.length > 0;
 
   return (
     <Screen
       {...titleBar}
-      footer={
-        hasSelection && <ImportFooter form={form} choices={choices} runCount={tracks.length} />
-      }
+      footer={hasSelection && <ImportFooter form={form} choices={choices} runCount={runs.length} />}
     >
       <ScrollBody refresh={refresh}>
         {children}
         {hasSelection && (
           <Section title="Assign to">
-            <AssignmentFields form={form} choices={choices} tracks={tracks} detection={detection} />
+            <AssignmentFields form={form} choices={choices} runs={runs} detection={detection} />
           </Section>
         )}
       </ScrollBody>

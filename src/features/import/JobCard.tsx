@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Row } from '../../components/ui';
+import { Card, Row, Text } from '../../components/ui';
 import { useJobDetails, useStepProgress } from '../../hooks/imports/useImportJobs';
 import { useSessionDelivery } from '../../hooks/imports/useSessionDelivery';
 import { useMayWrite } from '../../hooks/teams/useTeam';
@@ -28,6 +28,13 @@ export function JobCard({ job }: { job: ImportJob }): ReactElement {
         title={job.fileName}
         subtitle={jobSubtitle(job, details)}
         onPress={sessionId ? () => navigation.navigate('Session', { sessionId }) : undefined}
+        trailing={
+          sessionId && (
+            <Text medium color="accent">
+              Open
+            </Text>
+          )
+        }
         control={!sessionId && <JobMenu job={job} />}
       />
       <View style={styles.status}>

@@ -20,28 +20,27 @@ export function JobNextStep({ job, question }: Props): ReactElement {
   const [sheet, setSheet] = useState<'date' | 'discard' | null>(null);
   const answer = (answers: Partial<Answers>): void =>
     answering.mutate({ jobIds: [job.id], ...answers });
-  const asked = job.failure ? null : question;
 
   return (
     <>
       <FailureNotice error={answering.error} />
-      {job.failure && !job.failure.isBadFile && (
+      {job.failure && !job.failure.isBadFile && !question && (
         <Button icon="refresh" label="Retry" onPress={() => answer({})} />
       )}
-      {asked?.kind === 'assignment' && (
+      {question?.kind === 'assignment' && (
         <Button
           label="Assign run"
           onPress={() => navigation.navigate('AssignRun', { jobId: job.id })}
         />
       )}
-      {asked?.kind === 'date' && <Button label="Enter date" onPress={() => setSheet('date')} />}
-      {asked?.kind === 'circuit' && (
-        <CircuitQuestion job={job} isUnlisted={asked.isUnlisted} onAnswer={answer} />
+      {question?.kind === 'date' && <Button label="Enter date" onPress={() => setSheet('date')} />}
+      {question?.kind === 'circuit' && (
+        <CircuitQuestion job={job} isUnlisted={question.isUnlisted} onAnswer={answer} />
       )}
-      {asked?.kind === 'overlap' && (
+      {question?.kind === 'overlap' && (
         <Button label="Import anyway" onPress={() => answer({ isOverlapAccepted: true })} />
       )}
-      {(asked?.kind === 'overlap' || job.failure?.isBadFile) && (
+      {(question?.kind === 'overlap' || job.failure?.isBadFile) && (
         <Button variant="danger" label="Discard" onPress={() => setSheet('discard')} />
       )}
       {sheet === 'date' && <RunDateSheet job={job} onClose={() => setSheet(null)} />}

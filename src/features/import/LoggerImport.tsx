@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Logger } from '../../../domain/records/logger';
-import { IconButton } from '../../components/ui';
+import { Button } from '../../components/ui';
 import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
 import { useAddLoggerFiles } from '../../hooks/imports/useImportActions';
 import { useJobsOfVisit } from '../../hooks/imports/useImportJobs';
@@ -37,8 +37,8 @@ export function LoggerImport({ logger, choices }: Props): ReactElement {
       title="Import"
       subtitle={logger.name}
       actions={
-        <IconButton
-          icon="hardware-chip-outline"
+        <Button
+          variant="plain"
           label="Loggers"
           onPress={() => navigation.navigate('Loggers', undefined, { pop: true })}
         />
@@ -46,7 +46,7 @@ export function LoggerImport({ logger, choices }: Props): ReactElement {
       refresh={{ refreshing: query.isRefetching, onRefresh: () => void query.refetch() }}
       choices={choices}
       usual={usualAssignment(choices, logger)}
-      tracks={selection.selected.map(({ track }) => track)}
+      runs={selection.selected.map(({ run }) => run)}
       onImport={(assignment, detection) =>
         adding.mutateAsync({ loggerId, files, assignment, detection })
       }

@@ -3,7 +3,7 @@ import { countryName } from '../../circuits/countries';
 import type { Option } from '../../components/ui';
 import { joinFacts } from '../../helpers/format';
 import type { CircuitSuggestion } from '../../services/imports/circuitSuggestions';
-import type { RunTrack } from './runTrack';
+import type { RunPreview } from './runPreview';
 
 const REASONS = { favorite: 'Favourite', recent: 'Recent', custom: 'Your team’s' };
 
@@ -12,7 +12,7 @@ interface CircuitFieldState {
   /** The circuit at the runs' positions, or at the phone's where they have none. */
   foundName: string | null;
   mayDetect: boolean;
-  tracks: RunTrack[];
+  runs: RunPreview[];
 }
 
 export function circuitOption(
@@ -37,17 +37,17 @@ export function circuitFieldWording(state: CircuitFieldState): {
   text: string | undefined;
   hint?: string;
 } {
-  const { chosenName, foundName, mayDetect, tracks } = state;
+  const { chosenName, foundName, mayDetect, runs } = state;
   if (chosenName !== null || !mayDetect) return { text: chosenName ?? undefined };
 
   if (foundName !== null) {
-    return tracks.every(({ position }) => position !== null)
+    return runs.every(({ position }) => position !== null)
       ? { text: foundName, hint: 'Found from where it was recorded.' }
       : { text: foundName, hint: 'Where this phone is. A run’s own GPS comes first.' };
   }
-  if (tracks.length > 1 || !tracks[0].isRead)
+  if (runs.length > 1 || !runs[0].isRead)
     return { text: 'Find from GPS', hint: 'You’ll be asked if a run’s circuit can’t be found.' };
-  return tracks[0].position
+  return runs[0].position
     ? { text: undefined, hint: 'This track isn’t listed. You can add it from the run’s own path.' }
     : { text: undefined, hint: 'This file has no GPS to find the circuit by.' };
 }

@@ -3,6 +3,7 @@ import type { JobDetails } from '../../hooks/imports/useImportJobs';
 import type { Delivery } from '../../hooks/imports/useSessionDelivery';
 import type { ImportJob, RunFacts, Stage } from '../../services/imports/importJob';
 import type { Question } from '../../services/imports/questions';
+import { previewOfJob } from './runPreview';
 import { sessionStatusWording, type StatusWording } from './sessionStatusWording';
 
 interface JobState {
@@ -46,7 +47,11 @@ export function jobStatus({ job, question, stepFraction, delivery }: JobState): 
   if (job.failure) return { label: 'Failed', tone: 'loss', message: job.failure.message };
   if (question) return questionWording(question, job);
   if (job.stage === 'duplicate')
-    return { label: 'Already imported', tone: 'soft', message: 'The team has this very file.' };
+    return {
+      label: 'Already imported',
+      tone: 'gain',
+      message: 'This file is a session already, so nothing has changed.',
+    };
   if (job.stage === 'upload' || job.stage === 'ready') return sessionStatusWording(delivery);
   if (stepFraction === null) return { label: 'Queued', tone: 'soft', message: null };
   return { label: job.stage === 'read' ? 'Reading' : 'Downloading', tone: 'accent', message: null };
@@ -69,8 +74,8 @@ export function lapsSummary({ fullLapTimesMs, bestLapMs }: RunFacts): string {
   return bestLapMs === null ? laps : `${laps}, best ${formatLapTime(bestLapMs)}`;
 }
 
-export function jobSubtitle({ facts }: ImportJob, details: JobDetails): string {
-  const { startedAt, driverName, circuitName } = details;
+export function jobSubtitle(job: ImportJob, { driverName, circuitName }: JobDetails): string {
+  const { startedAt } = previewOfJob(job);
   const whenAndWho = joinFacts(startedAt && formatDayAndClock(startedAt), driverName);
-  return [whenAndWho, circuitName, facts && lapsSummary(facts)].filter(Boolean).join('\n');
+  return [whenAndWho, circuitName, job.facts && lapsSummary(job.facts)].filter(Boolean).join('\n');
 }

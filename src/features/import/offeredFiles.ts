@@ -6,7 +6,7 @@ import type { ListedFile } from '../../hooks/loggers/useLoggerFiles';
 import type { ImportJob } from '../../services/imports/importJob';
 import type { LoggerFile } from '../../services/loggers/loggerClient';
 import { lapsSummary } from './jobWording';
-import { trackOfJob, type RunTrack } from './runTrack';
+import { previewOfJob, previewOfLoggerFile, type RunPreview } from './runPreview';
 
 interface Flag {
   label: string;
@@ -22,19 +22,19 @@ export interface OfferedFile<Item> {
   flag: Flag;
   isSelectable: boolean;
   comesSelected: boolean;
-  track: RunTrack;
+  run: RunPreview;
 }
 
 const NEW: Flag = { label: 'New', tone: 'accent' };
 
 function flagOf({ file, isImported }: ListedFile): Flag {
-  if (isImported) return { label: 'Already imported', tone: 'soft' };
+  if (isImported) return { label: 'Already imported', tone: 'gain' };
   if (file.size > MAX_FILE_BYTES) return { label: 'Over the 25 MB limit', tone: 'loss' };
   return file.size === 0 ? { label: 'Empty', tone: 'soft' } : NEW;
 }
 
 export function offerLoggerFile(listed: ListedFile): OfferedFile<LoggerFile> {
-  const { name, date, size, position } = listed.file;
+  const { name, date, size } = listed.file;
   const flag = flagOf(listed);
   return {
     item: listed.file,
@@ -44,7 +44,7 @@ export function offerLoggerFile(listed: ListedFile): OfferedFile<LoggerFile> {
     flag,
     isSelectable: flag === NEW,
     comesSelected: isToday(date),
-    track: { position, course: null, isRead: false },
+    run: previewOfLoggerFile(listed.file),
   };
 }
 
@@ -60,6 +60,6 @@ export function offerPickedFile(job: ImportJob): OfferedFile<ImportJob> {
     flag: NEW,
     isSelectable: true,
     comesSelected: true,
-    track: trackOfJob(job),
+    run: previewOfJob(job),
   };
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useNewId } from '../../hooks/records/useNewId';
-import type { RunTrack } from './runTrack';
+import type { RunPreview } from './runPreview';
 
-/** Opens the form for a circuit at this track, and gives the id that it will have once saved. */
-export function useAddCircuit(): (track: RunTrack) => string {
+/** Opens the form for a circuit where this run was driven, and gives the id that it will have once saved. */
+export function useAddCircuit(): (run: RunPreview) => string {
   const navigation = useNavigation();
   const newId = useNewId();
   return ({ course, position }) => {

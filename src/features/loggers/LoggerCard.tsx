@@ -8,7 +8,7 @@ import { space } from '../../theme/tokens';
 import { LoggerMenu } from './LoggerMenu';
 import { loggerSubtitle } from './loggerWording';
 
-export function LoggerCard({ logger, isPending }: LoggerEntry): ReactElement {
+export function LoggerCard({ logger, isPending, isLastConnected }: LoggerEntry): ReactElement {
   const navigation = useNavigation();
   const mayUse = useMayWrite('logger');
   return (
@@ -21,6 +21,7 @@ export function LoggerCard({ logger, isPending }: LoggerEntry): ReactElement {
       />
       {mayUse && (
         <Button
+          variant={isLastConnected ? 'filled' : 'quiet'}
           icon="wifi"
           label="Connect"
           spokenLabel={`Connect to ${logger.name}`}

@@ -4,7 +4,7 @@ import type { Vehicle } from '../../../domain/records/garage';
 import type { Setup } from '../../../domain/records/setup';
 import { inNameOrder } from '../../circuits/browse';
 import { engineName } from '../../services/garage/engines';
-import { setupsOf } from '../../services/garage/setupVersions';
+import { setupInForce, setupsOf } from '../../services/garage/setupVersions';
 import type { Records } from '../../services/records/records';
 import { useTeamRecords } from '../records/useRecords';
 
@@ -31,4 +31,17 @@ export function useAssignmentChoices(): UseQueryResult<AssignmentChoices> {
 /** Newest first. */
 export function useSetupChoices(vehicleId: string): Setup[] {
   return useTeamRecords((records) => setupsOf(records, vehicleId).reverse()).data ?? [];
+}
+
+/** The one version that all of these runs get by default, if there is one. */
+export function useSetupInForce(
+  vehicleId: string,
+  runs: { startedAt: string | null }[],
+): Setup | undefined {
+  return useTeamRecords((records) => {
+    const setups = runs.map(({ startedAt }) =>
+      startedAt ? setupInForce(records, vehicleId, startedAt) : undefined,
+    );
+    return new Set(setups).size === 1 ? setups[0] : undefined;
+  }).data;
 }

@@ -13,7 +13,6 @@ export interface JobDetails {
   question: Question | null;
   /** Once there is a session to open. */
   sessionId?: string;
-  startedAt?: string;
   driverName?: string;
   circuitName?: string;
 }
@@ -47,7 +46,6 @@ function detailsOf(records: Records, job: ImportJob): JobDetails {
   return {
     question: questionOf(records, job),
     sessionId: session?.id,
-    startedAt: session?.startedAt ?? job.facts?.startedAt ?? job.source?.file.date,
     driverName: records.get('driver', (session ?? job.assignment)?.driverId ?? null)?.name,
     circuitName: session && circuitName(records, session.circuitId),
   };

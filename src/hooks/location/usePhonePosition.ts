@@ -3,7 +3,7 @@ import type { Position } from '../../../domain/records/circuit';
 import { queryKeys } from '../../lib/queryKeys';
 import type { LocationPermission } from '../../services/services';
 import { useServices } from '../core/useServices';
-import { useOnReturn } from './useOnReturn';
+import { useOnReturn } from '../core/useOnReturn';
 
 interface PhonePosition {
   /** Undefined for the moment that the system takes to say. */

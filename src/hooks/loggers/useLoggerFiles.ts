@@ -10,7 +10,7 @@ import type { Records } from '../../services/records/records';
 import { useTeamData } from '../core/useTeamData';
 import { useWorkspace } from '../core/useWorkspace';
 import { useTeamContext } from '../imports/useTeamContext';
-import { useOnReturn } from '../location/useOnReturn';
+import { useOnReturn } from '../core/useOnReturn';
 import { useTeamRecords } from '../records/useRecords';
 
 export interface ListedFile {

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { greatest } from 'd3-array';
 import type { Logger } from '../../../domain/records/logger';
 import { inNameOrder } from '../../circuits/browse';
 import type { Records } from '../../services/records/records';
@@ -7,12 +8,15 @@ import { useTeamRecords } from '../records/useRecords';
 export interface LoggerEntry {
   logger: Logger;
   isPending: boolean;
+  isLastConnected: boolean;
 }
 
 function entriesOf(records: Records): LoggerEntry[] {
+  const lastConnected = greatest(records.list('logger'), ({ lastConnectedAt }) => lastConnectedAt);
   return inNameOrder(records.list('logger')).map((logger) => ({
     logger,
     isPending: records.isPending('logger', logger.id),
+    isLastConnected: logger === lastConnected,
   }));
 }
 
