@@ -153,7 +153,9 @@ describe('a driver’s page', () => {
   });
 
   it('spells out the setup change', () => {
-    expect(screen.getByText('Rear width: 1390 mm → 1400 mm')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '3 Jun 2024 · Version 2' })).toHaveTextContent(
+      /Rear width: 1390 mm → 1400 mm/,
+    );
   });
 
   it('steps back through the dry sessions, past the wet one', async () => {
@@ -171,4 +173,17 @@ describe('a driver’s page', () => {
   it('offers a parent no edit', () => {
     expect(screen.queryByRole('button', { name: 'Edit driver' })).toBeNull();
   });
+});
+
+it('lets the owner edit a driver who has no laps yet', async () => {
+  const team = await startTeam();
+  await team.add('driver', junior);
+  await launch(await team.phoneOf('owner'));
+  await openTab('Team');
+  await press(/^Junior driver/);
+  await screen.findByText('No lap times yet');
+
+  await press('Edit driver');
+
+  expect(await screen.findByDisplayValue('Junior driver')).toBeOnTheScreen();
 });

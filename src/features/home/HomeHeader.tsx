@@ -25,7 +25,7 @@ export function HomeHeader(): ReactElement {
               No laps yet
             </Text>
             <Text variant="label" color="softOnHeader">
-              The best lap of {driver?.name ?? 'the team'}’s latest run will show here.
+              {driver?.name ?? 'The team'}’s latest run will show here.
             </Text>
           </View>
         )}

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Pill, Text, Touchable } from '../../components/ui';
 import type { LatestRun } from '../../services/sessions/latestRun';
 import { space } from '../../theme/tokens';
+import { OutlinePreview } from '../map/OutlinePreview';
 import { latestRunWording } from './latestRunWording';
+
+const OUTLINE_SIZE = 88;
 
 export function LatestRunPanel({ run }: { run: LatestRun }): ReactElement {
   const navigation = useNavigation();
@@ -36,6 +39,7 @@ export function LatestRunPanel({ run }: { run: LatestRun }): ReactElement {
             </Text>
           )}
         </View>
+        {run.layout && <OutlinePreview onHeader loop={run.layout.path} size={OUTLINE_SIZE} />}
       </View>
       <View style={styles.sideBySide}>
         <View style={styles.words}>
@@ -56,5 +60,5 @@ const styles = StyleSheet.create({
   panel: { gap: space.md },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
-  words: { flex: 1, alignItems: 'flex-start' },
+  words: { flex: 1, alignItems: 'flex-start', gap: space.xs },
 });

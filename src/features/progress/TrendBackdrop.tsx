@@ -17,12 +17,13 @@ interface Props {
   geometry: TrendGeometry;
 }
 
-/** The axes, and a numbered line at each setup change. */
+/** The axes, and a numbered line at each setup change: just a tick where they crowd. */
 export function TrendBackdrop({ points, marks, geometry }: Props): ReactElement {
   const { colors } = useTheme();
   const { x, y, top, right, bottom, left } = geometry;
   const firstAt = points[0].session.startedAt;
   const lastAt = points[points.length - 1].session.startedAt;
+  const numbered = withRoomForNumber(marks, geometry);
   const formatEnd = isSameDay(firstAt, lastAt) ? formatClock : formatDay;
 
   return (
@@ -40,18 +41,19 @@ export function TrendBackdrop({ points, marks, geometry }: Props): ReactElement 
       <AxisLabel x={right + space.sm} y={bottom + space.gutter} anchor="end">
         {formatEnd(lastAt)}
       </AxisLabel>
-      {marks.map(({ index }) => (
+      {marks.map((mark) => (
         <Line
-          key={index}
-          x1={x(index)}
-          x2={x(index)}
+          key={mark.index}
+          x1={x(mark.index)}
+          x2={x(mark.index)}
           y1={top - space.sm}
-          y2={bottom}
+          y2={numbered.includes(mark) ? bottom : top}
           stroke={colors.soft}
-          strokeDasharray="1 4"
+          strokeOpacity={0.5}
+          strokeDasharray={[5, 3]}
         />
       ))}
-      {withRoomForNumber(marks, geometry).map(({ index, number }) => (
+      {numbered.map(({ index, number }) => (
         <MarkNumber key={index} x={x(index)} number={number} />
       ))}
     </G>

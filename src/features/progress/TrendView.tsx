@@ -19,6 +19,7 @@ export function TrendView({ trend }: { trend: Trend }): ReactElement {
     selected: found === -1 ? points.length - 1 : found,
     onSelect: (index: number) => setSelectedId(points[index].session.id),
   };
+  const selectedMark = marks.find(({ index }) => index === selection.selected);
   const { headline, detail } = trendWording(trend);
 
   return (
@@ -35,6 +36,16 @@ export function TrendView({ trend }: { trend: Trend }): ReactElement {
             <TrendChart points={points} marks={marks} {...selection} />
             <SessionStepper points={points} {...selection} />
           </>
+        )}
+        {selectedMark && (
+          <View accessible>
+            <Text variant="label" medium>
+              Changed for this session
+            </Text>
+            <Text variant="label" color="soft">
+              {selectedMark.lines.join('\n')}
+            </Text>
+          </View>
         )}
       </Card>
       {marks.length > 0 && <SetupMarkList marks={marks} />}

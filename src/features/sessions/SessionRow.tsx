@@ -23,7 +23,7 @@ export function SessionRow({ sessionId, under }: Props): ReactElement | null {
   return (
     <Touchable onPress={() => navigation.navigate('Session', { sessionId })} style={styles.row}>
       <View style={styles.line}>
-        <Text medium style={styles.words}>
+        <Text medium numberOfLines={2} style={styles.words}>
           {title}
         </Text>
         <BestTime timeMs={summary.bestLap?.timeMs} />
@@ -60,7 +60,7 @@ function BestTime({ timeMs }: { timeMs: number | undefined }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
   // What would squeeze the words to less than half of the row goes under them.
   words: { flexGrow: 1, flexBasis: '50%' },
 });
