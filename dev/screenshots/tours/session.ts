@@ -27,8 +27,8 @@ const writeNote: Tour = async ({ user, shoot }) => {
 const visitDetails: Tour = async ({ user, shoot }) => {
   await user.press('Details', 'tab');
   await user.press(/(Add|Edit) conditions/);
-  await user.press('Heat');
-  await user.press('Damp');
+  await user.press('Heat', 'radio');
+  await user.press('Damp', 'radio');
   await user.type('Air temperature', '14');
   await user.type('Hot front pressure', '0,82');
   await user.type('Hot rear pressure', '0,86');
@@ -49,6 +49,10 @@ export const tour: Tour = async (tools) => {
   await visitLaps(tools);
   await writeNote(tools);
   await visitDetails(tools);
+
+  await user.press('Laps', 'tab');
+  await user.see('Best in the same conditions');
+  await shoot('other-conditions');
 
   await user.press('Back');
   await user.press(/52\.120/);

@@ -66,7 +66,7 @@ export function LapCells({ line, isSelected }: Props): ReactElement {
             </Text>
           )}
         </View>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.remarks]}>
           {remark !== '' && (
             <Text variant="caption" color="soft" style={styles.remark}>
               {remark}
@@ -89,7 +89,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  lap: { minWidth: 64, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  lap: {
+    minWidth: 64,
+    paddingRight: space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   tick: { width: TICK_SIZE },
   timing: { flex: 1 },
   line: {
@@ -99,6 +105,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.xs,
   },
+  remarks: { justifyContent: 'flex-start' },
   remark: { flexShrink: 1 },
   validity: { minWidth: size.row, marginRight: space.xs, textAlign: 'center' },
 });

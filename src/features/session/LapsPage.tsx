@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, RowGroup, Text } from '../../components/ui';
+import { formatCount } from '../../helpers/format';
 import type { DebriefState } from '../../hooks/debrief/useDebrief';
 import { MOST_SELECTED_LAPS, type LapSelection } from '../../hooks/session/useLapSelection';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
@@ -58,7 +58,7 @@ export function LapsPage({ detail, selection, debrief }: Props): ReactElement {
           <Row
             icon="document-outline"
             title={session.fileName}
-            subtitle={`${formatDistanceStrict(session.durationMs, 0)} recorded`}
+            subtitle={`${formatCount(Math.ceil(session.durationMs / 60_000), 'minute')} recorded`}
             trailing={<SessionStatusPill sessionId={session.id} />}
           />
         </RowGroup>
