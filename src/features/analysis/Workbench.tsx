@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { Notice } from '../../components/ui';
 import type { Analysis } from '../../services/analysis/analyseLaps';
 import { channelsOf } from '../charts/channelNames';
 import { ViewPicker } from '../views/ViewPicker';
 import { CornerTable } from './corners/CornerTable';
 import { LapCharts } from './LapCharts';
 import { LapMap, type MapOptions } from './lapMap/LapMap';
-import { LapStrip } from './LapStrip';
+import { LapCards } from './LapCards';
 import type { ReferencePicker } from './reference/ReferenceCard';
 import { LapReplay } from './replay/LapReplay';
 import { useWorkbench } from './useWorkbench';
@@ -33,10 +34,13 @@ export function Workbench({
   return (
     <WorkbenchLayout
       isMapEnlarged={mapOptions.isEnlarged}
-      laps={
+      laps={<LapCards bench={bench} picker={referencePicker} />}
+      notices={
         <>
-          <LapStrip bench={bench} picker={referencePicker} />
           {notices}
+          {analysis.laps.length === 0 && (
+            <Notice message="This lap is the reference itself. Tap it to compare with another." />
+          )}
         </>
       }
       viewPicker={<ViewPicker channels={channelsOf(bench.traces)} />}

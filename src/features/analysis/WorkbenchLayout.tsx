@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Segments, type Option } from '../../components/ui';
 import { useTheme } from '../../theme/ThemeProvider';
 import { size, space } from '../../theme/tokens';
@@ -20,7 +20,7 @@ const TABS: Option<'charts' | 'corners'>[] = [
   { value: 'corners', label: 'Corners' },
 ];
 
-type Parts = Record<'laps' | 'viewPicker' | 'charts' | 'map' | 'corners', ReactNode>;
+type Parts = Record<'laps' | 'notices' | 'viewPicker' | 'charts' | 'map' | 'corners', ReactNode>;
 
 interface Props extends Parts {
   isMapEnlarged: boolean;
@@ -50,16 +50,17 @@ export function WorkbenchLayout({ isMapEnlarged, replay, zoom, ...parts }: Props
   );
 }
 
-function Stacked({ laps, viewPicker, charts, map, corners }: Parts): ReactElement {
+function Stacked({ laps, notices, viewPicker, charts, map, corners }: Parts): ReactElement {
   const { height } = useWindowDimensions();
   const [tab, setTab] = useState(TABS[0].value);
   return (
     <View style={styles.column}>
       <View style={{ height: Math.max(LEAST_MAP_HEIGHT, height * UPRIGHT_MAP_SHARE) }}>{map}</View>
       <Pane>
-        {laps}
+        <Strip>{laps}</Strip>
+        {notices}
         <View style={styles.row}>
-          <View style={styles.tabs}>
+          <View style={styles.grows}>
             <Segments role="tab" label="Show" options={TABS} value={tab} onChange={setTab} />
           </View>
           <View style={styles.viewPicker}>{viewPicker}</View>
@@ -70,13 +71,16 @@ function Stacked({ laps, viewPicker, charts, map, corners }: Parts): ReactElemen
   );
 }
 
-function SideBySide({ laps, viewPicker, charts, map, corners }: Parts): ReactElement {
+function SideBySide({ laps, notices, viewPicker, charts, map, corners }: Parts): ReactElement {
   const { height } = useWindowDimensions();
   const choices = (
-    <View style={styles.row}>
-      <View style={styles.column}>{laps}</View>
-      <View style={styles.viewPicker}>{viewPicker}</View>
-    </View>
+    <>
+      <Strip>
+        {laps}
+        {viewPicker}
+      </Strip>
+      {notices}
+    </>
   );
 
   if (height < LEAST_HEIGHT_TO_PIN) {
@@ -109,6 +113,20 @@ function SideBySide({ laps, viewPicker, charts, map, corners }: Parts): ReactEle
   );
 }
 
+/** A row that scrolls sideways when it is too long. */
+function Strip({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={[styles.row, styles.grows]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   body: { flex: 1, paddingHorizontal: space.md },
@@ -116,7 +134,8 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: space.sm },
   row: { flexDirection: 'row', gap: space.sm },
   side: { width: '42%', minWidth: 320, gap: space.sm },
-  tabs: { flexGrow: 1 },
+  grows: { flexGrow: 1 },
+  strip: { flexGrow: 0 },
   viewPicker: { maxWidth: '50%' },
   controls: { borderTopWidth: size.hairline, paddingHorizontal: space.md, paddingBottom: space.sm },
   controlsInRow: {

@@ -10,7 +10,7 @@ import { gapBetween, labelPlaces } from './cornerLabels';
 import { BADGE_DP, CornerNumber } from './CornerNumber';
 import { onCanvas, planeOf, type Canvas } from './projection';
 import { roadWidthOn } from './Road';
-import { StartMark } from './StartMark';
+import { arrowPlace, StartMark } from './StartMark';
 import { turnedBy } from './turning';
 
 /** Enough points of the track for a label to keep clear of it. */
@@ -68,16 +68,16 @@ export function CourseMarks({
 
   const trackMetres = range(0, path.lengthM, path.lengthM / TRACK_POINTS);
   const track = trackMetres.map((metre) => drawnAt(pointAt(path, metre)));
-  const places = labelPlaces(cornerPoints, track, edge + BADGE_DP / 2);
+  const start = startLine && {
+    at: drawnAt(toPoint(path.plane, startLine)),
+    headingDeg: startLine.heading + turnDeg,
+    edge,
+  };
+  const taken = start ? [...track, arrowPlace(start)] : track;
+  const places = labelPlaces(cornerPoints, taken, edge + BADGE_DP / 2);
   return (
     <G>
-      {startLine && (
-        <StartMark
-          at={drawnAt(toPoint(path.plane, startLine))}
-          headingDeg={startLine.heading + turnDeg}
-          edge={edge}
-        />
-      )}
+      {start && <StartMark {...start} />}
       {corners.map(({ n }, index) => (
         <CornerNumber key={n} n={n} {...places[index]} standsOut={highlighted.includes(n)} />
       ))}

@@ -3,12 +3,20 @@ import { G, Path } from 'react-native-svg';
 import type { Point } from '../../telemetry/geo';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
+import { turnedBy } from './turning';
 
 interface Props {
   at: Point;
   headingDeg: number;
   /** From the middle of the track to either end of the bar. */
   edge: number;
+}
+
+/** The middle of the arrow, which corner numbers keep clear of. */
+export function arrowPlace({ at, headingDeg, edge }: Props): Point {
+  // A canvas's `y` runs down, which reverses a turn.
+  const beside = turnedBy(-headingDeg)({ x: -edge - space.sm, y: 0 });
+  return { x: at.x + beside.x, y: at.y + beside.y };
 }
 
 /** A bar across the track, with an arrow beside it that points the way. */

@@ -1,7 +1,8 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/ui';
 import type { Point } from '../../../telemetry/geo';
+import { size } from '../../../theme/tokens';
 import { cornerNear, CourseMarks } from '../../map/CourseMarks';
 import { MapButton, MapButtons } from '../../map/MapButtons';
 import { MapFrame } from '../../map/MapFrame';
@@ -52,34 +53,36 @@ export function LapMap({ bench, options, onChange }: Props): ReactElement {
   }
 
   return (
-    <Card flush style={styles.card}>
-      <MapFrame
-        label={`Map of ${focus.trace.name}`}
-        area={area}
-        focus={inView}
-        follow={isFollowing ? place : undefined}
-        zoomable
-        zoomButtons={isEnlarged}
-        onTap={tap}
-        draw={(canvas) => (
-          <>
-            <LapLines canvas={canvas} laps={laps} focus={focus} colouring={colouring} />
-            <CourseMarks canvas={canvas} {...marks} />
-          </>
-        )}
-        markers={(camera) =>
-          [...laps.filter((lap) => lap !== focus), focus].map(({ trace, journey }) => (
-            <Marker
-              key={trace.id}
-              journey={journey}
-              clockMs={clockMs}
-              camera={camera}
-              color={trace.color}
-              label={trace.shortName}
-            />
-          ))
-        }
-      />
+    <Card flush style={styles.fill}>
+      <View style={[styles.fill, !isEnlarged && styles.besideButtons]}>
+        <MapFrame
+          label={`Map of ${focus.trace.name}`}
+          area={area}
+          focus={inView}
+          follow={isFollowing ? place : undefined}
+          zoomable
+          zoomButtons={isEnlarged}
+          onTap={tap}
+          draw={(canvas) => (
+            <>
+              <LapLines canvas={canvas} laps={laps} focus={focus} colouring={colouring} />
+              <CourseMarks canvas={canvas} {...marks} />
+            </>
+          )}
+          markers={(camera) =>
+            [...laps.filter((lap) => lap !== focus), focus].map(({ trace, journey }) => (
+              <Marker
+                key={trace.id}
+                journey={journey}
+                clockMs={clockMs}
+                camera={camera}
+                color={trace.color}
+                label={trace.shortName}
+              />
+            ))
+          }
+        />
+      </View>
       <MapLegend bench={bench} colouring={colouring} />
       <MapButtons side="right">
         <MapButton
@@ -104,5 +107,6 @@ export function LapMap({ bench, options, onChange }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  fill: { flex: 1 },
+  besideButtons: { marginRight: size.target },
 });

@@ -6,7 +6,7 @@ import type { ReferenceChoice, Selection } from '../../../services/analysis/sele
 import { LapCard } from '../LapCard';
 import type { Bench } from '../useWorkbench';
 import { ReferenceSheet } from './ReferenceSheet';
-import { originOf } from './referenceWording';
+import { originOf, shortOriginOf } from './referenceWording';
 
 export interface ReferencePicker {
   selection: Selection;
@@ -27,7 +27,8 @@ export function ReferenceCard({
   const { reference } = bench.analysis;
   const time = reference ? formatLapTime(reference.lap.timeMs) : 'No reference yet';
   const lapName = reference && `Lap ${reference.lap.number}`;
-  const origin = reference && originOf(reference, selection.laps[0].session);
+  const [{ session }] = selection.laps;
+  const origin = reference && originOf(reference, session);
 
   return (
     <>
@@ -41,9 +42,9 @@ export function ReferenceCard({
         <Text medium tabular>
           {time}
         </Text>
-        {Boolean(origin) && (
+        {reference && (
           <Text variant="caption" color="soft" numberOfLines={1} style={styles.origin}>
-            {origin}
+            {shortOriginOf(reference, session)}
           </Text>
         )}
       </LapCard>
@@ -60,5 +61,5 @@ export function ReferenceCard({
 
 const styles = StyleSheet.create({
   // Leaves room for a lap's card beside it on a phone.
-  origin: { maxWidth: 112 },
+  origin: { maxWidth: 80 },
 });

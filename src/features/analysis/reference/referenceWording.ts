@@ -1,6 +1,13 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import type { Session } from '../../../../domain/records/session';
 import type { Option } from '../../../components/ui';
-import { formatDayAndClock, formatLapTime, joinFacts } from '../../../helpers/format';
+import {
+  formatClock,
+  formatDay,
+  formatDayAndClock,
+  formatLapTime,
+  joinFacts,
+} from '../../../helpers/format';
 import type { ReferenceOffer, SessionOffer } from '../../../services/analysis/referenceOffers';
 import type { DrivenLap, ReferenceChoice } from '../../../services/analysis/selection';
 
@@ -10,6 +17,14 @@ export function originOf({ session, driverName }: DrivenLap, shown: Session): st
     session.driverId !== shown.driverId && driverName,
     session.id !== shown.id && formatDayAndClock(session.startedAt),
   );
+}
+
+/** The one fact that best tells the lap's session from the one on show. */
+export function shortOriginOf({ session, driverName }: DrivenLap, shown: Session): string {
+  if (session.id === shown.id) return '';
+  if (session.driverId !== shown.driverId) return driverName;
+  const { startedAt } = session;
+  return isSameDay(startedAt, shown.startedAt) ? formatClock(startedAt) : formatDay(startedAt);
 }
 
 export function isSameChoice(a: ReferenceChoice, b: ReferenceChoice): boolean {
