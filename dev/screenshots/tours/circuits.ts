@@ -43,6 +43,7 @@ async function addCircuit({ user, shoot }: TourTools): Promise<void> {
   await user.choose('Country', 'Argentina');
   await user.type('Region', 'b');
   await shoot('new', { whole: true });
+  await user.press('Buenos Aires');
   await user.press(/^Draw from a listed circuit/);
   await shoot('new-outlines');
   await user.press(/Italy/, 'radio');
@@ -63,6 +64,12 @@ export const tour: Tour = async (tools) => {
 
   await user.type('Search circuits', 'sao');
   await shoot('search');
-  await user.press(/Brazil/);
+  await user.press(/^Kartódromo de Atibaia/);
   await shoot('listed', { whole: true });
+  await user.press('Set start line');
+  await shoot('listed-line');
+  await user.press('Back');
+  await user.press('Back');
+  await user.press(/^Kart Clube Ourinhos/);
+  await shoot('unmapped');
 };

@@ -1,4 +1,4 @@
-import { circuitsByCountry, circuitsByRegion } from '../browse';
+import { circuitsByCountry, circuitsByRegion, regionsLike } from '../browse';
 import { aCircuit } from './aCircuit';
 
 const namesIn = (groups) =>
@@ -35,4 +35,19 @@ it('has a place for a circuit without a country or region', () => {
 
   expect(namesIn(circuitsByCountry(circuits))).toEqual([['Elsewhere', 'Club track']]);
   expect(namesIn(circuitsByRegion(circuits, null))).toEqual([['Other', 'Club track']]);
+});
+
+it.each([
+  ['the start of a word', 'fra', ['Île-de-France']],
+  ['a plainer spelling', 'ile de france', ['Île-de-France']],
+  ['the listed spelling', 'Île-de-France', []],
+  ['another country’s region', 'ven', []],
+  ['nothing', '', []],
+])('suggests the right regions for %s', (_, typed, regions) => {
+  const circuits = [
+    aCircuit({ name: 'Angerville', country: 'FR', region: 'Île-de-France' }),
+    aCircuit({ name: 'Adria', country: 'IT', region: 'Veneto' }),
+  ];
+
+  expect(regionsLike(circuits, 'FR', typed)).toEqual(regions);
 });

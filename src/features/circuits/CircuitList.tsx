@@ -14,22 +14,20 @@ interface Props {
 /** A screen's body when it is a list of circuits. */
 export function CircuitList({ items, emptyMessage }: Props): ReactElement {
   return (
-    <ListBody
-      items={items}
-      keyOf={({ circuit }) => circuit.id}
-      renderItem={(item) => (
-        <Card flush>
-          <CircuitRow {...item} />
-        </Card>
-      )}
-      empty={<Prompt icon="search-outline" title="No circuit found" message={emptyMessage} />}
-      footer={
-        <>
-          <AddCircuitButton />
-          {items.length > 0 && <MapCredit />}
-        </>
-      }
-      refresh={usePullToRefresh()}
-    />
+    <>
+      <ListBody
+        items={items}
+        keyOf={({ circuit }) => circuit.id}
+        renderItem={(item) => (
+          <Card flush>
+            <CircuitRow {...item} />
+          </Card>
+        )}
+        empty={<Prompt icon="search-outline" title="No circuit found" message={emptyMessage} />}
+        footer={<AddCircuitButton />}
+        refresh={usePullToRefresh()}
+      />
+      {items.length > 0 && <MapCredit />}
+    </>
   );
 }

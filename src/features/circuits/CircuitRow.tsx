@@ -28,7 +28,7 @@ export const CircuitRow = memo(function CircuitRow({
     <Row
       leading={<OutlinePreview loop={outline} size={size.row} />}
       title={circuit.name}
-      subtitle={joinFacts(whereabouts, outline ? lengthOf(circuit) : 'No map yet')}
+      subtitle={joinFacts(whereabouts, outline ? lengthOf(circuit) : 'No\u00A0map')}
       trailing={isPending && <Pill label="Pending" />}
       control={<FavoriteButton circuit={circuit} />}
       onPress={() => navigation.navigate('Circuit', { circuitId: circuit.id })}

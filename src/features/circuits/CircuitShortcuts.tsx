@@ -7,11 +7,11 @@ import { useOwnCircuits } from '../../hooks/circuits/useCircuits';
 import { useFavoriteCircuits } from '../../hooks/circuits/useFavorites';
 import { space } from '../../theme/tokens';
 import { CircuitRows } from './CircuitRows';
+import { MapCredit } from './MapCredit';
 
 /** The circuits that a user comes back for, above the list of all the others. */
 export function CircuitShortcuts({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation();
-  const favorites = useFavoriteCircuits().data ?? [];
 
   return (
     <View style={styles.blocks}>
@@ -22,11 +22,22 @@ export function CircuitShortcuts({ children }: { children: ReactNode }): ReactEl
           onPress={() => navigation.navigate('NearMe')}
         />
       </RowGroup>
-      <Shortlist title="Favourites" circuits={favorites} />
-      <QueryView query={useOwnCircuits()}>
-        {(circuits) => <Shortlist title="Your team’s circuits" circuits={circuits} />}
-      </QueryView>
+      <QueryView query={useOwnCircuits()}>{(own) => <Shortlists own={own} />}</QueryView>
       {children}
+    </View>
+  );
+}
+
+function Shortlists({ own }: { own: Circuit[] }): ReactElement | null {
+  const favorites = useFavoriteCircuits().data ?? [];
+  const unstarred = own.filter(({ id }) => !favorites.some((favorite) => favorite.id === id));
+
+  if (favorites.length === 0 && own.length === 0) return null;
+  return (
+    <View style={styles.shortlists}>
+      <Shortlist title="Favourites" circuits={favorites} />
+      <Shortlist title="Your team’s circuits" circuits={unstarred} />
+      <MapCredit />
     </View>
   );
 }
@@ -48,4 +59,6 @@ function Shortlist({
 
 const styles = StyleSheet.create({
   blocks: { gap: space.md },
+  // The credit's tall target is space enough.
+  shortlists: { gap: space.xs, marginBottom: -space.lg },
 });

@@ -12,11 +12,9 @@ export function NearbyCircuits({ position }: { position: Position }): ReactEleme
   const circuits = useAllCircuits();
   const { speedUnit } = usePreferences();
   const byDistance = useMemo(() => circuitsByDistance(circuits, position), [circuits, position]);
-  const items = byDistance
-    .slice(0, NEAREST_COUNT)
-    .map(({ circuit, distanceM }) => ({
-      circuit,
-      whereabouts: distanceAway(distanceM, speedUnit),
-    }));
+  const items = byDistance.slice(0, NEAREST_COUNT).map(({ circuit, distanceM }) => ({
+    circuit,
+    whereabouts: distanceAway(distanceM, speedUnit),
+  }));
   return <CircuitList items={items} />;
 }

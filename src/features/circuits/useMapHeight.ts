@@ -5,6 +5,6 @@ const SHARE_OF_WINDOW = 0.42;
 const LEAST_HEIGHT_DP = 240;
 
 export function useMapHeight(): number {
-  const { height } = useWindowDimensions();
-  return Math.max(LEAST_HEIGHT_DP, Math.round(height * SHARE_OF_WINDOW));
+  const { width, height } = useWindowDimensions();
+  return Math.max(LEAST_HEIGHT_DP, Math.min(width, Math.round(height * SHARE_OF_WINDOW)));
 }

@@ -6,6 +6,8 @@ import { sketchIdOf } from '../../services/circuits/sketchId';
 import type { Action } from '../core/action';
 import { useTeamData } from '../core/useTeamData';
 import { useNewId } from '../records/useNewId';
+import { useTeamRecords } from '../records/useRecords';
+import { useMayWrite } from '../teams/useTeam';
 
 type LayoutIdentity = Pick<Layout, 'id' | 'circuitId' | 'createdAt'>;
 
@@ -28,4 +30,10 @@ export function useDeleteLayout(): Action<Layout> {
         await book.remove({ kind: 'layout', id });
     },
   });
+}
+
+/** A handed-over record is its sender's until it reaches the team. */
+export function useMayChange(kind: 'circuit' | 'layout', id: string): boolean {
+  const isHandedOver = useTeamRecords((records) => records.isLocalCopy(kind, id)).data;
+  return useMayWrite(kind) && !isHandedOver;
 }

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { isBundledCircuitId } from '../../../domain/records/circuit';
-import { Prompt } from '../../components/ui';
+import { IconButton, Prompt } from '../../components/ui';
 import { placeOf } from '../../features/circuits/circuitFacts';
 import { FavoriteButton } from '../../features/circuits/FavoriteButton';
 import { CircuitPage } from '../../features/circuits/page/CircuitPage';
-import { EditButton } from '../../features/garage/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
+import { useMayChange } from '../../hooks/circuits/useCircuitEdits';
 import { useCircuitDetail } from '../../hooks/circuits/useCircuits';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function CircuitScreen({ route, navigation }: ScreenProps<'Circuit'>): ReactElement {
   const { circuitId, layoutId } = route.params;
   const query = useCircuitDetail(circuitId);
+  const mayChange = useMayChange('circuit', circuitId);
   const edit = (): void => navigation.navigate('EditCircuit', { circuitId });
 
   if (query.data === null && isBundledCircuitId(circuitId)) return <NotInThisRelease />;
@@ -24,8 +25,13 @@ export function CircuitScreen({ route, navigation }: ScreenProps<'Circuit'>): Re
           subtitle={placeOf(detail.circuit)}
           actions={
             <>
-              {detail.circuit.custom && (
-                <EditButton kind="circuit" label="Edit circuit" onPress={edit} />
+              {detail.circuit.custom && mayChange && (
+                <IconButton
+                  icon="create-outline"
+                  color="accent"
+                  label="Edit circuit"
+                  onPress={edit}
+                />
               )}
               <FavoriteButton circuit={detail.circuit} />
             </>

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { layoutSchema, type Layout } from '../../../../domain/records/circuit';
 import type { Circuit } from '../../../circuits/circuit';
-import { TextField, useSchemaForm } from '../../../components/form';
-import { Card, Notice } from '../../../components/ui';
+import { returnKey, SubmitButton, TextField, useSchemaForm } from '../../../components/form';
+import { Card, Notice, ScrollBody } from '../../../components/ui';
 import { useNewLayout } from '../../../hooks/circuits/useCircuitEdits';
 import { useSaveRecords } from '../../../hooks/records/useEdits';
-import { FormScreen } from '../../shell/FormScreen';
+import { DiscardGuard } from '../../shell/DiscardGuard';
+import { Screen } from '../../shell/Screen';
 import { drawingSchema, type Drawing } from './drawing';
 import { DrawingEditor } from './DrawingEditor';
 
@@ -38,25 +39,28 @@ export function LayoutForm({ circuit, layout, drawing }: LayoutFormProps): React
   } = useController({ control: form.control, name: 'drawing' });
 
   return (
-    <FormScreen
+    <Screen
       title={layout ? 'Edit layout' : 'Set start line'}
       subtitle={circuit.name}
-      form={form}
-      submitLabel="Save layout"
+      footer={<SubmitButton form={form} label="Save layout" />}
     >
-      <DrawingEditor drawing={value} onChange={onChange} />
-      {!drawing.isSketch && (
-        <Notice message="Stored lap times stay as they are. Charts and corner numbers follow the line, and so does the timing of later files without lap marks." />
-      )}
-      <Card>
-        <TextField
-          form={form}
-          name="name"
-          label="Layout name"
-          hint="Such as National, Short or Reversed."
-          autoCapitalize="words"
-        />
-      </Card>
-    </FormScreen>
+      <ScrollBody>
+        <DrawingEditor drawing={value} onChange={onChange} />
+        {!drawing.isSketch && (
+          <Notice message="Stored lap times stay as they are. Charts and corner numbers follow the line, and so does the timing of later files without lap marks." />
+        )}
+        <Card>
+          <TextField
+            form={form}
+            name="name"
+            label="Layout name"
+            hint="Such as National, Short or Reversed."
+            autoCapitalize="words"
+            {...returnKey(form)}
+          />
+        </Card>
+      </ScrollBody>
+      <DiscardGuard when={form.hasUnsavedChanges} />
+    </Screen>
   );
 }

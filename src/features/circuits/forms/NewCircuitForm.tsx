@@ -33,7 +33,8 @@ export function NewCircuitForm({ circuitId, course, centre, onDone }: Props): Re
       drawing: course ? drawingOfRun(course) : null,
     },
     onSubmit({ drawing, ...fields }) {
-      const drafts: Draft[] = [{ kind: 'circuit', record: { ...fields, id: circuitId, centre } }];
+      const record = { ...fields, id: circuitId, centre: centre ?? drawing?.course.startLine };
+      const drafts: Draft[] = [{ kind: 'circuit', record }];
       if (drawing)
         drafts.push({ kind: 'layout', record: { ...drawing.course, ...newLayout(drawing) } });
       return saving.mutateAsync(drafts);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Notice } from '../../../components/ui';
-import { useMayWrite } from '../../../hooks/teams/useTeam';
+import { useMayChange } from '../../../hooks/circuits/useCircuitEdits';
 import type { CircuitDetail, LayoutDetail } from '../../../services/circuits/circuitDetail';
 import { MapCredit } from '../MapCredit';
 import { DeleteLayoutButton } from './DeleteLayoutButton';
@@ -17,7 +17,7 @@ interface Props {
 export function LayoutView({ detail, shown }: Props): ReactElement {
   const { layout, name, shape, isSketch, sessions, bests } = shown;
   const navigation = useNavigation();
-  const mayWrite = useMayWrite('layout');
+  const mayChange = useMayChange('layout', layout.id);
   const edit = (): void =>
     navigation.navigate('LayoutForm', { circuitId: layout.circuitId, layoutId: layout.id });
 
@@ -33,11 +33,11 @@ export function LayoutView({ detail, shown }: Props): ReactElement {
         <Notice message="Drawn from a map. The first run over this start line redraws it from GPS, and keeps the line." />
       )}
       <View>
-        {mayWrite && <Button icon="flag-outline" label="Edit layout" onPress={edit} />}
+        {mayChange && <Button icon="flag-outline" label="Edit layout" onPress={edit} />}
         {(isSketch || !detail.circuit.custom) && <MapCredit />}
       </View>
       <TeamResults sessions={sessions} bests={bests} />
-      {mayWrite && sessions.length === 0 && <DeleteLayoutButton layout={layout} name={name} />}
+      {mayChange && sessions.length === 0 && <DeleteLayoutButton layout={layout} name={name} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ChoiceSheet, Notice, Select } from '../../../components/ui';
+import { ChoiceSheet, Notice, Select, Text } from '../../../components/ui';
 import type { CircuitDetail } from '../../../services/circuits/circuitDetail';
 import { lastDrivenLayoutId, layoutChoices } from './layoutChoices';
 import { LayoutView } from './LayoutView';
@@ -18,15 +18,19 @@ export function TeamLayouts({ detail, firstLayoutId }: Props): ReactElement {
   const shownId = choices.some(({ value }) => value === chosenId)
     ? chosenId
     : lastDrivenLayoutId(detail);
-  const place = choices.findIndex(({ value }) => value === shownId);
   const shown = detail.layouts.find(({ layout }) => layout.id === shownId);
 
   return (
     <>
-      {(choices.length > 1 || Boolean(shown?.layout.name)) && (
+      {choices.length === 1 && Boolean(shown?.layout.name) && (
+        <Text variant="heading" role="heading">
+          {shown?.name}
+        </Text>
+      )}
+      {choices.length > 1 && (
         <Select
-          label={`Layout ${place + 1} of ${choices.length}`}
-          text={choices[place].label}
+          label="Layout"
+          text={choices.find(({ value }) => value === shownId)?.label}
           onPress={() => setPicking(true)}
         />
       )}

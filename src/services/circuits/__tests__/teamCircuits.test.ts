@@ -1,8 +1,15 @@
-import { aCustomCircuit } from '../../../../test/builders';
+import { aCustomCircuit, aSession } from '../../../../test/builders';
 import { at } from '../../../../test/tracks';
 import { bundledCircuits } from '../../../circuits/bundledCircuits';
 import { nearestCircuit } from '../../../circuits/nearby';
-import { circuitName, findCircuit, teamCircuits } from '../teamCircuits';
+import {
+  circuitName,
+  findCircuit,
+  findCircuits,
+  outlineOf,
+  ownCircuits,
+  teamCircuits,
+} from '../teamCircuits';
 import { full, recordsWith, short } from './teamRecords';
 
 const club = aCustomCircuit({ name: 'Club track' });
@@ -39,4 +46,23 @@ it.each([
   ['a circuit that this release lacks', 'osm-way-1', 'Unknown circuit'],
 ])('names %s', (_, circuitId, name) => {
   expect(circuitName(records, circuitId)).toBe(name);
+});
+
+it('counts the circuits that the team has added or driven as its own, each once', () => {
+  const session = [club.id, 'osm-way-107685029'].map((circuitId) => aSession({ circuitId }));
+
+  const own = ownCircuits(recordsWith({ circuit: [club], session }));
+
+  expect(own.map(({ name }) => name)).toEqual(['Bira Kart', 'Club track']);
+});
+
+it('leaves out a favourite that is another team’s custom circuit', () => {
+  expect(findCircuits(records, [aCustomCircuit().id, club.id])).toMatchObject([{ id: club.id }]);
+});
+
+it('previews an unmapped circuit by the team’s layout there', () => {
+  const unmapped = bundledCircuits().find(({ lengthM }) => lengthM === null);
+  const driven = recordsWith({ layout: [{ ...full, circuitId: unmapped.id }] });
+
+  expect(outlineOf(driven, unmapped)).toEqual(full.path);
 });

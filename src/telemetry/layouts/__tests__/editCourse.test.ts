@@ -1,6 +1,14 @@
 import { anOval, at, courseRound, placeOf } from '../../../../test/tracks';
 import { isClockwise } from '../direction';
-import { addCorner, moveCorner, moveStartLine, removeCorner, reverseCourse } from '../editCourse';
+import {
+  addCorner,
+  moveCorner,
+  moveStartLine,
+  positionFurtherOn,
+  removeCorner,
+  reverseCourse,
+  tightestUnmarkedBend,
+} from '../editCourse';
 
 const oval = courseRound(anOval());
 const northOfCorners = ({ corners }) =>
@@ -65,4 +73,23 @@ it('renumbers when a corner is moved past another', () => {
 
 it('leaves a corner where it was when it is moved on top of another', () => {
   expect(moveCorner(oval, 2, at(17, 215)).corners).toEqual(oval.corners);
+});
+
+it.each([
+  [5, [0, 105]],
+  [-5, [0, 95]],
+])('steps %i m along the course from its line', (byM, place) => {
+  expect(placeOf(positionFurtherOn(oval, oval.startLine, byM))).toEqual(place);
+});
+
+it('suggests the bend that has no corner', () => {
+  const [, northM] = placeOf(tightestUnmarkedBend(removeCorner(oval, 1)));
+
+  expect(northM).toBeGreaterThan(200);
+});
+
+it('finds room for another corner on a course that is all corners', () => {
+  const tiny = courseRound(anOval(8), at(0, 4));
+
+  expect(addCorner(tiny, tightestUnmarkedBend(tiny)).corners).toHaveLength(tiny.corners.length + 1);
 });
