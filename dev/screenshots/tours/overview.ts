@@ -20,7 +20,7 @@ export const tour: Tour = async ({ user, signInAs, shoot }) => {
   await shoot('sessions-no-match');
 
   await user.press('Team', 'tab');
-  await user.press(/^Junior driver/);
+  await user.press(/X30 Junior/);
   await user.see('Best laps');
   await shoot('driver', { whole: true });
 };
