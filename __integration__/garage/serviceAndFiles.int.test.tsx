@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { MAX_FILE_BYTES } from '../../domain/files';
 import { launch, press, type } from '../../test/app';
 import { aServiceRecord } from '../../test/builders';

@@ -24,6 +24,7 @@ export function DifferenceCell({ cell, columnTitle, variant, stacked }: Props): 
       style={[
         styles.cell,
         stacked ? styles.line : styles.column,
+        variant === 'label' && styles.roomy,
         differs && { backgroundColor: colors.field, borderColor: colors.accent },
       ]}
     >
@@ -52,6 +53,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   column: { flex: 1, justifyContent: 'center' },
+  roomy: { paddingHorizontal: space.sm },
   columnText: { textAlign: 'center' },
   line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm },
   lineTitle: { flex: 1 },

@@ -2,21 +2,22 @@ import type { ReactElement } from 'react';
 import { Fact, Notice, QueryView, RowGroup, Section, Sheet, Text } from '../../components/ui';
 import { useSessionSetups, useSetupTerms, type SessionSetup } from '../../hooks/setups/useSetups';
 import { DifferenceTable } from './DifferenceTable';
-import { compareSetups } from './setupComparison';
+import { columnsBySession, compareSetups, type Column } from './setupComparison';
 import { versionName } from './setupWording';
 
 interface Props {
   /** Up to five. The others are held against the first. */
-  columns: readonly { title: string; sessionId: string }[];
+  columns: readonly Column[];
   onClose: () => void;
 }
 
 export function SetupComparisonSheet({ columns, onClose }: Props): ReactElement {
-  const query = useSessionSetups(columns.map(({ sessionId }) => sessionId));
+  const shown = columnsBySession(columns);
+  const query = useSessionSetups(shown.map(({ sessionId }) => sessionId));
   return (
     <Sheet title="Setup comparison" onClose={onClose}>
       <QueryView query={query}>
-        {(sessions) => <Compared titles={columns.map(({ title }) => title)} sessions={sessions} />}
+        {(sessions) => <Compared titles={shown.map(({ title }) => title)} sessions={sessions} />}
       </QueryView>
     </Sheet>
   );

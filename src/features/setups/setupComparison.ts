@@ -1,3 +1,4 @@
+import { groups } from 'd3-array';
 import type { SessionSetup, SetupTerms } from '../../hooks/setups/useSetups';
 import { CONDITIONS_FIELDS } from '../conditions/conditionsWording';
 import { SETUP_FIELDS } from './setupFields';
@@ -5,6 +6,14 @@ import { fieldDiffers, fieldText } from './setupWording';
 
 /** Beyond this a cell is too tall to be compared at a glance. */
 const MOST_LINES_IN_CELL = 3;
+
+/** Keeps "Lap 5" on one line. */
+const NO_BREAK_SPACE = '\u00A0';
+
+export interface Column {
+  title: string;
+  sessionId: string;
+}
 
 export interface Cell {
   /** Null where nothing is recorded. */
@@ -18,9 +27,17 @@ export interface ComparedRow {
   cells: Cell[];
 }
 
-export interface SetupComparison {
+interface SetupComparison {
   different: ComparedRow[];
   same: { label: string; value: string }[];
+}
+
+/** Laps of one session can't differ, so they share a column and leave the others more room. */
+export function columnsBySession(columns: readonly Column[]): Column[] {
+  return groups(columns, ({ sessionId }) => sessionId).map(([sessionId, laps]) => ({
+    sessionId,
+    title: laps.map(({ title }) => title.replace(/ (?=\d)/g, NO_BREAK_SPACE)).join(', '),
+  }));
 }
 
 function setupRows(sessions: SessionSetup[], terms: SetupTerms): ComparedRow[] {

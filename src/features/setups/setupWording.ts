@@ -5,7 +5,7 @@ import type { SetupTerms } from '../../hooks/setups/useSetups';
 import { SETUP_FIELDS, type SetupField } from './setupFields';
 import { formatRatio, teethOf } from './sprockets';
 
-export interface SetupFact {
+interface SetupFact {
   field: SetupField;
   text: string;
 }

@@ -43,6 +43,10 @@ export function useEquipment(equipmentId: string | null): UseQueryResult<Equipme
   return useTeamRecords(select);
 }
 
+function choosableEquipment(records: Records): EquipmentEntry[] {
+  return equipmentEntries(records.withoutCopies());
+}
+
 export function useAllEquipment(): UseQueryResult<EquipmentEntry[]> {
-  return useTeamRecords(equipmentEntries);
+  return useTeamRecords(choosableEquipment);
 }

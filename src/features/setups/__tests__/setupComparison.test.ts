@@ -1,10 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { conditionsSchema } from '../../../../domain/records/session';
 import { aSetup } from '../../../../test/builders';
-import { compareSetups, fitsColumns } from '../setupComparison';
+import { columnsBySession, compareSetups, fitsColumns } from '../setupComparison';
 
 const compare = (...sessions) => compareSetups(sessions, { pressureUnit: 'bar', equipment: [] });
 const ran = (fields) => ({ setup: aSetup(fields) });
+
+it('gives the laps of one session one column', () => {
+  const reference = { title: 'Reference', sessionId: 'morning' };
+  const laps = ['Lap 2', 'Lap 3'].map((title) => ({ title, sessionId: 'noon' }));
+
+  expect(columnsBySession([reference, ...laps])).toEqual([
+    reference,
+    { title: 'Lap\u00A02, Lap\u00A03', sessionId: 'noon' },
+  ]);
+});
 
 it('marks the values that differ from the first column', () => {
   const { different } = compare(
