@@ -15,7 +15,8 @@ export interface AssignmentChoices {
   engines: { id: string; name: string }[];
 }
 
-function choicesOf(records: Records): AssignmentChoices {
+function choicesOf(shown: Records): AssignmentChoices {
+  const records = shown.withoutCopies();
   const engines = records.list('engine').map((one) => ({ id: one.id, name: engineName(one) }));
   return {
     drivers: inNameOrder(records.list('driver')),
@@ -30,7 +31,9 @@ export function useAssignmentChoices(): UseQueryResult<AssignmentChoices> {
 
 /** Newest first. */
 export function useSetupChoices(vehicleId: string): Setup[] {
-  return useTeamRecords((records) => setupsOf(records, vehicleId).reverse()).data ?? [];
+  return (
+    useTeamRecords((records) => setupsOf(records.withoutCopies(), vehicleId).reverse()).data ?? []
+  );
 }
 
 /** The one version that all of these runs get by default, if there is one. */
@@ -40,7 +43,7 @@ export function useSetupInForce(
 ): Setup | undefined {
   return useTeamRecords((records) => {
     const setups = runs.map(({ startedAt }) =>
-      startedAt ? setupInForce(records, vehicleId, startedAt) : undefined,
+      startedAt ? setupInForce(records.withoutCopies(), vehicleId, startedAt) : undefined,
     );
     return new Set(setups).size === 1 ? setups[0] : undefined;
   }).data;

@@ -12,6 +12,10 @@ function favoriteIdsOf(records: Records): string[] {
   return records.list('favorite').map(({ circuitId }) => circuitId);
 }
 
+function choosableCircuits(records: Records): Circuit[] {
+  return teamCircuits(records.withoutCopies());
+}
+
 /** Null too for a circuit that the user set out to add, and didn't. */
 export function useChosenCircuitName(circuitId: string | null): string | null {
   const { data } = useTeamRecords((records) =>
@@ -28,13 +32,13 @@ export function useCircuitAt(positions: (Position | null)[]): Circuit | null {
 export function useCircuitSuggestions(position: Position | null): CircuitSuggestion[] {
   const favoriteIds = usePersonalRecords(favoriteIdsOf).data;
   const select = useCallback(
-    (records: Records) => suggestCircuits(records, favoriteIds ?? [], position),
+    (records: Records) => suggestCircuits(records.withoutCopies(), favoriteIds ?? [], position),
     [favoriteIds, position],
   );
   return useTeamRecords(select).data ?? [];
 }
 
 export function useCircuitSearch(query: string): Circuit[] {
-  const circuits = useTeamRecords(teamCircuits).data ?? [];
+  const circuits = useTeamRecords(choosableCircuits).data ?? [];
   return query === '' ? [] : searchCircuits(circuits, query);
 }

@@ -35,7 +35,8 @@ export function settle(records: Records, job: ImportJob, facts: RunFacts): Quest
   const { assignment, source, enteredStart } = job;
   if (!assignment) return { kind: 'assignment' };
   const { driverId, vehicleId } = assignment;
-  if (!records.get('driver', driverId) || !records.get('vehicle', vehicleId))
+  const usable = records.withoutCopies();
+  if (!usable.get('driver', driverId) || !usable.get('vehicle', vehicleId))
     return { kind: 'assignment' };
 
   const listedStart = believableStart(source && new Date(source.file.date));

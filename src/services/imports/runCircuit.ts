@@ -8,11 +8,13 @@ import type { ImportJob } from './importJob';
 
 export function circuitExists(records: Records, circuitId: string | null): circuitId is string {
   if (circuitId === null) return false;
-  return isBundledCircuitId(circuitId) || records.get('circuit', circuitId) !== undefined;
+  return (
+    isBundledCircuitId(circuitId) || records.withoutCopies().get('circuit', circuitId) !== undefined
+  );
 }
 
 export function circuitAt(records: Records, position: Position | null): Circuit | null {
-  return position && nearestCircuit(teamCircuits(records), position);
+  return position && nearestCircuit(teamCircuits(records.withoutCopies()), position);
 }
 
 /** The one circuit that all of these positions are at, if there is one. */
@@ -43,7 +45,8 @@ export function circuitIdOfRun(
 /** Where a file without lap marks is timed: the team's own lines, then the listed one. */
 export function startLinesAt(records: Records, circuitId: string | null): StartLine[] {
   if (circuitId === null) return [];
-  const listed = findCircuit(records, circuitId)?.shape()?.startLine;
-  const learnt = layoutsAt(records, circuitId).map(({ startLine }) => startLine);
+  const usable = records.withoutCopies();
+  const listed = findCircuit(usable, circuitId)?.shape()?.startLine;
+  const learnt = layoutsAt(usable, circuitId).map(({ startLine }) => startLine);
   return listed && !learnt.includes(listed) ? [...learnt, listed] : learnt;
 }

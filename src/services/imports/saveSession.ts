@@ -44,7 +44,7 @@ async function sessionFields(
   { assignment, circuitId, startedAt, durationMs }: Settled,
   course: Course | null,
 ): Promise<Omit<Session, 'id'>> {
-  const records = context.book.records();
+  const records = context.book.records().withoutCopies();
   return {
     driverId: assignment.driverId,
     vehicleId: assignment.vehicleId,
@@ -80,7 +80,7 @@ export async function saveSession(
   if (!job || !settledNow()) return;
   const laps = await storeLaps(context, job, run.sessionId, run.laps);
 
-  // A handed-over copy gives way, and may take the driver, kart or circuit that it brought.
+  // A handed-over copy gives way. Its notes wait for this import instead.
   await book.discardLocalCopy(run.sessionId);
   const settled = settledNow();
   if (!settled) return;

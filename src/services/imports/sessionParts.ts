@@ -11,9 +11,10 @@ export async function ensureSetup(
   { vehicleId, setupId }: Assignment,
   startedAt: string,
 ): Promise<string> {
-  const chosen = book.records().get('setup', setupId);
+  const records = book.records().withoutCopies();
+  const chosen = records.get('setup', setupId);
   const setup =
-    chosen?.vehicleId === vehicleId ? chosen : setupInForce(book.records(), vehicleId, startedAt);
+    chosen?.vehicleId === vehicleId ? chosen : setupInForce(records, vehicleId, startedAt);
   if (setup) return setup.id;
 
   const record = {
@@ -38,10 +39,7 @@ export async function ensureLayout(
   if (!course) return null;
   const createdAt = new Date(nowMs()).toISOString();
   const ifNew = { id: services.crypto.newId(), circuitId, createdAt };
-  const { layout, isNew } = layoutForCourse(book.records(), course, ifNew);
-  // A session on a handed-over layout couldn't be sent until its sender is online.
-  if (!isNew && !book.records().isLocalCopy('layout', layout.id)) return layout.id;
-
-  await book.save([{ kind: 'layout', record: { ...layout, ...ifNew } }]);
-  return ifNew.id;
+  const { layout, isNew } = layoutForCourse(book.records().withoutCopies(), course, ifNew);
+  if (isNew) await book.save([{ kind: 'layout', record: layout }]);
+  return layout.id;
 }

@@ -52,3 +52,7 @@ export function stillInUseMessage({ kind }: RecordKey, blockedBy: RecordKey[]): 
   const users = count === 1 ? 'A session still uses' : `${count} sessions still use`;
   return `${users} this ${NOUNS[kind]}, so it can’t be deleted.`;
 }
+
+export function handedOverMessage({ kind }: RecordKey): string {
+  return `The ${NOUNS[kind]} came with a hand-over. You can use it once your team-mate’s phone has synced.`;
+}

@@ -1,13 +1,13 @@
 import type { RecordKey, TaggedRecord } from '../../../domain/records/kinds';
 import { Failure } from '../../lib/errors';
 import { validated, writesFor, type Draft } from './drafts';
-import { stillInUseMessage } from './editWording';
-import { keyOf, recordsIn, storageKeysOf } from './keys';
+import { handedOverMessage, stillInUseMessage } from './editWording';
+import { recordsIn, storageKeysOf } from './keys';
 import type { Ledger } from './ledger';
-import { localOnlyRecords } from './localCopies';
+import { copiesNeededBy } from './localCopies';
 import { forgetReceipt } from './receipts';
 import { removalFrom, versionsIn } from './tables';
-import { isWithdrawable, withdrawCorrections, withdrawSaves } from './withdrawal';
+import { isWithdrawable, withdrawSaves } from './withdrawal';
 
 /** The files that these records bring with them, as against those that they already had. */
 function newStorageKeys({ shown }: Ledger, records: TaggedRecord[]): string[] {
@@ -17,7 +17,11 @@ function newStorageKeys({ shown }: Ledger, records: TaggedRecord[]): string[] {
 
 export async function saveDrafts(ledger: Ledger, drafts: readonly Draft[]): Promise<void> {
   if (drafts.length === 0) return;
-  const writes = writesFor(drafts, ledger.shown.records);
+  const { records } = ledger.shown;
+  const writes = writesFor(drafts, records.withoutCopies());
+  const copy = writes.flatMap((write) => copiesNeededBy(write, records)).at(0);
+  if (copy) throw new Failure('refused', handedOverMessage(copy));
+
   const uploads = await Promise.all(
     newStorageKeys(ledger, recordsIn(writes)).map(async (storageKey) => {
       const sizeBytes = await ledger.options.files.sizeOf(storageKey);
@@ -61,23 +65,23 @@ export async function addLocalCopy(
     shown.isPending(kind, record.id) && !shown.isLocalCopy(kind, record.id);
 
   if (!shown.get('session', sessionId)) {
-    await ledger.layers.copies.put({ id: sessionId, records: records.filter((r) => !isOwn(r)) });
+    const copied = records
+      .filter((tagged) => !isOwn(tagged))
+      .map((tagged) => versionsIn(ledger.shown.tables, [tagged]).at(0) ?? tagged);
+    await ledger.layers.copies.put({ id: sessionId, records: copied });
     await ledger.redraw();
   }
+  // A deletion in the queue has taken the session along.
+  if (!ledger.shown.records.get('session', sessionId)) await discardLocalCopy(ledger, sessionId);
   await ledger.releaseFiles(records);
 }
 
 export async function discardLocalCopy(ledger: Ledger, sessionId: string): Promise<void> {
-  const { copies, server } = ledger.layers;
+  const { copies } = ledger.layers;
   const copy = copies.find(sessionId);
   if (!copy) return;
 
   await copies.remove(sessionId);
-  const inOtherCopies = new Set(copies.items.flatMap(({ records }) => records.map(keyOf)));
-  const gone = localOnlyRecords([copy], server.tables)
-    .map(keyOf)
-    .filter((key) => !inOtherCopies.has(key));
-  await withdrawCorrections(ledger, gone);
   await ledger.redraw();
   await ledger.releaseFiles(copy.records);
 }

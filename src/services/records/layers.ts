@@ -1,7 +1,7 @@
 import type { TaggedRecord } from '../../../domain/records/kinds';
 import type { Write } from '../../../domain/sync';
 import type { Shelf } from '../shelf';
-import { keyOf, recordsIn, storageKeysOf } from './keys';
+import { keyOf, recordsIn, storageKeysOf, targetOf } from './keys';
 import { localOnlyRecords, type LocalCopy } from './localCopies';
 import { withWrites } from './overlay';
 import type { QueuedEdit } from './queuedEdit';
@@ -48,9 +48,13 @@ export async function openLayers(shelf: Shelf): Promise<Layers> {
 }
 
 function shownOf(tables: Tables, { copies, server, queue }: Layers): Shown {
-  const pendingKeys = new Set(queue.items.flatMap((edit) => edit.writes.map(keyOf)));
-  const localCopyKeys = new Set(localOnlyRecords(copies.items, server.tables).map(keyOf));
-  return { tables, records: snapshotOf(tables, pendingKeys, localCopyKeys) };
+  const writes = queue.items.flatMap((edit) => edit.writes);
+  // Two phones can make the same record, such as a kart's empty setup. This one's is then no copy.
+  const created = new Set(writes.filter(({ action }) => action === 'create').map(keyOf));
+  const localCopies = localOnlyRecords(copies.items, server.tables)
+    .filter((tagged) => !created.has(keyOf(tagged)))
+    .map(targetOf);
+  return { tables, records: snapshotOf(tables, new Set(writes.map(keyOf)), localCopies) };
 }
 
 /** Lays the queue over the server's copy and the local ones. Unchanged kinds keep their table. */

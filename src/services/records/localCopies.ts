@@ -1,6 +1,7 @@
-import type { TaggedRecord } from '../../../domain/records/kinds';
-import type { Change } from '../../../domain/sync';
-import { keyOf } from './keys';
+import type { RecordKey, RecordKind, TaggedRecord } from '../../../domain/records/kinds';
+import type { Change, Write } from '../../../domain/sync';
+import { keyOf, recordsNamedBy } from './keys';
+import type { Records } from './records';
 import {
   emptyTables,
   removalFrom,
@@ -22,6 +23,18 @@ export function localOnlyRecords(copies: readonly LocalCopy[], server: Tables): 
   return copies
     .flatMap((copy) => copy.records)
     .filter(({ kind, record }) => !server[kind].get(record.id));
+}
+
+/** The server lets these wait for their session. It refuses any other link to a record it lacks. */
+const KINDS_THAT_WAIT: readonly RecordKind[] = ['note', 'lapValidity', 'conditions'];
+
+/** The local copies that this write changes or points at, and so can't be sent without. */
+export function copiesNeededBy(write: Write, records: Records): RecordKey[] {
+  if (KINDS_THAT_WAIT.includes(write.kind)) return [];
+  const [written, ...linked] = recordsNamedBy(write);
+  // A setup is never changed, so one with a copy's id has been made on this phone too.
+  const needed = write.kind === 'setup' ? linked : [written, ...linked];
+  return needed.filter(({ kind, id }) => records.isLocalCopy(kind, id));
 }
 
 /** The copy after the team's deletions among `changes`. Null when its session goes with them. */

@@ -18,4 +18,6 @@ export interface Records {
   isPending(kind: RecordKind, id: string): boolean;
   /** Whether the record was handed over by a team-mate and hasn't reached the server yet. */
   isLocalCopy(kind: RecordKind, id: string): boolean;
+  /** What a new record may point at: the server might never get a local copy. */
+  withoutCopies(): Records;
 }

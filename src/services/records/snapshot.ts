@@ -1,13 +1,15 @@
-import type { RecordKind, RecordOf, TaggedRecord } from '../../../domain/records/kinds';
+import type { RecordKey, RecordKind, RecordOf, TaggedRecord } from '../../../domain/records/kinds';
 import { keyOf } from './keys';
 import type { Records } from './records';
-import { emptyTables, withRecords, type Tables } from './tables';
+import { emptyTables, withRecords, withRemoval, type Tables } from './tables';
 
 export function snapshotOf(
   tables: Tables,
   pendingKeys: ReadonlySet<string>,
-  localCopyKeys: ReadonlySet<string>,
+  localCopies: RecordKey[],
 ): Records {
+  const localCopyKeys = new Set(localCopies.map(keyOf));
+  let withoutCopies: Records | undefined;
   return {
     list: <Kind extends RecordKind>(kind: Kind) => tables[kind].list() as RecordOf<Kind>[],
     get: <Kind extends RecordKind>(kind: Kind, id: string | null) =>
@@ -16,10 +18,15 @@ export function snapshotOf(
       tables[kind].where(field, value) as RecordOf<Kind>[],
     isPending: (kind, id) => pendingKeys.has(keyOf({ kind, id })),
     isLocalCopy: (kind, id) => localCopyKeys.has(keyOf({ kind, id })),
+    withoutCopies() {
+      const removal = { removed: localCopies, cleared: [], blockedBy: [] };
+      withoutCopies ??= snapshotOf(withRemoval(tables, removal), pendingKeys, []);
+      return withoutCopies;
+    },
   };
 }
 
 /** Exactly these records, with nothing pending. */
 export function recordsOf(records: readonly TaggedRecord[]): Records {
-  return snapshotOf(withRecords(emptyTables(), records), new Set(), new Set());
+  return snapshotOf(withRecords(emptyTables(), records), new Set(), []);
 }
