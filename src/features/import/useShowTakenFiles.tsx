@@ -11,6 +11,8 @@ export function useShowTakenFiles(): { show: (files: TakenFile[]) => void; refus
   function goOn(files: TakenFile[]): void {
     const jobIds = files.filter((file) => file.kind === 'recording').map(({ jobId }) => jobId);
     if (jobIds.length > 0) navigation.navigate('ImportFiles', { jobIds });
+    const handover = files.findLast((file) => file.kind === 'handover');
+    if (handover) navigation.navigate('Session', { sessionId: handover.sessionId });
   }
 
   function show(files: TakenFile[]): void {

@@ -7,6 +7,7 @@ import { useLapSelection } from '../../hooks/session/useLapSelection';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
 import { space } from '../../theme/tokens';
 import { NotesPage } from '../notes/NotesPage';
+import { ShareSessionButton } from '../sharing/ShareSessionButton';
 import { Screen } from '../shell/Screen';
 import { DetailsPage } from './DetailsPage';
 import { LapsPage } from './LapsPage';
@@ -25,6 +26,7 @@ export function SessionPages({ detail }: { detail: SessionDetail }): ReactElemen
     <Screen
       title={driver?.name ?? 'Session'}
       subtitle={joinFacts(formatDayAndClock(session.startedAt), circuitName)}
+      actions={<ShareSessionButton sessionId={session.id} />}
       footer={
         page === 'laps' && selection.lapIds.length > 0 && <SelectionBar selection={selection} />
       }

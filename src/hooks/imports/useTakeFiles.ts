@@ -2,10 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '../../../domain/files';
 import { Failure } from '../../lib/errors';
+import { isHandover, MAX_HANDOVER_BYTES } from '../../services/handover/handoverFile';
 import type { OutsideFile } from '../../services/services';
 import type { Action } from '../core/action';
 import { useServices } from '../core/useServices';
 import { useTeamData } from '../core/useTeamData';
+import { useOpenHandover } from '../handover/useOpenHandover';
 import { useMayWrite } from '../teams/useTeam';
 
 const NOT_ALLOWED_MESSAGE =
@@ -13,15 +15,23 @@ const NOT_ALLOWED_MESSAGE =
 
 /** What has become of a file from outside the app. */
 export type TakenFile =
-  { kind: 'recording'; jobId: string } | { kind: 'refused'; name: string; message: string };
+  | { kind: 'recording'; jobId: string }
+  | { kind: 'handover'; sessionId: string }
+  | { kind: 'refused'; name: string; message: string };
 
 function useTakeFile(): (file: OutsideFile) => Promise<TakenFile> {
   const { imports } = useTeamData();
   const mayImport = useMayWrite('session');
+  const openHandover = useOpenHandover();
 
   async function take({ name, size, read }: OutsideFile): Promise<TakenFile> {
-    if (size > MAX_FILE_BYTES) throw new Failure('invalid', FILE_TOO_LARGE_MESSAGE);
+    // A hand-over can be larger than a recording, and only its content may tell which this is.
+    if (size > MAX_HANDOVER_BYTES) throw new Failure('invalid', FILE_TOO_LARGE_MESSAGE);
     const bytes = await read();
+    if (isHandover({ name, bytes }))
+      return { kind: 'handover', sessionId: await openHandover(bytes) };
+
+    if (size > MAX_FILE_BYTES) throw new Failure('invalid', FILE_TOO_LARGE_MESSAGE);
     if (!mayImport) throw new Failure('refused', NOT_ALLOWED_MESSAGE);
     return { kind: 'recording', jobId: await imports.addFile({ name, bytes }) };
   }

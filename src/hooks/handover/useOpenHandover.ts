@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { isHandover, MAX_HANDOVER_BYTES } from '../../services/handover/handoverFile';
+import { openHandover } from '../../services/handover/openHandover';
+import { notAHandover } from '../../services/handover/refusals';
+import { pauseForScreen } from '../../services/pauseForScreen';
+import { takeTurns } from '../../services/turns';
+import type { Action } from '../core/action';
+import { useServices } from '../core/useServices';
+import { useTeamContext } from '../imports/useTeamContext';
+import { useTeams } from '../teams/useTeam';
+
+// Each file must see what the one before it has stored.
+const inTurn = takeTurns();
+
+/** The function resolves with the session's id. */
+export function useOpenHandover(): (bytes: Uint8Array) => Promise<string> {
+  const context = useTeamContext();
+  const teams = useTeams() ?? [];
+  return (bytes) => inTurn(() => openHandover(context, teams, bytes, pauseForScreen()));
+}
+
+/** Opens the system's picker. The result is the session's id, or null when the user cancels. */
+export function usePickHandover(): Action<void, string | null> {
+  const { picker } = useServices();
+  const open = useOpenHandover();
+  return useMutation({
+    async mutationFn() {
+      const file = (await picker.pickDocuments({ multiple: false })).at(0);
+      if (!file) return null;
+      if (file.size > MAX_HANDOVER_BYTES) throw notAHandover();
+      const bytes = await file.read();
+      if (!isHandover({ name: file.name, bytes })) throw notAHandover();
+      return open(bytes);
+    },
+  });
+}
