@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { CheckRow, Icon, Pill, Row } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { CheckRow, Icon, Pill, Row, Text } from '../../components/ui';
 import type { OfferedFile } from './offeredFiles';
 
 interface Props {
@@ -9,17 +9,37 @@ interface Props {
   onPress: () => void;
 }
 
-export function FileRow({ file, isSelected, onPress }: Props): ReactElement {
-  const { name, subtitle, flag, isSelectable } = file;
-  const row = { title: name, subtitle, trailing: <Pill label={flag.label} tone={flag.tone} /> };
-  if (isSelectable)
-    return <CheckRow {...row} role="checkbox" checked={isSelected} onPress={onPress} />;
-
-  // Not dimmed like other disabled controls, since the reason has to be readable in sunlight.
+/** Not dimmed like other disabled controls, since the reason has to be readable in sunlight. */
+function UnselectableRow({ file: { name, subtitle, flag } }: Pick<Props, 'file'>): ReactElement {
   const icon = flag.tone === 'gain' ? 'checkmark-done' : 'ban-outline';
   return (
     <View accessible role="checkbox" aria-checked={false} aria-disabled>
-      <Row {...row} leading={<Icon name={icon} color={flag.tone} size={24} />} />
+      <Row
+        title={name}
+        subtitle={subtitle}
+        leading={<Icon name={icon} color={flag.tone} size={24} />}
+        trailing={
+          <Text variant="caption" medium color={flag.tone} style={styles.reason}>
+            {flag.label}
+          </Text>
+        }
+      />
     </View>
   );
 }
+
+export function FileRow({ file, isSelected, onPress }: Props): ReactElement {
+  if (!file.isSelectable) return <UnselectableRow file={file} />;
+  return (
+    <CheckRow
+      role="checkbox"
+      title={file.name}
+      subtitle={file.subtitle}
+      trailing={<Pill {...file.flag} />}
+      checked={isSelected}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ reason: { maxWidth: '26%', textAlign: 'right' } });

@@ -1,4 +1,6 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useRef, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSchemaForm } from '../../components/form';
 import { ScrollBody, Section } from '../../components/ui';
 import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
@@ -29,26 +31,45 @@ interface Props {
 export function ImportFrame(props: Props): ReactElement {
   const { refresh, choices, usual, runs, onImport, children, ...titleBar } = props;
   const detection = useDetection();
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
+  const fieldsY = useRef(0);
   const form = useSchemaForm({
     schema: assignmentSchema,
     defaultValues: usual,
     onSubmit: (assignment) => onImport(assignment, detection),
-    // The next files may be from another day, so they get their own circuit and setup.
-    onDone: (): void => form.reset({ ...form.getValues(), circuitId: null, setupId: null }),
+    onDone: showProgress,
   });
   const hasSelection = runs.length > 0;
+
+  function showProgress(): void {
+    page.current?.scrollTo({ y: 0, animated: false });
+    // The next files may be from another day, so they get their own circuit and setup.
+    form.reset({ ...form.getValues(), circuitId: null, setupId: null });
+  }
+
+  function submit(): void {
+    const isComplete = assignmentSchema.safeParse(form.getValues()).success;
+    if (!isComplete) page.current?.scrollTo({ y: fieldsY.current, animated: false });
+    form.submit();
+  }
 
   return (
     <Screen
       {...titleBar}
-      footer={hasSelection && <ImportFooter form={form} choices={choices} runCount={runs.length} />}
+      footer={
+        hasSelection && (
+          <ImportFooter form={{ ...form, submit }} choices={choices} runCount={runs.length} />
+        )
+      }
     >
-      <ScrollBody refresh={refresh}>
+      <ScrollBody ref={page} refresh={refresh}>
         {children}
         {hasSelection && (
-          <Section title="Assign to">
-            <AssignmentFields form={form} choices={choices} runs={runs} detection={detection} />
-          </Section>
+          <View onLayout={({ nativeEvent }) => (fieldsY.current = nativeEvent.layout.y)}>
+            <Section title="Assign to">
+              <AssignmentFields form={form} choices={choices} runs={runs} detection={detection} />
+            </Section>
+          </View>
         )}
       </ScrollBody>
       <DiscardGuard when={hasSelection && form.hasUnsavedChanges} />

@@ -48,6 +48,6 @@ export function circuitFieldWording(state: CircuitFieldState): {
   if (runs.length > 1 || !runs[0].isRead)
     return { text: 'Find from GPS', hint: 'You’ll be asked if a run’s circuit can’t be found.' };
   return runs[0].position
-    ? { text: undefined, hint: 'This track isn’t listed. You can add it from the run’s own path.' }
+    ? { text: undefined, hint: 'This track isn’t listed. You can add it as a circuit.' }
     : { text: undefined, hint: 'This file has no GPS to find the circuit by.' };
 }

@@ -32,11 +32,10 @@ function questionWording(question: Question, { assignment, facts }: ImportJob): 
         `This kart has a session with the same time or laps: ${question.other.fileName} (${formatDayAndClock(question.other.startedAt)}). Importing both counts the run twice.`,
       );
     case 'circuit':
-      if (question.isUnlisted)
-        return asking(
-          'Needs a circuit',
-          'This track isn’t listed. Add it from the run’s own path.',
-        );
+      if (question.isUnlisted) {
+        const how = facts?.course ? 'from the run’s own path' : 'by name';
+        return asking('Needs a circuit', `This track isn’t listed. Add it ${how}.`);
+      }
       return facts?.centre
         ? asking('Needs a circuit', 'Say where this run was driven.')
         : asking('Needs a circuit', 'This file has no GPS to find the circuit by.');

@@ -18,9 +18,10 @@ export function sessionStatusWording(delivery: Delivery): StatusWording {
   if (!isPending) return { label: 'Ready', tone: 'gain', message: null };
   if (uploadedFraction === null) return { label: 'Pending', tone: 'warning', message: null };
   if (isOffline) {
-    const message = 'You can study the laps now. The team gets them once this phone is online.';
+    const message =
+      'The run is stored and ready to study. The team gets it once this phone is online.';
     return { label: 'Waiting for internet', tone: 'warning', message };
   }
-  const message = 'You can study the laps while they go to the team.';
+  const message = 'You can study the run while it goes to the team.';
   return { label: 'Uploading', tone: 'accent', message };
 }

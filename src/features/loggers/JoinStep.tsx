@@ -50,11 +50,11 @@ export function JoinStep({ kind, onFound, onBack }: Props): ReactElement {
   return (
     <Screen title="Add logger" subtitle="Step 2 of 3" footer={footer}>
       <ScrollBody>
-        {probing.isError && <NetworkAccessHelp />}
         <Card title="Join its Wi-Fi">
           <NumberedSteps steps={joinSteps(kind)} />
           <WifiSettingsButton />
         </Card>
+        {probing.isError && <NetworkAccessHelp />}
         <Card>
           <TextField
             form={form}

@@ -1,5 +1,4 @@
 import { sessionIdOf } from '../../../domain/ids';
-import { Failure } from '../../lib/errors';
 import type { RecordingFile } from '../../telemetry/recording';
 import type { LoggerFile } from '../loggers/loggerClient';
 import { isAlreadyImported, isJobFor } from './alreadyImported';
@@ -42,18 +41,4 @@ export async function addFile(
     throw error;
   });
   return job.id;
-}
-
-export async function answerJob(
-  { jobs }: ImportContext,
-  jobId: string,
-  answers: Partial<Answers>,
-): Promise<void> {
-  const stage = jobs.find(jobId)?.stage;
-  if (answers.assignment && (stage === 'upload' || stage === 'ready'))
-    throw new Failure(
-      'refused',
-      'This run has been imported meanwhile. Correct its session instead.',
-    );
-  await jobs.update(jobId, { ...answers, failure: null, unfinishedReads: 0 });
 }

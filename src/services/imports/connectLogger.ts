@@ -3,7 +3,7 @@ import { Failure } from '../../lib/errors';
 import type { LoggerClient, LoggerFile } from '../loggers/loggerClient';
 import type { Records } from '../records/records';
 
-export interface Connection {
+interface Connection {
   firmware: string | null;
   files: LoggerFile[];
 }

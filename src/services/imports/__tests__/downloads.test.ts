@@ -56,6 +56,17 @@ it('goes on from the bytes that it has, also after a restart', async () => {
   expect(asked).toEqual([HALF]);
 });
 
+it('retries all of a logger’s failed downloads with one Retry', async () => {
+  const logger = await queue.addLogger([HEAT, NEXT_HEAT]);
+  logger.controls.fault = { kind: 'drop', atByte: HALF };
+  await queue.importAllFrom(logger);
+  logger.controls.fault = null;
+
+  await queue.retry();
+
+  expect(owner.records.list('session')).toHaveLength(2);
+});
+
 it('starts over with a logger that can’t resume', async () => {
   const logger = await dropDownloadAt(HALF);
   logger.controls.ignoresRange = true;
@@ -108,10 +119,13 @@ it('says that a logger’s empty file is empty', async () => {
   expect(queue.job.failure.message).toBe('This file is empty.');
 });
 
-it('lets go of the Wi-Fi after a failed download', async () => {
+it('lets go of the Wi-Fi after a failed download, and then asks for a sync', async () => {
+  const holdsAtRequest = [];
+  owner.data.imports.start(() => holdsAtRequest.push(owner.phone.wifiHolds));
+
   await dropDownloadAt(HALF);
 
-  expect(owner.phone.wifiHolds).toBe(0);
+  expect(holdsAtRequest).toEqual([0]);
 });
 
 it('holds the Wi-Fi while bytes come in, and not while it reads them', async () => {

@@ -9,7 +9,7 @@ import { aLogger } from '../../../../test/builders';
 import { loggerAccess } from '../../loggers/loggerAccess';
 import { questionOf } from '../questions';
 
-export const LAP_TIMES_MS = [53_000, 52_310];
+const LAP_TIMES_MS = [53_000, 52_310];
 export const STARTED_AT = '2026-06-14T09:30:00.000Z';
 export const UNLISTED_LOOP = simulatedLoop().map(([lat, lon]) => [lat, lon - 30]);
 
