@@ -1,0 +1,2 @@
+executionOrder:
+  flowsOrder: [sign-in, import, comparison]
