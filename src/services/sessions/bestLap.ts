@@ -1,4 +1,4 @@
-import { ascending, least } from 'd3-array';
+import { ascending } from 'd3-array';
 import type { Lap, Session } from '../../../domain/records/session';
 import { isValidLap } from '../records/lapValidity';
 import type { Records } from '../records/records';
@@ -10,10 +10,13 @@ export interface SessionLap {
 
 /** An out-lap or in-lap doesn't go round, so it is never the best, even when marked valid. */
 export function bestLapAmong(records: Records, laps: readonly Lap[]): Lap | undefined {
-  return least(
-    laps.filter((lap) => lap.kind === 'full' && isValidLap(records, lap)),
-    (a, b) => a.timeMs - b.timeMs || a.number - b.number,
-  );
+  let best: Lap | undefined;
+  for (const lap of laps) {
+    // Looking up validity is the costly part over a season, so only a contender's is checked.
+    if (best && (lap.timeMs - best.timeMs || lap.number - best.number) >= 0) continue;
+    if (lap.kind === 'full' && isValidLap(records, lap)) best = lap;
+  }
+  return best;
 }
 
 /** The session's fastest valid lap, with or without samples. */
