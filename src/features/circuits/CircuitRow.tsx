@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Circuit } from '../../circuits/circuit';
 import { Pill, Row } from '../../components/ui';
 import { joinFacts } from '../../helpers/format';
 import { useOutline } from '../../hooks/circuits/useCircuits';
 import { useTeamRecords } from '../../hooks/records/useRecords';
-import { size } from '../../theme/tokens';
+import { size, space } from '../../theme/tokens';
 import { OutlinePreview } from '../map/OutlinePreview';
 import { lengthOf, placeOf } from './circuitFacts';
 import { FavoriteButton } from './FavoriteButton';
@@ -26,12 +27,20 @@ export const CircuitRow = memo(function CircuitRow({
   const isPending = useTeamRecords((records) => records.isPending('circuit', circuit.id)).data;
   return (
     <Row
-      leading={<OutlinePreview loop={outline} size={size.row} />}
+      leading={
+        <View style={styles.preview}>
+          <OutlinePreview loop={outline} size={size.row} />
+          {isPending && <Pill label="Pending" />}
+        </View>
+      }
       title={circuit.name}
       subtitle={joinFacts(whereabouts, outline ? lengthOf(circuit) : 'No\u00A0map')}
-      trailing={isPending && <Pill label="Pending" />}
       control={<FavoriteButton circuit={circuit} />}
       onPress={() => navigation.navigate('Circuit', { circuitId: circuit.id })}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center', gap: space.xs },
 });
