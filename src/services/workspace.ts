@@ -4,7 +4,7 @@ import type { UserContext } from './account/userContext';
 import type { ApiClient } from './api/client';
 import { personalRecordCalls } from './api/recordCalls';
 import { openRecordBook, type RecordBook } from './records/recordBook';
-import { Shelf } from './shelf';
+import { JsonStore } from './storage/jsonStore';
 import { openNotices, type Notices } from './sync/notices';
 import { openSync, type Sync } from './sync/sync';
 
@@ -29,18 +29,18 @@ const NO_FILES = { sizeOf: async () => null, remove: async () => undefined };
 export async function openWorkspace(basics: Basics): Promise<Workspace> {
   const { services, user, api, closed, nowMs } = basics;
   const folder = `users/${user.id}`;
-  const shelf = new Shelf(services.storage).within(folder, closed);
+  const jsonStore = new JsonStore(services.storage).within(folder, closed);
   const newId = (): string => services.crypto.newId();
-  const notices = await openNotices(shelf, newId);
+  const notices = await openNotices(jsonStore, newId);
 
-  const storedSenderId = await shelf.read<string>('senderId');
+  const storedSenderId = await jsonStore.read<string>('senderId');
   const senderId = storedSenderId ?? newId();
-  if (!storedSenderId) await shelf.write({ senderId });
+  if (!storedSenderId) await jsonStore.write({ senderId });
 
-  const context = { ...basics, shelf, folder, senderId, newId, onNotice: notices.add };
+  const context = { ...basics, jsonStore, folder, senderId, newId, onNotice: notices.add };
   const personal = await openRecordBook({
     ...context,
-    shelf: shelf.within('personal'),
+    jsonStore: jsonStore.within('personal'),
     files: NO_FILES,
   });
   const teams = await openTeams(context);
@@ -49,7 +49,7 @@ export async function openWorkspace(basics: Basics): Promise<Workspace> {
   teams.onEachData(({ imports }) => imports.start(sync.request));
 
   async function erase(): Promise<void> {
-    await shelf.wipe();
+    await jsonStore.wipe();
     await services.files.remove(folder);
   }
 

@@ -3,20 +3,20 @@ import { isHandover, MAX_HANDOVER_BYTES } from '../../services/handover/handover
 import { openHandover } from '../../services/handover/openHandover';
 import { notAHandover } from '../../services/handover/refusals';
 import { pauseForScreen } from '../../services/pauseForScreen';
-import { takeTurns } from '../../services/turns';
+import { createLock } from '../../lib/concurrency';
 import type { Action } from '../core/action';
 import { useServices } from '../core/useServices';
 import { useTeamContext } from '../imports/useTeamContext';
 import { useTeams } from '../teams/useTeam';
 
 // Each file must see what the one before it has stored.
-const inTurn = takeTurns();
+const withLock = createLock();
 
 /** The function resolves with the session's id. */
 export function useOpenHandover(): (bytes: Uint8Array) => Promise<string> {
   const context = useTeamContext();
   const teams = useTeams() ?? [];
-  return (bytes) => inTurn(() => openHandover(context, teams, bytes, pauseForScreen()));
+  return (bytes) => withLock(() => openHandover(context, teams, bytes, pauseForScreen()));
 }
 
 /** Opens the system's picker. The result is the session's id, or null when the user cancels. */

@@ -9,7 +9,7 @@ import type {
 import * as calls from '../api/accountCalls';
 import { createTransport } from '../api/transport';
 import type { Services } from '../services';
-import { takeTurns } from '../turns';
+import { createLock } from '../../lib/concurrency';
 import type { Workspace } from '../workspace';
 import { openSignIn, type OpenSignIn } from './openSignIn';
 import { forgetSignIn, readSignIn, storeSignIn } from './storedSignIn';
@@ -41,7 +41,7 @@ export interface Account {
 export function createAccount(services: Services, nowMs = (): number => Date.now()): Account {
   const state = createStore<AccountState>(() => ({ status: 'restoring', workspace: null }));
   const transport = createTransport(services);
-  const inTurn = takeTurns();
+  const withLock = createLock();
   const report = (error: unknown): void => services.crashReporter.report(error);
   let current: OpenSignIn | null = null;
 
@@ -64,11 +64,11 @@ export function createAccount(services: Services, nowMs = (): number => Date.now
   function expire(signIn: OpenSignIn): void {
     if (signIn !== current) return;
     leave('ended');
-    inTurn(() => forgetSignIn(services)).catch(report);
+    withLock(() => forgetSignIn(services)).catch(report);
   }
 
   function begin(credentials: Credentials): Promise<Workspace> {
-    return inTurn(async () => {
+    return withLock(async () => {
       await storeSignIn(services, credentials);
       const signIn = await openSignIn({ services, credentials, nowMs, onEnded: expire });
       // So that the team picker opens filled. If this fails, the first sync tries again.
@@ -104,19 +104,19 @@ export function createAccount(services: Services, nowMs = (): number => Date.now
 
   return {
     state,
-    restore: () => inTurn(restore),
+    restore: () => withLock(restore),
     signUp: async (form) => begin(await calls.signUp(transport, form)),
     signIn: async (form) => begin(await calls.signIn(transport, form)),
     requestReset: (form) => calls.requestReset(transport, form),
     confirmReset: async (form) => begin(await calls.confirmReset(transport, form)),
-    signOut: () => inTurn(signOut),
+    signOut: () => withLock(signOut),
     async deleteAccount() {
       if (current) await calls.deleteAccount(current.workspace.api);
-      await inTurn(signOut);
+      await withLock(signOut);
     },
     close() {
       current?.close();
-      return inTurn(async () => leave('restoring'));
+      return withLock(async () => leave('restoring'));
     },
   };
 }

@@ -3,7 +3,7 @@ import { refresh } from '../api/accountCalls';
 import { createApiClient } from '../api/client';
 import { createTransport } from '../api/transport';
 import type { Services } from '../services';
-import { writeToPhone } from '../shelf';
+import { writeToPhone } from '../storage/jsonStore';
 import { openWorkspace, type Workspace } from '../workspace';
 import { storeTokens } from './storedSignIn';
 

@@ -1,6 +1,6 @@
 import type { Credentials, User } from '../../../domain/accounts';
 import type { Services } from '../services';
-import { Shelf } from '../shelf';
+import { JsonStore } from '../storage/jsonStore';
 
 const TOKENS_KEY = 'kerbline.v1.tokens';
 
@@ -20,12 +20,12 @@ export async function storeTokens({ secrets }: Stores, credentials: Credentials)
 
 export async function storeSignIn(stores: Stores, credentials: Credentials): Promise<void> {
   await storeTokens(stores, credentials);
-  await new Shelf(stores.storage).write({ user: credentials.user });
+  await new JsonStore(stores.storage).write({ user: credentials.user });
 }
 
 export async function forgetSignIn({ storage, secrets }: Stores): Promise<void> {
   await secrets.remove(TOKENS_KEY);
-  await new Shelf(storage).remove(['user']);
+  await new JsonStore(storage).remove(['user']);
 }
 
 export async function readSignIn(stores: Stores): Promise<Credentials | null> {
@@ -33,7 +33,7 @@ export async function readSignIn(stores: Stores): Promise<Credentials | null> {
   if (json === null) return null;
 
   const { userId, token, refreshToken }: Tokens = JSON.parse(json);
-  const user = await new Shelf(stores.storage).read<User>('user');
+  const user = await new JsonStore(stores.storage).read<User>('user');
   if (user?.id === userId) return { user, token, refreshToken };
 
   // iOS keeps secrets when the app is uninstalled. They must not sign in whoever installs it next.

@@ -4,7 +4,7 @@ import { createRecordFiles, type RecordFiles } from '../files/recordFiles';
 import { createUploads, type Uploads } from '../files/uploads';
 import { openImportQueue, type ImportQueue } from '../imports/importQueue';
 import { openRecordBook } from '../records/recordBook';
-import type { Shelf } from '../shelf';
+import type { JsonStore } from '../storage/jsonStore';
 import type { SyncedBook } from '../sync/syncedBook';
 import type { UserContext } from './userContext';
 
@@ -15,8 +15,8 @@ export interface TeamData extends SyncedBook {
   uploads: Uploads;
   imports: ImportQueue;
   fetchAhead(): Promise<void>;
-  /** Whatever else is kept on this shelf or in this folder goes with the team. */
-  shelf: Shelf;
+  /** Whatever else is kept in this store or folder goes with the team. */
+  jsonStore: JsonStore;
   folder: string;
   /** Aborts when the team is dropped, the user signs out or the app stops. */
   closed: AbortSignal;
@@ -29,14 +29,14 @@ export async function openTeamData(context: UserContext, teamId: string): Promis
   const closed = lifetime.signal;
   context.closed.addEventListener('abort', () => lifetime.abort());
 
-  const shelf = context.shelf.within(`teams/${teamId}`, closed);
+  const jsonStore = context.jsonStore.within(`teams/${teamId}`, closed);
   const folder = `${context.folder}/${teamId}`;
   const files = createRecordFiles(services.files, api, `${folder}/files`, closed);
-  const book = await openRecordBook({ ...context, shelf, files });
+  const book = await openRecordBook({ ...context, jsonStore, files });
 
   return {
     teamId,
-    shelf,
+    jsonStore,
     folder,
     closed,
     files,
@@ -46,12 +46,12 @@ export async function openTeamData(context: UserContext, teamId: string): Promis
     uploads: createUploads({ teamId, api, book, files }),
     imports: await openImportQueue(
       { ...context, teamId, book, files, closed },
-      shelf.within('imports'),
+      jsonStore.within('imports'),
     ),
     fetchAhead: createFetchAhead(book, files),
     async erase() {
       lifetime.abort();
-      await shelf.wipe();
+      await jsonStore.wipe();
       await services.files.remove(folder);
     },
   };

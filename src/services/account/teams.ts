@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Team } from '../../../domain/teams';
 import { Failure } from '../../lib/errors';
 import { listTeams } from '../api/teamCalls';
-import { takeTurns } from '../turns';
+import { createLock } from '../../lib/concurrency';
 import { openTeamData, type TeamData } from './teamData';
 import type { UserContext } from './userContext';
 
@@ -35,11 +35,11 @@ function withTeam(list: TeamsState['list'], team: Team): Team[] {
 }
 
 export async function openTeams(context: UserContext): Promise<Teams> {
-  const stored = await context.shelf.read<TeamsState>('teamList');
+  const stored = await context.jsonStore.read<TeamsState>('teamList');
   const state = createStore<TeamsState>(() => stored ?? { list: null, currentId: null });
   const dataById = new Map<string, TeamData>();
   const listeners: ((data: TeamData) => void)[] = [];
-  const inTurn = takeTurns();
+  const withLock = createLock();
 
   async function openMissing(list: readonly Team[]): Promise<void> {
     for (const { id } of list.filter((team) => !dataById.has(team.id))) {
@@ -59,19 +59,19 @@ export async function openTeams(context: UserContext): Promise<Teams> {
     // Erased while the stored list still names them, so an interrupted erase is repeated.
     const dropped = [...dataById.values()].filter(({ teamId }) => !ids.has(teamId));
     for (const data of dropped) await data.erase();
-    await context.shelf.write({ teamList: next });
+    await context.jsonStore.write({ teamList: next });
     for (const { teamId } of dropped) dataById.delete(teamId);
     state.setState(next);
   }
 
   function update(change: (now: TeamsState) => Partial<TeamsState>): Promise<void> {
-    return inTurn(() => keep({ ...state.getState(), ...change(state.getState()) }));
+    return withLock(() => keep({ ...state.getState(), ...change(state.getState()) }));
   }
 
   async function refresh(): Promise<void> {
     const before = state.getState().list;
     const list = await listTeams(context.api);
-    await inTurn(async () => {
+    await withLock(async () => {
       // This answer may be older than a team that was created or joined meanwhile.
       if (state.getState().list !== before) return;
       await keep({ ...state.getState(), list });

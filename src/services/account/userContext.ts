@@ -1,7 +1,7 @@
 import type { User } from '../../../domain/accounts';
 import type { ApiClient } from '../api/client';
 import type { Services } from '../services';
-import type { Shelf } from '../shelf';
+import type { JsonStore } from '../storage/jsonStore';
 
 /** What each part of a signed-in user's workspace is built from. */
 export interface UserContext {
@@ -9,7 +9,7 @@ export interface UserContext {
   user: User;
   api: ApiClient;
   /** The user's part of the phone's storage, and of its files. Signing out wipes both. */
-  shelf: Shelf;
+  jsonStore: JsonStore;
   folder: string;
   /** Aborts when the user signs out or the app stops. */
   closed: AbortSignal;

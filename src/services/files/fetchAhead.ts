@@ -6,7 +6,7 @@ import { bestLapOf } from '../circuits/referenceLap';
 import { pauseForScreen } from '../pauseForScreen';
 import type { RecordBook } from '../records/recordBook';
 import type { Records } from '../records/records';
-import { coalesce } from '../turns';
+import { coalesce } from '../../lib/concurrency';
 import type { RecordFiles } from './recordFiles';
 
 // About a race weekend for a team of three.

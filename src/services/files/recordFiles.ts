@@ -4,7 +4,7 @@ import type { ApiClient } from '../api/client';
 import { downloadFile } from '../api/fileCalls';
 import { pauseForScreen } from '../pauseForScreen';
 import type { FileStorage } from '../services';
-import { writeToPhone } from '../shelf';
+import { writeToPhone } from '../storage/jsonStore';
 
 const NOT_HERE_MESSAGE = 'This isn’t on the phone yet. Connect to the internet to fetch it.';
 

@@ -2,7 +2,7 @@ import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '../../../domain/files';
 import { Failure } from '../../lib/errors';
 import type { LoggerClient, LoggerFile } from '../loggers/loggerClient';
 import { fileGone } from '../loggers/loggerFailures';
-import { writeToPhone } from '../shelf';
+import { writeToPhone } from '../storage/jsonStore';
 import { connectLogger, savedLogger } from './connectLogger';
 import { stopIfUnwanted, type ImportContext } from './importContext';
 import { sourceFileOf, type ImportJob } from './importJob';
@@ -35,7 +35,7 @@ async function fetchRest(
   if (file.size === 0) await files.store(jobId, new Uint8Array());
 
   async function onChunk(bytes: Uint8Array, offset: number): Promise<void> {
-    await context.inTurn(async () => {
+    await context.withLock(async () => {
       stopIfUnwanted(context, jobId);
       if (offset === 0) await files.store(jobId, bytes);
       else await writeToPhone(closed, () => services.files.append(files.pathOf(jobId), bytes));

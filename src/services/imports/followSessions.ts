@@ -47,7 +47,7 @@ async function followSession(context: ImportContext, job: ImportJob): Promise<vo
 
 /** Brings each job in line with what has become of its session. */
 export function followSessions(context: ImportContext): Promise<void> {
-  return context.inTurn(async () => {
+  return context.withLock(async () => {
     for (const job of context.jobs.all()) await followSession(context, job);
   });
 }
@@ -55,7 +55,7 @@ export function followSessions(context: ImportContext): Promise<void> {
 /** Gives up a run that is no session, with its files and the notes that wait for it. */
 export function discardJob(context: ImportContext, jobId: string): Promise<void> {
   const { book, jobs } = context;
-  return context.inTurn(async () => {
+  return context.withLock(async () => {
     const job = jobs.find(jobId);
     const fate = job && fateOf(book.state.getState(), job);
     if (!job || (fate !== 'download' && fate !== 'read')) return;
@@ -67,8 +67,8 @@ export function discardJob(context: ImportContext, jobId: string): Promise<void>
 }
 
 /** A logger's duplicate stays, since nothing else shows that its file has been imported. */
-export function forgetFinished({ jobs, inTurn }: ImportContext): Promise<void> {
-  return inTurn(async () => {
+export function forgetFinished({ jobs, withLock }: ImportContext): Promise<void> {
+  return withLock(async () => {
     for (const { id, stage, source } of jobs.all()) {
       if (stage === 'ready' || (stage === 'duplicate' && !source)) await jobs.remove(id);
     }

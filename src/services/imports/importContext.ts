@@ -3,7 +3,7 @@ import { Failure } from '../../lib/errors';
 import type { RecordFiles } from '../files/recordFiles';
 import type { RecordBook } from '../records/recordBook';
 import type { Services } from '../services';
-import type { InTurn } from '../turns';
+import type { WithLock } from '../../lib/concurrency';
 import type { JobStore } from './jobStore';
 
 /** What saving a session to a team takes. */
@@ -20,7 +20,7 @@ export interface TeamContext {
 export interface ImportContext extends TeamContext {
   jobs: JobStore;
   /** Adding, saving and discarding take turns, since each decides who owns a job's files. */
-  inTurn: InTurn;
+  withLock: WithLock;
 }
 
 /** Ends the work on a job that has been discarded, or whose team has left the phone. */

@@ -1,7 +1,7 @@
 import { Failure } from '../../lib/errors';
 import type { RecordingFile } from '../../telemetry/recording';
-import type { Shelf } from '../shelf';
-import { coalesce, takeTurns } from '../turns';
+import type { JsonStore } from '../storage/jsonStore';
+import { coalesce, createLock } from '../../lib/concurrency';
 import { addFile, addLoggerFiles, type LoggerOrder } from './addJobs';
 import { answerJob } from './answerJob';
 import { awaitsDownload, downloadJob } from './downloadJob';
@@ -54,10 +54,13 @@ function worker(
   });
 }
 
-export async function openImportQueue(team: TeamContext, shelf: Shelf): Promise<ImportQueue> {
-  const jobs = await JobStore.open(shelf);
-  const inTurn = takeTurns();
-  const context = { ...team, jobs, inTurn };
+export async function openImportQueue(
+  team: TeamContext,
+  jsonStore: JsonStore,
+): Promise<ImportQueue> {
+  const jobs = await JobStore.open(jsonStore);
+  const withLock = createLock();
+  const context = { ...team, jobs, withLock };
   const report = (error: unknown): void => reportUnexpected(team, error);
   let afterDownload = (): void => undefined;
 
@@ -86,9 +89,9 @@ export async function openImportQueue(team: TeamContext, shelf: Shelf): Promise<
       forgetFinished(context).catch(report);
       wake();
     },
-    addLoggerFiles: (order) => inTurn(() => addLoggerFiles(context, order)).finally(wake),
-    addFile: (file) => inTurn(() => addFile(context, file)).finally(wake),
-    answer: (jobId, answers) => inTurn(() => answerJob(context, jobId, answers)).finally(wake),
+    addLoggerFiles: (order) => withLock(() => addLoggerFiles(context, order)).finally(wake),
+    addFile: (file) => withLock(() => addFile(context, file)).finally(wake),
+    answer: (jobId, answers) => withLock(() => answerJob(context, jobId, answers)).finally(wake),
     discard: (jobId) => discardJob(context, jobId),
     idle: () => download().then(read).then(follow),
   };

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isFailure, messageOf } from '../../lib/errors';
-import { StoredList } from '../records/storedList';
-import type { Shelf } from '../shelf';
-import { takeTurns } from '../turns';
+import { StoredList } from '../storage/storedList';
+import type { JsonStore } from '../storage/jsonStore';
+import { createLock } from '../../lib/concurrency';
 import type { ImportJob } from './importJob';
 
 /** By the id of each job that is being downloaded or read: how far that step is, 0 to 1. */
@@ -12,14 +12,14 @@ type StepProgress = Readonly<Record<string, number | undefined>>;
 export class JobStore {
   readonly state: StoreApi<readonly ImportJob[]>;
   readonly progress = createStore<StepProgress>(() => ({}));
-  private readonly inTurn = takeTurns();
+  private readonly withLock = createLock();
 
   private constructor(private readonly stored: StoredList<ImportJob>) {
     this.state = createStore(() => stored.items);
   }
 
-  static async open(shelf: Shelf): Promise<JobStore> {
-    return new JobStore(await StoredList.open<ImportJob>(shelf));
+  static async open(jsonStore: JsonStore): Promise<JobStore> {
+    return new JobStore(await StoredList.open<ImportJob>(jsonStore));
   }
 
   all(): readonly ImportJob[] {
@@ -31,7 +31,7 @@ export class JobStore {
   }
 
   add(job: ImportJob): Promise<void> {
-    return this.inTurn(async () => {
+    return this.withLock(async () => {
       await this.stored.put(job);
       this.state.setState([...this.all(), job], true);
     });
@@ -39,7 +39,7 @@ export class JobStore {
 
   /** Does nothing to a job that has been discarded meanwhile. */
   update(id: string, change: Partial<ImportJob>): Promise<void> {
-    return this.inTurn(async () => {
+    return this.withLock(async () => {
       const job = this.find(id);
       if (!job) return;
       await this.stored.put({ ...job, ...change });
@@ -54,7 +54,7 @@ export class JobStore {
   }
 
   remove(id: string): Promise<void> {
-    return this.inTurn(async () => {
+    return this.withLock(async () => {
       await this.stored.remove(id);
       this.state.setState((jobs) => jobs.filter((job) => job.id !== id), true);
     });

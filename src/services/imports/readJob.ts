@@ -71,5 +71,5 @@ export async function readJob(context: ImportContext, job: ImportJob): Promise<v
 
   const { facts, ...run } = await timeRun(context, job, bytes);
   await jobs.update(job.id, { sessionId, facts, unfinishedReads: 0 });
-  await context.inTurn(() => saveSession(context, job.id, { ...run, sessionId }));
+  await context.withLock(() => saveSession(context, job.id, { ...run, sessionId }));
 }

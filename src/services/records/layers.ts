@@ -1,6 +1,6 @@
 import type { TaggedRecord } from '../../../domain/records/kinds';
 import type { Write } from '../../../domain/sync';
-import type { Shelf } from '../shelf';
+import type { JsonStore } from '../storage/jsonStore';
 import { keyOf, recordsIn, storageKeysOf, targetOf } from './keys';
 import { localOnlyRecords, type LocalCopy } from './localCopies';
 import { withWrites } from './overlay';
@@ -8,7 +8,7 @@ import type { QueuedEdit } from './queuedEdit';
 import type { Records } from './records';
 import { ServerCopy } from './serverCopy';
 import { snapshotOf } from './snapshot';
-import { StoredList } from './storedList';
+import { StoredList } from '../storage/storedList';
 import { tablesOf, versionsIn, withRecords, type Tables } from './tables';
 
 /** How an import ended. It is kept, across restarts, until it is dismissed. */
@@ -37,12 +37,12 @@ export interface Shown {
   records: Records;
 }
 
-export async function openLayers(shelf: Shelf): Promise<Layers> {
+export async function openLayers(jsonStore: JsonStore): Promise<Layers> {
   const [copies, server, queue, receipts] = await Promise.all([
-    StoredList.open<LocalCopy>(shelf.within('copies')),
-    ServerCopy.open(shelf.within('server')),
-    StoredList.open<QueuedEdit>(shelf.within('queue')),
-    StoredList.open<ImportReceipt>(shelf.within('receipts')),
+    StoredList.open<LocalCopy>(jsonStore.within('copies')),
+    ServerCopy.open(jsonStore.within('server')),
+    StoredList.open<QueuedEdit>(jsonStore.within('queue')),
+    StoredList.open<ImportReceipt>(jsonStore.within('receipts')),
   ]);
   return { copies, server, queue, receipts };
 }

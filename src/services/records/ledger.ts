@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TaggedRecord } from '../../../domain/records/kinds';
 import type { Write } from '../../../domain/sync';
 import type { RecordFiles } from '../files/recordFiles';
-import type { Shelf } from '../shelf';
-import { takeTurns } from '../turns';
+import type { JsonStore } from '../storage/jsonStore';
+import { createLock } from '../../lib/concurrency';
 import { recordsIn, storageKeysOf } from './keys';
 import {
   flatten,
@@ -25,7 +25,7 @@ export interface BookState {
 }
 
 export interface BookOptions {
-  shelf: Shelf;
+  jsonStore: JsonStore;
   files: Pick<RecordFiles, 'sizeOf' | 'remove'>;
   newId: () => string;
   nowMs: () => number;
@@ -36,7 +36,7 @@ export interface BookOptions {
 /** The inside of a record book: its stored layers, changed by one piece of work at a time. */
 export class Ledger {
   readonly state: StoreApi<BookState>;
-  readonly inTurn = takeTurns();
+  readonly withLock = createLock();
   /** Pages are stored as they come but shown together, so that screens never get half a sync. */
   hasUnshownPages = false;
 
@@ -49,7 +49,7 @@ export class Ledger {
   }
 
   static async open(options: BookOptions): Promise<Ledger> {
-    const layers = await openLayers(options.shelf);
+    const layers = await openLayers(options.jsonStore);
     return new Ledger(options, layers, await flatten(layers));
   }
 

@@ -44,7 +44,7 @@ export interface RecordBook {
 
 export async function openRecordBook(options: BookOptions): Promise<RecordBook> {
   const ledger = await Ledger.open(options);
-  const { inTurn, state } = ledger;
+  const { withLock, state } = ledger;
   const { copies, server, queue } = ledger.layers;
 
   return {
@@ -52,20 +52,20 @@ export async function openRecordBook(options: BookOptions): Promise<RecordBook> 
     records: () => state.getState().records,
     isBlank: () => server.cursor === null && queue.items.length + copies.items.length === 0,
 
-    save: (drafts) => inTurn(() => saveDrafts(ledger, drafts)),
-    remove: (target) => inTurn(() => removeRecord(ledger, target)),
+    save: (drafts) => withLock(() => saveDrafts(ledger, drafts)),
+    remove: (target) => withLock(() => removeRecord(ledger, target)),
     previewRemoval: (target) => removalFrom(ledger.shown.tables, target),
 
-    addLocalCopy: (sessionId, drafts) => inTurn(() => addLocalCopy(ledger, sessionId, drafts)),
-    discardLocalCopy: (sessionId) => inTurn(() => discardLocalCopy(ledger, sessionId)),
-    dismissReceipt: (sessionId) => inTurn(() => dismissReceipt(ledger, sessionId)),
+    addLocalCopy: (sessionId, drafts) => withLock(() => addLocalCopy(ledger, sessionId, drafts)),
+    discardLocalCopy: (sessionId) => withLock(() => discardLocalCopy(ledger, sessionId)),
+    dismissReceipt: (sessionId) => withLock(() => dismissReceipt(ledger, sessionId)),
 
     queue: () => queue.items,
     cursor: () => server.cursor ?? 0,
-    takePage: (page) => inTurn(() => takePage(ledger, page)),
-    rewind: () => inTurn(() => rewind(ledger)),
-    amend: (editId, change) => inTurn(() => ledger.amendEdit(editId, change)),
-    refuse: (editId, message) => inTurn(() => refuse(ledger, editId, message)),
-    settle: () => inTurn(() => settle(ledger)),
+    takePage: (page) => withLock(() => takePage(ledger, page)),
+    rewind: () => withLock(() => rewind(ledger)),
+    amend: (editId, change) => withLock(() => ledger.amendEdit(editId, change)),
+    refuse: (editId, message) => withLock(() => refuse(ledger, editId, message)),
+    settle: () => withLock(() => settle(ledger)),
   };
 }

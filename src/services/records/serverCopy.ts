@@ -1,7 +1,7 @@
 import { group, sum } from 'd3-array';
 import { RECORD_KINDS, type RecordKind } from '../../../domain/records/kinds';
 import type { Change } from '../../../domain/sync';
-import type { Shelf } from '../shelf';
+import type { JsonStore } from '../storage/jsonStore';
 import { Pages } from './pages';
 import { Table } from './table';
 import { changesByKind, emptyTables, tablesOf, withChanges, type Row, type Tables } from './tables';
@@ -19,20 +19,20 @@ export class ServerCopy {
   cursor: number | null = null;
   private readonly pagesByKind = new Map<RecordKind, Pages>();
 
-  private constructor(private readonly shelf: Shelf) {}
+  private constructor(private readonly jsonStore: JsonStore) {}
 
   /** A copy with a damaged or missing page opens empty, and the next sync fills it again. */
-  static async open(shelf: Shelf): Promise<ServerCopy> {
-    const position = await shelf.read<Position>('position');
-    const stored = await shelf.within('pages').entries<Row[]>();
+  static async open(jsonStore: JsonStore): Promise<ServerCopy> {
+    const position = await jsonStore.read<Position>('position');
+    const stored = await jsonStore.within('pages').entries<Row[]>();
     const readable = stored.flatMap(([name, rows]) => {
       const [kind, number] = name.split('/');
       return rows ? [{ kind, number: Number(number), rows }] : [];
     });
 
-    const copy = new ServerCopy(shelf);
+    const copy = new ServerCopy(jsonStore);
     if (!position || readable.length < Math.max(position.pageCount, stored.length)) {
-      await shelf.wipe();
+      await jsonStore.wipe();
       return copy;
     }
 
@@ -56,8 +56,8 @@ export class ServerCopy {
     }
 
     const pageCount = sum(RECORD_KINDS, (kind) => this.pagesOf(kind).count);
-    await this.shelf.within('pages').write(changedPages);
-    await this.shelf.write({ position: { cursor, pageCount } satisfies Position });
+    await this.jsonStore.within('pages').write(changedPages);
+    await this.jsonStore.write({ position: { cursor, pageCount } satisfies Position });
     this.tables = tables;
     this.cursor = cursor;
   }

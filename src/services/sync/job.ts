@@ -1,4 +1,4 @@
-import { coalesce } from '../turns';
+import { coalesce } from '../../lib/concurrency';
 
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;

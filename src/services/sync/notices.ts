@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Shelf } from '../shelf';
+import type { JsonStore } from '../storage/jsonStore';
 
 // A role change can roll back a day's edits at once. Nobody reads more than the last few.
 const MAX_NOTICES = 20;
@@ -16,13 +16,13 @@ export interface Notices {
   dismiss(id: string): Promise<void>;
 }
 
-export async function openNotices(shelf: Shelf, newId: () => string): Promise<Notices> {
-  const stored = (await shelf.read<Notice[]>('notices')) ?? [];
+export async function openNotices(jsonStore: JsonStore, newId: () => string): Promise<Notices> {
+  const stored = (await jsonStore.read<Notice[]>('notices')) ?? [];
   const state = createStore<readonly Notice[]>(() => stored);
 
   function keep(notices: Notice[]): Promise<void> {
     state.setState(notices, true);
-    return shelf.write({ notices });
+    return jsonStore.write({ notices });
   }
 
   return {

@@ -50,8 +50,8 @@ export async function openSync(
   personal: SyncedBook,
   teams: Teams,
 ): Promise<Sync> {
-  const { services, shelf, closed, nowMs } = context;
-  const storedSyncAt = await shelf.read<string>('lastSyncAt');
+  const { services, jsonStore, closed, nowMs } = context;
+  const storedSyncAt = await jsonStore.read<string>('lastSyncAt');
   const status = createStore<SyncStatus>(() => ({
     offline: false,
     syncing: false,
@@ -72,7 +72,7 @@ export async function openSync(
       status.setState({ offline: false });
       await inSequence(books().map((synced) => () => exchange(synced)));
       const lastSyncAt = new Date(nowMs()).toISOString();
-      await shelf.write({ lastSyncAt });
+      await jsonStore.write({ lastSyncAt });
       status.setState({ syncing: false, problem: null, lastSyncAt });
     } catch (error) {
       const offline = isFailure(error, 'offline', 'timeout');

@@ -1,16 +1,16 @@
 import { memoryStorage } from '../../../../dev/standIns/memory/memoryStorage';
 import { aDriver } from '../../../../test/builders';
-import { Shelf } from '../../shelf';
+import { JsonStore } from '../../storage/jsonStore';
 import { ServerCopy } from '../serverCopy';
 
 const put = (record) => ({ action: 'put', kind: 'driver', record });
 const SECOND_PAGE = 'kerbline/v1/pages/driver/1';
 
-let values, shelf, copy, drivers;
+let values, jsonStore, copy, drivers;
 beforeEach(async () => {
   values = new Map();
-  shelf = new Shelf(memoryStorage(values));
-  copy = await ServerCopy.open(shelf);
+  jsonStore = new JsonStore(memoryStorage(values));
+  copy = await ServerCopy.open(jsonStore);
   drivers = Array.from({ length: 300 }, () => aDriver());
   await copy.take(drivers.map(put), 1);
 });
@@ -18,7 +18,7 @@ beforeEach(async () => {
 it('opens again with its records in order and its cursor', async () => {
   await copy.take([{ action: 'remove', kind: 'driver', id: drivers[0].id }], 2);
 
-  const reopened = await ServerCopy.open(shelf);
+  const reopened = await ServerCopy.open(jsonStore);
 
   expect(reopened.tables.driver.list()).toEqual(drivers.slice(1));
   expect(reopened.cursor).toBe(2);
@@ -27,7 +27,7 @@ it('opens again with its records in order and its cursor', async () => {
 it('rewrites only the page of a changed record', async () => {
   const before = new Map(values);
 
-  await (await ServerCopy.open(shelf)).take([put({ ...drivers[30], number: 7 })], 2);
+  await (await ServerCopy.open(jsonStore)).take([put({ ...drivers[30], number: 7 })], 2);
 
   const rewritten = [...values.keys()].filter((key) => values.get(key) !== before.get(key));
   expect(rewritten).toEqual([SECOND_PAGE, 'kerbline/v1/position']);
@@ -39,7 +39,7 @@ it.each([
 ])('starts over when a page is %s', async (_, spoil) => {
   spoil();
 
-  const reopened = await ServerCopy.open(shelf);
+  const reopened = await ServerCopy.open(jsonStore);
 
   expect(reopened.cursor).toBeNull();
   expect(reopened.tables.driver.list()).toEqual([]);

@@ -1,4 +1,4 @@
-import type { Shelf } from '../shelf';
+import type { JsonStore } from './jsonStore';
 
 interface Entry<Item> {
   order: number;
@@ -11,11 +11,11 @@ export class StoredList<Item extends { id: string }> {
   items: readonly Item[] = [];
   private entries: Entry<Item>[] = [];
 
-  private constructor(private readonly shelf: Shelf) {}
+  private constructor(private readonly jsonStore: JsonStore) {}
 
-  static async open<Item extends { id: string }>(shelf: Shelf): Promise<StoredList<Item>> {
-    const list = new StoredList<Item>(shelf);
-    const entries = await shelf.values<Entry<Item>>();
+  static async open<Item extends { id: string }>(jsonStore: JsonStore): Promise<StoredList<Item>> {
+    const list = new StoredList<Item>(jsonStore);
+    const entries = await jsonStore.values<Entry<Item>>();
     list.hold(entries.sort((a, b) => a.order - b.order));
     return list;
   }
@@ -28,7 +28,7 @@ export class StoredList<Item extends { id: string }> {
   async put(item: Item): Promise<void> {
     const old = this.entries.find((entry) => entry.item.id === item.id);
     const entry = { order: old?.order ?? (this.entries.at(-1)?.order ?? 0) + 1, item };
-    await this.shelf.write({ [item.id]: entry });
+    await this.jsonStore.write({ [item.id]: entry });
     this.hold(
       old ? this.entries.map((each) => (each === old ? entry : each)) : [...this.entries, entry],
     );
@@ -36,7 +36,7 @@ export class StoredList<Item extends { id: string }> {
 
   async remove(id: string): Promise<void> {
     if (!this.find(id)) return;
-    await this.shelf.remove([id]);
+    await this.jsonStore.remove([id]);
     this.hold(this.entries.filter(({ item }) => item.id !== id));
   }
 

@@ -1,15 +1,15 @@
-import { coalesce, takeTurns } from '../turns';
+import { coalesce, createLock } from '../concurrency';
 
 it('starts work only after the work before it has settled, even by failing', async () => {
-  const inTurn = takeTurns();
+  const withLock = createLock();
   const events = [];
 
-  const first = inTurn(async () => {
+  const first = withLock(async () => {
     await new Promise(setImmediate);
     events.push('first');
     throw new Error('failed');
   });
-  await Promise.allSettled([first, inTurn(async () => events.push('second'))]);
+  await Promise.allSettled([first, withLock(async () => events.push('second'))]);
 
   expect(events).toEqual(['first', 'second']);
 });

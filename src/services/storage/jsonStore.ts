@@ -1,5 +1,5 @@
-import { Failure } from '../lib/errors';
-import type { KeyValueStorage } from './services';
+import { Failure } from '../../lib/errors';
+import type { KeyValueStorage } from '../services';
 
 /** Every key starts with this. A release that changes a stored shape migrates to a new version. */
 const FORMAT_PREFIX = 'kerbline/v1/';
@@ -23,15 +23,15 @@ function parseOrNull(json: string | null): unknown {
 }
 
 /** The JSON values under one prefix of the phone's storage. A damaged value reads as null. */
-export class Shelf {
+export class JsonStore {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly closed = new AbortController().signal,
     private readonly prefix = FORMAT_PREFIX,
   ) {}
 
-  within(name: string, closed = this.closed): Shelf {
-    return new Shelf(this.storage, closed, `${this.prefix}${name}/`);
+  within(name: string, closed = this.closed): JsonStore {
+    return new JsonStore(this.storage, closed, `${this.prefix}${name}/`);
   }
 
   async read<Value>(name: string): Promise<Value | null> {

@@ -1,7 +1,7 @@
-export type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
+export type WithLock = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** Runs each piece of work after the one before it has settled. */
-export function takeTurns(): InTurn {
+export function createLock(): WithLock {
   let last: Promise<unknown> = Promise.resolve();
   return (work) => {
     const result = last.then(work);
@@ -12,10 +12,10 @@ export function takeTurns(): InTurn {
 
 /** Never runs `work` twice at once. All the calls made during a run share the next one. */
 export function coalesce<Result>(work: () => Promise<Result>): () => Promise<Result> {
-  const inTurn = takeTurns();
+  const withLock = createLock();
   let next: Promise<Result> | null = null;
   return () => {
-    next ??= inTurn(() => {
+    next ??= withLock(() => {
       next = null;
       return work();
     });
