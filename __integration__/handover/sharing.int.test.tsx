@@ -20,10 +20,10 @@ async function phoneAndFile(role) {
   return { phone, file: { name: 'Heat.kerbline', bytes } };
 }
 
-async function chooseOnSessionsTab(phone, file) {
+async function chooseOnSessionsTab(phone, file, button = 'Open a hand-over') {
   phone.filesToPick = [file];
   await openTab('Sessions');
-  await press('Open a hand-over');
+  await press(button);
   await press('Choose file');
 }
 
@@ -39,6 +39,14 @@ it('lets a parent open a hand-over from the Sessions tab, and change nothing in 
   await openTab('Notes');
   await screen.findByText(/^No notes/);
   expect(screen.queryByRole('button', { name: 'Add note' })).toBeNull();
+});
+
+it('opens a hand-over from the empty list of sessions', async () => {
+  const { phone, file } = await phoneAndFile('coach');
+
+  await chooseOnSessionsTab(phone, file, 'Get a run from a team-mate');
+
+  expect(await findBestLap()).toBeOnTheScreen();
 });
 
 it('says so when the chosen file is no hand-over', async () => {

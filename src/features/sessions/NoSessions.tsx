@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button, Prompt } from '../../components/ui';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import { useOpenImport } from '../import/useOpenImport';
+import { OpenHandoverButton } from '../sharing/OpenHandoverButton';
 
 export function NoSessions(): ReactElement {
   const mayImport = useMayWrite('session');
@@ -13,7 +14,9 @@ export function NoSessions(): ReactElement {
         icon="stopwatch-outline"
         title="No sessions yet"
         message="Runs show here once the owner or a mechanic has imported them."
-      />
+      >
+        <OpenHandoverButton />
+      </Prompt>
     );
   }
   return (

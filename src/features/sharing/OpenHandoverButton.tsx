@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/ui';
+import { Button, IconButton } from '../../components/ui';
 import { OpenHandoverSheet } from './OpenHandoverSheet';
 
 /** The way in for a file that the system doesn't offer to open with Kerbline. */
-export function OpenHandoverButton(): ReactElement {
+export function OpenHandoverButton({ inTitleBar }: { inTitleBar?: boolean }): ReactElement {
   const [isOpen, setOpen] = useState(false);
+  const action = { icon: 'folder-open-outline', onPress: () => setOpen(true) } as const;
   return (
     <>
-      <IconButton
-        icon="folder-open-outline"
-        color="accent"
-        label="Open a hand-over"
-        onPress={() => setOpen(true)}
-      />
+      {inTitleBar ? (
+        <IconButton {...action} color="accent" label="Open a hand-over" />
+      ) : (
+        <Button {...action} label="Get a run from a team-mate" />
+      )}
       {isOpen && <OpenHandoverSheet onClose={() => setOpen(false)} />}
     </>
   );

@@ -12,13 +12,10 @@ const STEPS = [
 
 export function OpenHandoverSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation();
-  const picking = usePickHandover();
-
-  function show(sessionId: string | null): void {
-    if (sessionId === null) return;
+  const picking = usePickHandover((sessionId) => {
     onClose();
     navigation.navigate('Session', { sessionId });
-  }
+  });
 
   return (
     <Sheet title="Open a hand-over" onClose={onClose}>
@@ -30,7 +27,7 @@ export function OpenHandoverSheet({ onClose }: { onClose: () => void }): ReactEl
         icon="folder-open-outline"
         label="Choose file"
         busy={picking.isPending}
-        onPress={() => picking.mutate(undefined, { onSuccess: show })}
+        onPress={() => picking.mutate()}
       />
     </Sheet>
   );

@@ -19,18 +19,18 @@ export function useOpenHandover(): (bytes: Uint8Array) => Promise<string> {
   return (bytes) => withLock(() => openHandover(context, teams, bytes, pauseForScreen()));
 }
 
-/** Opens the system's picker. The result is the session's id, or null when the user cancels. */
-export function usePickHandover(): Action<void, string | null> {
+/** Opens the system's picker. It calls back even when the new session has replaced the caller. */
+export function usePickHandover(onOpened: (sessionId: string) => void): Action {
   const { picker } = useServices();
   const open = useOpenHandover();
   return useMutation({
     async mutationFn() {
       const file = (await picker.pickDocuments({ multiple: false })).at(0);
-      if (!file) return null;
+      if (!file) return;
       if (file.size > MAX_HANDOVER_BYTES) throw notAHandover();
       const bytes = await file.read();
       if (!isHandover({ name: file.name, bytes })) throw notAHandover();
-      return open(bytes);
+      onOpened(await open(bytes));
     },
   });
 }

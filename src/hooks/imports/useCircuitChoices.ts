@@ -6,11 +6,8 @@ import { circuitName, teamCircuits } from '../../services/circuits/teamCircuits'
 import { suggestCircuits, type CircuitSuggestion } from '../../services/imports/circuitSuggestions';
 import { circuitAtAll, circuitExists } from '../../services/imports/runCircuit';
 import type { Records } from '../../services/records/records';
-import { usePersonalRecords, useTeamRecords } from '../records/useRecords';
-
-function favoriteIdsOf(records: Records): string[] {
-  return records.list('favorite').map(({ circuitId }) => circuitId);
-}
+import { useFavoriteIds } from '../circuits/useFavorites';
+import { useTeamRecords } from '../records/useRecords';
 
 function choosableCircuits(records: Records): Circuit[] {
   return teamCircuits(records.withoutCopies());
@@ -30,9 +27,9 @@ export function useCircuitAt(positions: (Position | null)[]): Circuit | null {
 }
 
 export function useCircuitSuggestions(position: Position | null): CircuitSuggestion[] {
-  const favoriteIds = usePersonalRecords(favoriteIdsOf).data;
+  const favoriteIds = useFavoriteIds();
   const select = useCallback(
-    (records: Records) => suggestCircuits(records.withoutCopies(), favoriteIds ?? [], position),
+    (records: Records) => suggestCircuits(records.withoutCopies(), favoriteIds, position),
     [favoriteIds, position],
   );
   return useTeamRecords(select).data ?? [];

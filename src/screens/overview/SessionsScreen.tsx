@@ -13,7 +13,7 @@ export function SessionsScreen(): ReactElement {
       title="Sessions"
       actions={
         <>
-          <OpenHandoverButton />
+          <OpenHandoverButton inTitleBar />
           <ImportAction />
         </>
       }

@@ -65,6 +65,7 @@ export async function addLocalCopy(
     shown.isPending(kind, record.id) && !shown.isLocalCopy(kind, record.id);
 
   if (!shown.get('session', sessionId)) {
+    // Where the phone has a record already, even from another copy, that version stays.
     const copied = records
       .filter((tagged) => !isOwn(tagged))
       .map((tagged) => versionsIn(ledger.shown.tables, [tagged]).at(0) ?? tagged);
