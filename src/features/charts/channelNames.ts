@@ -1,10 +1,11 @@
 import { CHANNELS, type ChannelInfo } from '../../telemetry/channels';
 import type { Trace } from './trace';
 
-/** Every channel that one of these laps has. The first lap that has one gives its name and unit. */
+/** Every channel that one of these laps has, the well-known ones first. */
 export function channelsOf(traces: Trace[]): ChannelInfo[] {
   const sensors = traces.flatMap(({ lap }) => lap.samples.channels);
-  return [CHANNELS.speed, CHANNELS.lonG, CHANNELS.latG, ...sensors]
+  const wellKnown = sensors.filter(({ key }) => key in CHANNELS);
+  return [CHANNELS.speed, ...wellKnown, CHANNELS.lonG, CHANNELS.latG, ...sensors]
     .filter(({ key }, index, all) => all.findIndex((other) => other.key === key) === index)
     .map(({ key, name, unit }) => ({ key, name, unit }));
 }

@@ -28,6 +28,7 @@ export function StartMark({ at, headingDeg, edge }: Props): ReactElement {
     <G transform={`translate(${at.x} ${at.y}) rotate(${headingDeg})`}>
       <Path d={bar} stroke={colors.card} strokeWidth={6} />
       <Path d={bar} stroke={colors.text} strokeWidth={3} />
+      <Path d={arrow} stroke={colors.card} strokeWidth={5} />
       <Path d={arrow} stroke={colors.text} strokeWidth={1.5} />
     </G>
   );
