@@ -1,5 +1,5 @@
 import { cross } from 'd3-array';
-import { inNameOrder } from '../../src/circuits/browse';
+import { inNameOrder } from '../../src/lib/order';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { inNameOrder } from '../../src/circuits/browse';
+import { inNameOrder } from '../../src/lib/order';
 import { countryNames } from './countryNames';
 import { bundledFacts, readFacts } from './facts';
 import { packCircuit } from './packCircuit';

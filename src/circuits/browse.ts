@@ -1,4 +1,5 @@
 import { groups } from 'd3-array';
+import { inNameOrder } from '../lib/order';
 import type { Circuit } from './circuit';
 import { countryName } from './countries';
 import { foldText } from './foldText';
@@ -15,11 +16,6 @@ export interface CountryCircuits {
 export interface RegionCircuits {
   name: string;
   circuits: Circuit[];
-}
-
-export function inNameOrder<Named extends { name: string }>(items: readonly Named[]): Named[] {
-  const { compare } = new Intl.Collator('en', { numeric: true });
-  return [...items].sort((a, b) => compare(a.name, b.name));
 }
 
 /** The countries that have circuits, in order of name. */

@@ -9,7 +9,6 @@ export const queryKeys = {
   comparison: (inputs: object) => ['comparison', inputs] as const,
   insights: (inputs: object) => ['insights', inputs] as const,
   loggerFiles: (loggerId: string) => ['loggerFiles', loggerId] as const,
-  bundledCircuits: () => ['bundledCircuits'] as const,
   locationPermission: () => ['location', 'permission'] as const,
   phonePosition: () => ['location', 'position'] as const,
 };

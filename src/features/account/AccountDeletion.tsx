@@ -1,12 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { Button, Confirmation, Row, RowGroup } from '../../components/ui';
+import type { ReactElement } from 'react';
+import { ConfirmButton, Row, RowGroup } from '../../components/ui';
 import { useUser } from '../../hooks/account/useAccount';
 import { useDeleteAccount } from '../../hooks/account/useAccountActions';
 
 export function AccountDeletion(): ReactElement {
   const { displayName, email } = useUser();
   const deleting = useDeleteAccount();
-  const [asking, setAsking] = useState(false);
   return (
     <>
       <RowGroup>
@@ -22,16 +21,13 @@ export function AccountDeletion(): ReactElement {
           subtitle={`Your notes and setups stay with the team, under the name ${displayName}. The team also keeps the sessions and files that you added.`}
         />
       </RowGroup>
-      <Button variant="danger" label="Delete my account" onPress={() => setAsking(true)} />
-      {asking && (
-        <Confirmation
-          title="Delete your account?"
-          message={`The account for ${email} can’t be brought back.`}
-          confirmLabel="Delete for good"
-          onConfirm={deleting.mutateAsync}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      <ConfirmButton
+        label="Delete my account"
+        title="Delete your account?"
+        message={`The account for ${email} can’t be brought back.`}
+        confirmLabel="Delete for good"
+        onConfirm={deleting.mutateAsync}
+      />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Circuit } from '../../circuits/circuit';
-import { Pill, Row } from '../../components/ui';
+import { PendingPill, Row } from '../../components/ui';
 import { joinFacts } from '../../helpers/format';
 import { useOutline } from '../../hooks/circuits/useCircuits';
 import { useTeamRecords } from '../../hooks/records/useRecords';
@@ -30,7 +30,7 @@ export const CircuitRow = memo(function CircuitRow({
       leading={
         <View style={styles.preview}>
           <OutlinePreview loop={outline} size={size.row} />
-          {isPending && <Pill label="Pending" />}
+          {isPending && <PendingPill />}
         </View>
       }
       title={circuit.name}

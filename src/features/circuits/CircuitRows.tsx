@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Circuit } from '../../circuits/circuit';
-import { CappedRows } from '../garage/CappedRows';
+import { CappedRows } from '../../components/ui';
 import { CircuitRow } from './CircuitRow';
 
 const SHOWN_AT_FIRST = 5;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAP_CREDIT } from '../../circuits/credits';
 import { FailureNotice, Text, Touchable } from '../../components/ui';
-import { useOpenUrl } from '../../hooks/account/useOpenUrl';
+import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 import { size } from '../../theme/tokens';
 
 export function MapCredit(): ReactElement {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Fact, Pill, Row, RowGroup, Section } from '../../components/ui';
+import { Fact, PendingPill, Row, RowGroup, Section } from '../../components/ui';
 import { usePreferences } from '../../hooks/settings/usePreferences';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
@@ -29,9 +29,7 @@ export function ConditionsSection({ detail }: { detail: SessionDetail }): ReactE
         {facts.map((fact) => (
           <Fact key={fact.label} {...fact} />
         ))}
-        {detail.areConditionsPending && (
-          <Row title="Not synced yet" trailing={<Pill label="Pending" tone="warning" />} />
-        )}
+        {detail.areConditionsPending && <Row title="Not synced yet" trailing={<PendingPill />} />}
       </RowGroup>
     </Section>
   );

@@ -4,8 +4,8 @@ import { driverSchema } from '../../../domain/records/driver';
 import { NumberField, returnKey, TextField, useSchemaForm } from '../../components/form';
 import { Card } from '../../components/ui';
 import type { DriverEntry } from '../../hooks/drivers/useDrivers';
-import { useRecordId } from '../../hooks/garage/useRecordId';
 import { useSaveRecords } from '../../hooks/records/useEdits';
+import { useRecordId } from '../../hooks/records/useRecordId';
 import { FormScreen } from '../shell/FormScreen';
 import { DeleteDriverButton } from './DeleteDriverButton';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Card, Pill, Prompt, QueryView, Row, RowGroup, Section } from '../../components/ui';
+import { Card, PendingPill, Prompt, QueryView, Row, RowGroup, Section } from '../../components/ui';
 import { formatCount, joinFacts } from '../../helpers/format';
 import { useDrivers, type DriverEntry } from '../../hooks/drivers/useDrivers';
 import { useMayWrite } from '../../hooks/teams/useTeam';
@@ -53,7 +53,7 @@ function DriverRow({ driver, sessionCount, pending }: DriverEntry): ReactElement
       leading={<NumberPlate number={driver.number} />}
       title={driver.name}
       subtitle={joinFacts(driver.category, formatCount(sessionCount, 'session'))}
-      trailing={pending && <Pill label="Pending" tone="warning" />}
+      trailing={pending && <PendingPill />}
       onPress={() => navigation.navigate('Driver', { driverId: driver.id })}
     />
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pill, ProgressBar, Row } from '../../components/ui';
+import { PendingPill, ProgressBar, Row } from '../../components/ui';
 import { useUploadProgress } from '../../hooks/records/useUploadProgress';
 import type { Attachment } from '../../services/garage/attachments';
 import { space } from '../../theme/tokens';
@@ -16,7 +16,7 @@ export function AttachmentRow({ asset, pending }: Attachment): ReactElement {
         icon={fileIcon(asset)}
         title={asset.name}
         subtitle={fileSummary(asset)}
-        trailing={pending && <Pill label="Pending" />}
+        trailing={pending && <PendingPill />}
         onPress={() => setIsOpen(true)}
       />
       {pending && fractionSent > 0 && (

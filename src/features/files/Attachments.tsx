@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { FailureNotice, QueryView, Row, RowGroup } from '../../components/ui';
+import { CappedRows, FailureNotice, QueryView, Row, RowGroup } from '../../components/ui';
 import { useAttachFiles, useAttachments } from '../../hooks/files/useAttachments';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { FileOwner } from '../../services/garage/attachments';
-import { CappedRows } from '../garage/CappedRows';
 import { AddFileButtons } from './AddFileButtons';
 import { AttachmentRow } from './AttachmentRow';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FileOwner } from '../../services/garage/attachments';
-import { SyncedBody } from '../garage/SyncedBody';
+import { SyncedBody } from '../shell/SyncedBody';
 import { Attachments } from './Attachments';
 
 export function FilesTab(owner: FileOwner): ReactElement {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Fact, RowGroup } from '../../components/ui';
 import { formatCount, formatDayAndClock } from '../../helpers/format';
 import type { EngineLog } from '../../services/garage/engines';
-import { DeleteButton } from './DeleteButton';
+import { DeleteButton } from '../shell/DeleteButton';
+import { SyncedBody } from '../shell/SyncedBody';
 import { EngineRuns } from './EngineRuns';
 import { Figures } from './Figures';
-import { SyncedBody } from './SyncedBody';
 import { formatHours, formatRunningTime } from './timeWording';
 
 export function EngineDetails(log: EngineLog): ReactElement {
@@ -26,8 +26,8 @@ export function EngineDetails(log: EngineLog): ReactElement {
       <DeleteButton
         target={{ kind: 'engine', id: engine.id }}
         label="Delete engine"
-        question={`Delete ${engine.model}?`}
-        consequence="Its hours, service records and files are deleted too. Its sessions stay, without an engine."
+        title={`Delete ${engine.model}?`}
+        message="Its hours, service records and files are deleted too. Its sessions stay, without an engine."
       />
     </SyncedBody>
   );

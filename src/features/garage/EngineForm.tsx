@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { engineSchema } from '../../../domain/records/garage';
 import { NumberField, TextField, useSchemaForm } from '../../components/form';
 import { Card } from '../../components/ui';
-import { useRecordId } from '../../hooks/garage/useRecordId';
 import { useSaveEngine } from '../../hooks/garage/useSaveEngine';
+import { useRecordId } from '../../hooks/records/useRecordId';
 import type { EngineLog } from '../../services/garage/engines';
 import { FormScreen } from '../shell/FormScreen';
 

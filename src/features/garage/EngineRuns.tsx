@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Notice, Row, Section, Text } from '../../components/ui';
+import { CappedRows, Notice, Row, Section, Text } from '../../components/ui';
 import { formatCount, formatDayAndClock, joinFacts } from '../../helpers/format';
 import type { EngineLog, EngineRun } from '../../services/garage/engines';
-import { CappedRows } from './CappedRows';
 import { formatRunningTime } from './timeWording';
 
 export function EngineRuns({ runs, earlierRunCount }: EngineLog): ReactElement {

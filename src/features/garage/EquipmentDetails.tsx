@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Fact, RowGroup } from '../../components/ui';
+import { Fact, NotesFact, RowGroup } from '../../components/ui';
 import type { EquipmentEntry } from '../../services/garage/inventory';
-import { DeleteButton } from './DeleteButton';
+import { DeleteButton } from '../shell/DeleteButton';
+import { SyncedBody } from '../shell/SyncedBody';
 import { Figures } from './Figures';
-import { NotesFact } from './NotesFact';
 import { SessionRows } from './SessionRows';
-import { SyncedBody } from './SyncedBody';
 import { formatRunningTime } from './timeWording';
 
 export function EquipmentDetails({ equipment, tyreUse }: EquipmentEntry): ReactElement {
@@ -32,8 +31,8 @@ export function EquipmentDetails({ equipment, tyreUse }: EquipmentEntry): ReactE
       <DeleteButton
         target={{ kind: 'equipment', id: equipment.id }}
         label="Delete equipment"
-        question={`Delete ${equipment.name}?`}
-        consequence="It is deleted for the whole team. Setups and sessions stay."
+        title={`Delete ${equipment.name}?`}
+        message="It is deleted for the whole team. Setups and sessions stay."
       />
     </SyncedBody>
   );

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { equipmentSchema, type Equipment } from '../../../domain/records/garage';
 import { TextField, useSchemaForm } from '../../components/form';
-import { Card } from '../../components/ui';
-import { useRecordId } from '../../hooks/garage/useRecordId';
+import { Card, Suggestions } from '../../components/ui';
 import { useSaveRecords } from '../../hooks/records/useEdits';
+import { useRecordId } from '../../hooks/records/useRecordId';
 import { FormScreen } from '../shell/FormScreen';
-import { Suggestions } from './Suggestions';
 
 const schema = equipmentSchema.omit({ id: true });
 

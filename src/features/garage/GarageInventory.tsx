@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Section } from '../../components/ui';
+import { CappedRows, Section } from '../../components/ui';
 import type { Inventory, KartEntry } from '../../services/garage/inventory';
-import { CappedRows } from './CappedRows';
 import { EngineRow, EquipmentRow, KartRow } from './GarageRows';
 import { GarageSection } from './GarageSection';
 import { NoKarts } from './NoKarts';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pill, Row } from '../../components/ui';
+import { PendingPill, Pill, Row } from '../../components/ui';
 import { joinFacts } from '../../helpers/format';
 import type { EngineEntry, EquipmentEntry, KartEntry } from '../../services/garage/inventory';
 import { equipmentSummary, kartSummary } from './garageWording';
@@ -8,7 +8,7 @@ import { formatHours } from './timeWording';
 
 function pillFor(pending: boolean, dueCount = 0): ReactElement | null {
   if (dueCount > 0) return <Pill tone="loss" label={`${dueCount} due`} />;
-  return pending ? <Pill label="Pending" /> : null;
+  return pending ? <PendingPill /> : null;
 }
 
 export function KartRow({ kart, dueCount, pending }: KartEntry): ReactElement {

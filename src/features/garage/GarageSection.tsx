@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TeamKind } from '../../../domain/records/kinds';
-import { Notice, Section } from '../../components/ui';
+import { CappedRows, Notice, Section } from '../../components/ui';
 import { useMayWrite } from '../../hooks/teams/useTeam';
-import { CappedRows } from './CappedRows';
 
 interface Props<Item> {
   title: string;

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button, Fact, FailureNotice, Notice, RowGroup } from '../../components/ui';
+import { Button, Fact, FailureNotice, NotesFact, Notice, RowGroup } from '../../components/ui';
 import { useSaveRecords } from '../../hooks/records/useEdits';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { KartEntry } from '../../services/garage/inventory';
-import { DeleteButton } from './DeleteButton';
+import { DeleteButton } from '../shell/DeleteButton';
+import { SyncedBody } from '../shell/SyncedBody';
 import { Figures } from './Figures';
 import { kartDeletionMessage } from './garageWording';
-import { NotesFact } from './NotesFact';
-import { SyncedBody } from './SyncedBody';
 import { formatRunningTime } from './timeWording';
 
 export function KartDetails(entry: KartEntry): ReactElement {
@@ -56,8 +55,8 @@ function KartActions(entry: KartEntry): ReactElement | null {
       <DeleteButton
         target={{ kind: 'vehicle', id: kart.id }}
         label="Delete kart"
-        question={`Delete ${kart.name}?`}
-        consequence={kartDeletionMessage(entry)}
+        title={`Delete ${kart.name}?`}
+        message={kartDeletionMessage(entry)}
         instead={kart.retired ? undefined : { label: 'Retire it instead', onPress: toggleRetired }}
       />
     </>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { vehicleSchema, type Vehicle } from '../../../domain/records/garage';
 import { NumberField, SwitchField, TextField, useSchemaForm } from '../../components/form';
 import { Card } from '../../components/ui';
-import { useRecordId } from '../../hooks/garage/useRecordId';
 import { useSaveRecords } from '../../hooks/records/useEdits';
+import { useRecordId } from '../../hooks/records/useRecordId';
 import { FormScreen } from '../shell/FormScreen';
 
 const schema = vehicleSchema.omit({ id: true, retired: true });

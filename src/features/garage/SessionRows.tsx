@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Session } from '../../../domain/records/session';
-import { Notice, Section } from '../../components/ui';
+import { CappedRows, Notice, Section } from '../../components/ui';
 import { SessionRow } from '../sessions/SessionRow';
-import { CappedRows } from './CappedRows';
 
 interface Props {
   sessions: readonly Session[];

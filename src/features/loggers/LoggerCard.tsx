@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Pill, Row } from '../../components/ui';
+import { Button, Card, PendingPill, Row } from '../../components/ui';
 import type { LoggerEntry } from '../../hooks/loggers/useLoggers';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import { space } from '../../theme/tokens';
@@ -16,7 +16,7 @@ export function LoggerCard({ logger, isPending, isLastConnected }: LoggerEntry):
       <Row
         title={logger.name}
         subtitle={loggerSubtitle(logger)}
-        trailing={isPending && <Pill label="Pending" tone="warning" />}
+        trailing={isPending && <PendingPill />}
         control={mayUse && <LoggerMenu logger={logger} />}
       />
       {mayUse && (

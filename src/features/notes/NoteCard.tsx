@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Note } from '../../../domain/records/session';
-import { Card, Confirmation, IconButton, Pill, Text } from '../../components/ui';
+import { Card, Confirmation, IconButton, PendingPill, Pill, Text } from '../../components/ui';
 import { formatDayAndClock, formatLapTime, joinFacts } from '../../helpers/format';
 import { useRemoveRecord } from '../../hooks/records/useEdits';
 import type { ShownNote } from '../../services/sessionDetail/notes';
@@ -58,7 +58,7 @@ export function NoteCard({ note, lap, isPending, mayChange }: ShownNote): ReactE
           {lap && (
             <Pill label={joinFacts(`Lap ${lap.number}`, formatLapTime(lap.timeMs))} tone="accent" />
           )}
-          {isPending && <Pill label="Pending" tone="warning" />}
+          {isPending && <PendingPill />}
         </View>
       )}
     </Card>

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Row, Section, Text } from '../../components/ui';
+import { CappedRows, Row, Section, Text } from '../../components/ui';
 import { formatDay, formatLapTime, joinFacts } from '../../helpers/format';
 import type { CourseProgress } from '../../services/sessions/driverProgress';
 import { size } from '../../theme/tokens';
-import { CappedRows } from '../garage/CappedRows';
 import { OutlinePreview } from '../map/OutlinePreview';
 
 /** Few enough to leave the progress chart in sight. */

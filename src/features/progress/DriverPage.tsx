@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { Prompt, ScrollBody, Section } from '../../components/ui';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { CappedRows, Prompt, Section } from '../../components/ui';
 import type { DriverProgress } from '../../services/sessions/driverProgress';
-import { CappedRows } from '../garage/CappedRows';
 import { SessionRow } from '../sessions/SessionRow';
+import { SyncedBody } from '../shell/SyncedBody';
 import { BestLaps } from './BestLaps';
 import { Progress } from './Progress';
 
@@ -11,7 +10,7 @@ const SESSIONS_SHOWN_AT_FIRST = 5;
 
 export function DriverPage({ driver, courses, sessions }: DriverProgress): ReactElement {
   return (
-    <ScrollBody refresh={usePullToRefresh()}>
+    <SyncedBody>
       {courses.length > 0 ? (
         <>
           <BestLaps courses={courses} />
@@ -34,6 +33,6 @@ export function DriverPage({ driver, courses, sessions }: DriverProgress): React
           />
         </Section>
       )}
-    </ScrollBody>
+    </SyncedBody>
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import Svg from 'react-native-svg';
-import { Row, Section } from '../../components/ui';
-import { CappedRows } from '../garage/CappedRows';
+import { CappedRows, Row, Section } from '../../components/ui';
 import { MarkNumber } from './MarkNumber';
 import type { SetupMark } from './setupMarks';
 import { MARK_RADIUS } from './trendGeometry';

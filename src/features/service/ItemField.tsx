@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { SchemaForm } from '../../components/form';
-import { Input, Labelled } from '../../components/ui';
+import { Input, Labelled, Suggestions } from '../../components/ui';
 import { useKnownItems } from '../../hooks/service/useService';
 import type { Machine } from '../../services/garage/serviceItems';
-import { Suggestions } from '../garage/Suggestions';
 import type { ServiceFields } from './serviceFields';
 
 const USUAL_ITEMS: Record<Machine['kind'], string[]> = {

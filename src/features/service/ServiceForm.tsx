@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ServiceRecord } from '../../../domain/records/garage';
 import { NumberField, TextField, useSchemaForm } from '../../components/form';
 import { Card } from '../../components/ui';
-import { useRecordId } from '../../hooks/garage/useRecordId';
+import { useRecordId } from '../../hooks/records/useRecordId';
 import { useMachineName } from '../../hooks/service/useService';
 import { useSaveServiceRecord } from '../../hooks/service/useServiceActions';
 import type { Machine } from '../../services/garage/serviceItems';

@@ -1,12 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { ServiceRecord } from '../../../domain/records/garage';
-import { Button, FailureNotice, Notice } from '../../components/ui';
+import { Button, CappedRows, FailureNotice, Notice } from '../../components/ui';
 import { useRemoveRecord } from '../../hooks/records/useEdits';
 import { useRepeatService } from '../../hooks/service/useServiceActions';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { ServiceItem } from '../../services/garage/serviceItems';
-import { CappedRows } from '../garage/CappedRows';
 import { ServiceItemRow } from './ServiceItemRow';
 
 interface Props {

@@ -1,12 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { ServiceRecord } from '../../../domain/records/garage';
-import { Button, Pill, Prompt, QueryView, Row, Section } from '../../components/ui';
+import {
+  Button,
+  CappedRows,
+  PendingPill,
+  Prompt,
+  QueryView,
+  Row,
+  Section,
+} from '../../components/ui';
 import { useServiceLog, type ServiceEntry } from '../../hooks/service/useService';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { Machine } from '../../services/garage/serviceItems';
-import { CappedRows } from '../garage/CappedRows';
-import { SyncedBody } from '../garage/SyncedBody';
+import { SyncedBody } from '../shell/SyncedBody';
 import { ServiceItems } from './ServiceItems';
 import { entrySummary, intervalText } from './serviceWording';
 
@@ -33,7 +40,7 @@ export function ServiceLog({ machine }: { machine: Machine }): ReactElement {
         icon="build-outline"
         title={entry.record.item}
         subtitle={entrySummary(entry)}
-        trailing={entry.pending && <Pill label="Pending" />}
+        trailing={entry.pending && <PendingPill />}
         onPress={() => open(entry)}
       />
     );

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { Fact, RowGroup, Section } from '../../components/ui';
+import { Fact, NotesFact, RowGroup, Section } from '../../components/ui';
 import { formatDayAndClock } from '../../helpers/format';
 import { useMachineName, type ServiceEntry } from '../../hooks/service/useService';
 import { Attachments } from '../files/Attachments';
-import { DeleteButton } from '../garage/DeleteButton';
-import { NotesFact } from '../garage/NotesFact';
-import { SyncedBody } from '../garage/SyncedBody';
+import { DeleteButton } from '../shell/DeleteButton';
+import { SyncedBody } from '../shell/SyncedBody';
 import { intervalText } from './serviceWording';
 
 export function ServiceRecordDetails({ record, machine }: ServiceEntry): ReactElement {
@@ -24,8 +23,8 @@ export function ServiceRecordDetails({ record, machine }: ServiceEntry): ReactEl
       <DeleteButton
         target={{ kind: 'serviceRecord', id: record.id }}
         label="Delete record"
-        question="Delete this record?"
-        consequence={`Its files are deleted too. ${record.item} then counts from its latest remaining record, if it has one.`}
+        title="Delete this record?"
+        message={`Its files are deleted too. ${record.item} then counts from its latest remaining record, if it has one.`}
       />
     </SyncedBody>
   );

@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button, ScrollBody, Section } from '../../components/ui';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { Button, Section } from '../../components/ui';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
 import { ConditionsSection } from '../conditions/ConditionsSection';
 import { Attachments } from '../files/Attachments';
+import { SyncedBody } from '../shell/SyncedBody';
 import { DeleteSession } from './DeleteSession';
 import { SessionLinks } from './SessionLinks';
 
 export function DetailsPage({ detail }: { detail: SessionDetail }): ReactElement {
   const navigation = useNavigation();
-  const refresh = usePullToRefresh();
   const mayWrite = useMayWrite('session');
   const { session, isLocalCopy } = detail;
 
   return (
-    <ScrollBody refresh={refresh}>
+    <SyncedBody>
       <SessionLinks detail={detail} />
       {mayWrite && !isLocalCopy && (
         <Button
@@ -32,6 +31,6 @@ export function DetailsPage({ detail }: { detail: SessionDetail }): ReactElement
         </Section>
       )}
       {(mayWrite || isLocalCopy) && <DeleteSession detail={detail} />}
-    </ScrollBody>
+    </SyncedBody>
   );
 }

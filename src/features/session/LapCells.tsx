@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Pill, Text } from '../../components/ui';
+import { Icon, PendingPill, Pill, Text } from '../../components/ui';
 import { formatDelta, formatLapTime } from '../../helpers/format';
 import type { LapLine } from '../../services/sessionDetail/lapLines';
 import { size, space, type ColorName } from '../../theme/tokens';
@@ -72,7 +72,7 @@ export function LapCells({ line, isSelected }: Props): ReactElement {
               {remark}
             </Text>
           )}
-          {isPending && <Pill label="Pending" tone="warning" />}
+          {isPending && <PendingPill />}
         </View>
       </View>
     </View>

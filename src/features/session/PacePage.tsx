@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { sort } from 'd3-array';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Row, RowGroup, ScrollBody, Text } from '../../components/ui';
+import { Card, Row, RowGroup, Text } from '../../components/ui';
 import { formatLapTime } from '../../helpers/format';
 import type { DebriefState } from '../../hooks/debrief/useDebrief';
 import { MOST_SELECTED_LAPS } from '../../hooks/session/useLapSelection';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import type { SessionDebrief } from '../../services/debrief/sessionDebrief';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
 import type { PossibleLap } from '../../telemetry/insights/insights';
 import { MissingDebrief } from '../debrief/MissingDebrief';
+import { SyncedBody } from '../shell/SyncedBody';
 import { ConsistencyCard } from './ConsistencyCard';
 import { GearingCard } from './GearingCard';
 import { formatDeviation, possibleLapSentence } from './paceWording';
@@ -61,13 +61,12 @@ export function PacePage({
   detail: SessionDetail;
   debrief: DebriefState;
 }): ReactElement {
-  const refresh = usePullToRefresh();
   const { laps, kart, setup } = detail;
   const measured = debrief.query.data;
   const insights = measured?.insights;
 
   return (
-    <ScrollBody refresh={refresh}>
+    <SyncedBody>
       {!insights && <MissingDebrief state={debrief} loadingHeight={POSSIBLE_LAP_HEIGHT} />}
       {insights?.possibleLap && <PossibleLapCard possibleLap={insights.possibleLap} />}
       <ConsistencyCard laps={laps} />
@@ -75,6 +74,6 @@ export function PacePage({
       {insights?.revs && !kart?.hasGearbox && (
         <GearingCard revs={insights.revs} gearing={setup?.gearing ?? ''} />
       )}
-    </ScrollBody>
+    </SyncedBody>
   );
 }

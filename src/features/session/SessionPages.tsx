@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { pageStyles, Segments } from '../../components/ui';
+import { PageTabs } from '../../components/ui';
 import { formatDayAndClock, joinFacts } from '../../helpers/format';
 import { useDebrief } from '../../hooks/debrief/useDebrief';
 import { useLapSelection } from '../../hooks/session/useLapSelection';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
-import { space } from '../../theme/tokens';
 import { NotesPage } from '../notes/NotesPage';
 import { ShareSessionButton } from '../sharing/ShareSessionButton';
 import { Screen } from '../shell/Screen';
@@ -31,20 +29,16 @@ export function SessionPages({ detail }: { detail: SessionDetail }): ReactElemen
         page === 'laps' && selection.lapIds.length > 0 && <SelectionBar selection={selection} />
       }
     >
-      <View style={[pageStyles.column, styles.tabs]}>
-        <Segments<Page>
-          role="tab"
-          label="Session pages"
-          value={page}
-          onChange={setPage}
-          options={[
-            { value: 'laps', label: 'Laps' },
-            { value: 'pace', label: 'Pace' },
-            { value: 'notes', label: noteCount > 0 ? `Notes (${noteCount})` : 'Notes' },
-            { value: 'details', label: 'Details' },
-          ]}
-        />
-      </View>
+      <PageTabs<Page>
+        tab={page}
+        onChange={setPage}
+        tabs={[
+          { value: 'laps', label: 'Laps' },
+          { value: 'pace', label: 'Pace' },
+          { value: 'notes', label: noteCount > 0 ? `Notes (${noteCount})` : 'Notes' },
+          { value: 'details', label: 'Details' },
+        ]}
+      />
       {page === 'laps' && <LapsPage detail={detail} selection={selection} debrief={debrief} />}
       {page === 'pace' && <PacePage detail={detail} debrief={debrief} />}
       {page === 'notes' && <NotesPage sessionId={session.id} />}
@@ -52,7 +46,3 @@ export function SessionPages({ detail }: { detail: SessionDetail }): ReactElemen
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingTop: space.xs, paddingBottom: space.xs },
-});

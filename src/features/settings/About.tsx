@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { LIST_NOTICE, MAP_CREDIT } from '../../circuits/credits';
 import { FailureNotice, Icon, Row, RowGroup, Section, Text } from '../../components/ui';
-import { useOpenUrl } from '../../hooks/account/useOpenUrl';
+import { useOpenUrl } from '../../hooks/core/useOpenUrl';
 
 export function About(): ReactElement {
   const opening = useOpenUrl();

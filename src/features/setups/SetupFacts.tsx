@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Setup } from '../../../domain/records/setup';
-import { Fact, Notice, RowGroup } from '../../components/ui';
+import { Fact, NotesFact, Notice, RowGroup } from '../../components/ui';
 import { useSetupTerms } from '../../hooks/setups/useSetups';
-import { NotesFact } from '../garage/NotesFact';
 import { setupFacts } from './setupWording';
 
 /** A card with every setting that this version has. */

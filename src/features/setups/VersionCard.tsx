@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button, Pill, Row, RowGroup } from '../../components/ui';
+import { Button, PendingPill, Row, RowGroup } from '../../components/ui';
 import type { SetupVersion } from '../../services/garage/setupHistory';
 import { SessionRow } from '../sessions/SessionRow';
 import { SetupChanges } from './SetupChanges';
@@ -20,7 +20,7 @@ export function VersionCard(version: SetupVersion): ReactElement {
         icon="options-outline"
         title={versionName(setup)}
         subtitle={versionByline(setup)}
-        trailing={pending && <Pill label="Pending" />}
+        trailing={pending && <PendingPill />}
         onPress={open}
       />
       <SetupChanges {...version} />

@@ -4,7 +4,7 @@ import { Button, Notice, RowGroup, Section } from '../../components/ui';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { SetupVersion } from '../../services/garage/setupHistory';
 import { SessionRows } from '../garage/SessionRows';
-import { SyncedBody } from '../garage/SyncedBody';
+import { SyncedBody } from '../shell/SyncedBody';
 import { SetupChanges } from './SetupChanges';
 import { SetupFacts } from './SetupFacts';
 

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import type { Layout } from '../../../domain/records/circuit';
 import { storedIdsOf } from '../../services/circuits/layouts';
 import { sketchIdOf } from '../../services/circuits/sketchId';
 import type { Action } from '../core/action';
 import { useTeamData } from '../core/useTeamData';
-import { useNewId } from '../records/useNewId';
+import { useRecordId } from '../records/useRecordId';
 import { useTeamRecords } from '../records/useRecords';
 import { useMayWrite } from '../teams/useTeam';
 
@@ -13,7 +12,7 @@ type LayoutIdentity = Pick<Layout, 'id' | 'circuitId' | 'createdAt'>;
 
 /** What a form adds to a course to save it as a new layout. Saving twice makes one record. */
 export function useNewLayout(circuitId: string): (from: { isSketch: boolean }) => LayoutIdentity {
-  const [freshId] = useState(useNewId());
+  const freshId = useRecordId();
   return ({ isSketch }) => ({
     id: isSketch ? sketchIdOf(circuitId) : freshId,
     circuitId,

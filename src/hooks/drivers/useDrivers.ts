@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { Driver } from '../../../domain/records/driver';
+import { inNameOrder } from '../../lib/order';
 import type { Records } from '../../services/records/records';
 import { useTeamRecords } from '../records/useRecords';
 
@@ -19,9 +20,7 @@ function driverEntry(records: Records, driver: Driver): DriverEntry {
 }
 
 function driversByName(records: Records): DriverEntry[] {
-  return [...records.list('driver')]
-    .sort((a, b) => a.name.localeCompare(b.name))
-    .map((driver) => driverEntry(records, driver));
+  return inNameOrder(records.list('driver')).map((driver) => driverEntry(records, driver));
 }
 
 export function useDrivers(): UseQueryResult<DriverEntry[]> {

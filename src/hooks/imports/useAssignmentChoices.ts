@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { Driver } from '../../../domain/records/driver';
 import type { Vehicle } from '../../../domain/records/garage';
 import type { Setup } from '../../../domain/records/setup';
-import { inNameOrder } from '../../circuits/browse';
+import { inNameOrder } from '../../lib/order';
 import { engineName } from '../../services/garage/engines';
 import { setupInForce, setupsOf } from '../../services/garage/setupVersions';
 import type { Records } from '../../services/records/records';

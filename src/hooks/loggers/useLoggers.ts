@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { greatest } from 'd3-array';
 import type { Logger } from '../../../domain/records/logger';
-import { inNameOrder } from '../../circuits/browse';
+import { inNameOrder } from '../../lib/order';
 import type { Records } from '../../services/records/records';
 import { useTeamRecords } from '../records/useRecords';
 

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { SavedView } from '../../../domain/records/personal';
+import { inNameOrder } from '../../lib/order';
 import type { Records } from '../../services/records/records';
 import type { Action } from '../core/action';
 import { useSaveRecords } from '../records/useEdits';
@@ -7,7 +8,7 @@ import { usePersonalRecords } from '../records/useRecords';
 import { usePreferences, useSetPreferences } from '../settings/usePreferences';
 
 function viewsByName(records: Records): SavedView[] {
-  return [...records.list('savedView')].sort((a, b) => a.name.localeCompare(b.name));
+  return inNameOrder(records.list('savedView'));
 }
 
 export function useSavedViews(): SavedView[] {

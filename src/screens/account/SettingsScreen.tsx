@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
-import { ScrollBody } from '../../components/ui';
 import { AccountSection } from '../../features/account/AccountSection';
 import { About } from '../../features/settings/About';
 import { PreferenceChoices } from '../../features/settings/PreferenceChoices';
 import { Screen } from '../../features/shell/Screen';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { SyncedBody } from '../../features/shell/SyncedBody';
 
 export function SettingsScreen(): ReactElement {
-  const refresh = usePullToRefresh();
   return (
     <Screen title="Settings">
-      <ScrollBody refresh={refresh}>
+      <SyncedBody>
         <PreferenceChoices />
         <AccountSection />
         <About />
-      </ScrollBody>
+      </SyncedBody>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Button, QueryView, ScrollBody } from '../../components/ui';
+import { Button, QueryView } from '../../components/ui';
 import { AccountSection } from '../../features/account/AccountSection';
 import { Screen } from '../../features/shell/Screen';
+import { SyncedBody } from '../../features/shell/SyncedBody';
 import { TeamList } from '../../features/team/TeamList';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import { useCurrentTeam } from '../../hooks/teams/useTeam';
 import { useTeamList } from '../../hooks/teams/useTeamList';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,10 +11,9 @@ import type { ScreenProps } from '../../navigation/routes';
 export function TeamPickerScreen({ navigation }: ScreenProps<'TeamPicker'>): ReactElement {
   const teamList = useTeamList();
   const hasSettingsTab = useCurrentTeam() !== null;
-  const refresh = usePullToRefresh();
   return (
     <Screen title="Your teams">
-      <ScrollBody refresh={refresh}>
+      <SyncedBody>
         <QueryView query={teamList}>{(teams) => <TeamList teams={teams} />}</QueryView>
         <Button
           variant={teamList.data?.length === 0 ? 'filled' : 'quiet'}
@@ -28,7 +27,7 @@ export function TeamPickerScreen({ navigation }: ScreenProps<'TeamPicker'>): Rea
           onPress={() => navigation.navigate('JoinTeam', {})}
         />
         {!hasSettingsTab && <AccountSection />}
-      </ScrollBody>
+      </SyncedBody>
     </Screen>
   );
 }

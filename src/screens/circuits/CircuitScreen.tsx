@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { isBundledCircuitId } from '../../../domain/records/circuit';
-import { IconButton, Prompt } from '../../components/ui';
+import { Prompt } from '../../components/ui';
 import { placeOf } from '../../features/circuits/circuitFacts';
 import { FavoriteButton } from '../../features/circuits/FavoriteButton';
 import { CircuitPage } from '../../features/circuits/page/CircuitPage';
+import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { useMayChange } from '../../hooks/circuits/useCircuitEdits';
@@ -26,12 +27,7 @@ export function CircuitScreen({ route, navigation }: ScreenProps<'Circuit'>): Re
           actions={
             <>
               {detail.circuit.custom && mayChange && (
-                <IconButton
-                  icon="create-outline"
-                  color="accent"
-                  label="Edit circuit"
-                  onPress={edit}
-                />
+                <EditButton kind="circuit" label="Edit circuit" onPress={edit} />
               )}
               <FavoriteButton circuit={detail.circuit} />
             </>

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import type { Option } from '../../components/ui';
+import { PageTabs, type Option } from '../../components/ui';
 import { FilesTab } from '../../features/files/FilesTab';
-import { EditButton } from '../../features/garage/EditButton';
 import { EngineDetails } from '../../features/garage/EngineDetails';
-import { PageTabs } from '../../features/garage/PageTabs';
 import { ServiceLog } from '../../features/service/ServiceLog';
+import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { useEngine } from '../../hooks/garage/useGarage';
 import type { ScreenProps } from '../../navigation/routes';
-import type { EngineTab } from '../../navigation/routes/garage';
+import type { EngineTab } from '../../navigation/routes';
 
 const TABS: Option<EngineTab>[] = [
   { value: 'details', label: 'Details' },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { EditButton } from '../../features/garage/EditButton';
 import { EquipmentDetails } from '../../features/garage/EquipmentDetails';
+import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { useEquipment } from '../../hooks/garage/useGarage';

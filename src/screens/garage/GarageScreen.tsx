@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { QueryView } from '../../components/ui';
 import { GarageInventory } from '../../features/garage/GarageInventory';
-import { SyncedBody } from '../../features/garage/SyncedBody';
 import { Screen } from '../../features/shell/Screen';
+import { SyncedBody } from '../../features/shell/SyncedBody';
 import { useInventory } from '../../hooks/garage/useGarage';
 
 export function GarageScreen(): ReactElement {

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import type { Option } from '../../components/ui';
+import { PageTabs, type Option } from '../../components/ui';
 import { FilesTab } from '../../features/files/FilesTab';
-import { EditButton } from '../../features/garage/EditButton';
 import { kartSummary } from '../../features/garage/garageWording';
 import { KartDetails } from '../../features/garage/KartDetails';
-import { PageTabs } from '../../features/garage/PageTabs';
 import { ServiceLog } from '../../features/service/ServiceLog';
 import { KartSetups } from '../../features/setups/KartSetups';
+import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { useKart } from '../../hooks/garage/useGarage';
 import type { ScreenProps } from '../../navigation/routes';
-import type { KartTab } from '../../navigation/routes/garage';
+import type { KartTab } from '../../navigation/routes';
 
 const TABS: Option<KartTab>[] = [
   { value: 'details', label: 'Details' },

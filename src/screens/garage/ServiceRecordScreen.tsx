@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { EditButton } from '../../features/garage/EditButton';
 import { ServiceRecordDetails } from '../../features/service/ServiceRecordDetails';
+import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { useServiceEntry } from '../../hooks/service/useService';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { driverFacts } from '../../features/drivers/driverWording';
-import { EditButton } from '../../features/garage/EditButton';
 import { DriverPage } from '../../features/progress/DriverPage';
+import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { useDriverProgress } from '../../hooks/progress/useDriverProgress';

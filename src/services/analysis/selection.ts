@@ -2,9 +2,10 @@ import { sort } from 'd3-array';
 import type { Layout } from '../../../domain/records/circuit';
 import type { Session } from '../../../domain/records/session';
 import { layoutOfSession } from '../circuits/layouts';
-import { referenceLap, type SessionLap } from '../circuits/referenceLap';
+import { referenceLap } from '../circuits/referenceLap';
 import { isValidLap } from '../records/lapValidity';
 import type { Records } from '../records/records';
+import type { SessionLap } from '../sessions/bestLap';
 
 export interface DrivenLap extends SessionLap {
   driverName: string;

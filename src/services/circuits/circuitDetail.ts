@@ -3,7 +3,7 @@ import type { Layout } from '../../../domain/records/circuit';
 import type { Driver } from '../../../domain/records/driver';
 import type { Session } from '../../../domain/records/session';
 import type { Circuit, CircuitShape } from '../../circuits/circuit';
-import { latestFirst } from '../garage/runningTime';
+import { latestFirst } from '../../lib/order';
 import type { Records } from '../records/records';
 import { fastestFirst, withBestLaps, type SessionLap } from '../sessions/bestLap';
 import { layoutName } from './layoutName';

@@ -5,8 +5,6 @@ import { bestLapAmong, fastestFirst, type SessionLap } from '../sessions/bestLap
 import { surfaceOf } from '../sessions/surface';
 import { layoutOfSession, sessionsOnLayout } from './layouts';
 
-export type { SessionLap };
-
 export interface ReferenceOptions {
   /** Leaves out sessions on another surface, so that a wet run isn't held against a dry one. */
   sameSurface?: boolean;

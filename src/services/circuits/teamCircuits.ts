@@ -4,9 +4,9 @@ import {
   type Layout,
   type Loop,
 } from '../../../domain/records/circuit';
-import { inNameOrder } from '../../circuits/browse';
 import { bundledCircuit, bundledCircuits } from '../../circuits/bundledCircuits';
 import type { Circuit, CircuitShape } from '../../circuits/circuit';
+import { inNameOrder } from '../../lib/order';
 import type { Records } from '../records/records';
 import { layoutsAt } from './layouts';
 

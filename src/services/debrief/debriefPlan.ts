@@ -1,9 +1,10 @@
 import type { Layout } from '../../../domain/records/circuit';
 import type { Lap, Session } from '../../../domain/records/session';
 import { layoutOfSession } from '../circuits/layouts';
-import { comparableLaps, referenceLap, type SessionLap } from '../circuits/referenceLap';
+import { comparableLaps, referenceLap } from '../circuits/referenceLap';
 import { isValidLap } from '../records/lapValidity';
 import type { Records } from '../records/records';
+import type { SessionLap } from '../sessions/bestLap';
 
 /** Why a session has no debrief. */
 export type Obstacle = 'noLaps' | 'noGps' | 'noReference' | 'noValidLap';

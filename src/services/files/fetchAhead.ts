@@ -1,6 +1,6 @@
-import { descending, sort } from 'd3-array';
 import type { Lap } from '../../../domain/records/session';
 import { isFailure } from '../../lib/errors';
+import { latestFirst } from '../../lib/order';
 import type { Pause } from '../../telemetry/pause';
 import { bestLapOf } from '../circuits/referenceLap';
 import { pauseForScreen } from '../pauseForScreen';
@@ -13,7 +13,7 @@ import type { RecordFiles } from './recordFiles';
 const RECENT_SESSION_COUNT = 30;
 
 function recentLaps(records: Records): Lap[] {
-  return sort(records.list('session'), (a, b) => descending(a.startedAt, b.startedAt))
+  return latestFirst(records.list('session'))
     .slice(0, RECENT_SESSION_COUNT)
     .flatMap((session) => records.where('lap', 'sessionId', session.id));
 }

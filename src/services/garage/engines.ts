@@ -1,8 +1,9 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Engine } from '../../../domain/records/garage';
 import type { Run } from '../../../domain/records/session';
+import { latestFirst } from '../../lib/order';
 import type { Records } from '../records/records';
-import { latestFirst, runningTimeMs, runsAfter } from './runningTime';
+import { runningTimeMs, runsAfter } from './runningTime';
 
 type Reading = Pick<Engine, 'hours' | 'hoursReadAt'>;
 

@@ -1,4 +1,5 @@
 import type { Engine, Equipment, Vehicle } from '../../../domain/records/garage';
+import { compareNames, inNameOrder } from '../../lib/order';
 import type { Records } from '../records/records';
 import { engineHours, engineName } from './engines';
 import { runningTimeMs } from './runningTime';
@@ -33,9 +34,6 @@ export interface Inventory {
   equipment: EquipmentEntry[];
 }
 
-/** Puts "Kart 27" before "Kart 214". */
-const names = new Intl.Collator('en', { numeric: true });
-
 function dueCount(records: Records, machine: Machine): number {
   return serviceItems(records, machine).filter(({ urgency }) => urgency === 'due').length;
 }
@@ -69,19 +67,17 @@ export function equipmentEntry(records: Records, equipment: Equipment): Equipmen
 
 export function equipmentEntries(records: Records): EquipmentEntry[] {
   return [...records.list('equipment')]
-    .sort((a, b) => names.compare(a.kind, b.kind) || names.compare(a.name, b.name))
+    .sort((a, b) => compareNames(a.kind, b.kind) || compareNames(a.name, b.name))
     .map((equipment) => equipmentEntry(records, equipment));
 }
 
 export function inventoryOf(records: Records): Inventory {
-  const karts = [...records.list('vehicle')]
-    .sort((a, b) => names.compare(a.name, b.name))
-    .map((kart) => kartEntry(records, kart));
+  const karts = inNameOrder(records.list('vehicle')).map((kart) => kartEntry(records, kart));
   return {
     karts: karts.filter(({ kart }) => !kart.retired),
     retiredKarts: karts.filter(({ kart }) => kart.retired),
     engines: [...records.list('engine')]
-      .sort((a, b) => names.compare(engineName(a), engineName(b)))
+      .sort((a, b) => compareNames(engineName(a), engineName(b)))
       .map((engine) => engineEntry(records, engine)),
     equipment: equipmentEntries(records),
   };

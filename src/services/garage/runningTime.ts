@@ -1,4 +1,4 @@
-import { descending, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import type { Run } from '../../../domain/records/session';
 
 export function runsAfter(runs: readonly Run[], instant: string): Run[] {
@@ -7,8 +7,4 @@ export function runsAfter(runs: readonly Run[], instant: string): Run[] {
 
 export function runningTimeMs(runs: readonly { durationMs: number }[]): number {
   return sum(runs, ({ durationMs }) => durationMs);
-}
-
-export function latestFirst<Item extends { startedAt: string }>(items: readonly Item[]): Item[] {
-  return [...items].sort((a, b) => descending(a.startedAt, b.startedAt));
 }

@@ -1,7 +1,7 @@
 import type { Session } from '../../../domain/records/session';
 import type { Setup } from '../../../domain/records/setup';
+import { latestFirst } from '../../lib/order';
 import type { Records } from '../records/records';
-import { latestFirst } from './runningTime';
 import { setupsOf } from './setupVersions';
 
 export interface SetupVersion {

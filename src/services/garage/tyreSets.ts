@@ -1,8 +1,9 @@
 import { sum } from 'd3-array';
 import type { Equipment } from '../../../domain/records/garage';
 import type { Session } from '../../../domain/records/session';
+import { latestFirst } from '../../lib/order';
 import type { Records } from '../records/records';
-import { latestFirst, runningTimeMs } from './runningTime';
+import { runningTimeMs } from './runningTime';
 
 /** "Tyre set", "Wet tyres" or "tire set", but not "Tyre gauge". */
 const TYRE_SET_KIND = /\bt[yi]res?( ?sets?)?$/i;

@@ -1,4 +1,4 @@
-import { inNameOrder } from '../../circuits/browse';
+import { inNameOrder } from '../../lib/order';
 import { circuitName } from '../circuits/teamCircuits';
 import type { Records } from '../records/records';
 import type { SessionFilter } from './sessionFilter';

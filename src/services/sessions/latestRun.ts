@@ -1,8 +1,8 @@
 import { greatest, min } from 'd3-array';
 import type { Layout } from '../../../domain/records/circuit';
 import type { Session } from '../../../domain/records/session';
+import { latestFirst } from '../../lib/order';
 import { layoutOfSession, sessionsOnLayout } from '../circuits/layouts';
-import { latestFirst } from '../garage/runningTime';
 import type { Records } from '../records/records';
 import { withBestLaps, type SessionLap } from './bestLap';
 import { sessionSummary, type SessionSummary } from './sessionSummary';

@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import type { Session } from '../../../domain/records/session';
-import { latestFirst } from '../garage/runningTime';
+import { latestFirst } from '../../lib/order';
 
 /** One day's sessions at one circuit, latest first. */
 export interface TrackDay {

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { regionsLike } from '../../../circuits/browse';
 import { TextField, type SchemaForm } from '../../../components/form';
-import { Chip } from '../../../components/ui';
+import { Suggestions } from '../../../components/ui';
 import { useAllCircuits } from '../../../hooks/circuits/useCircuits';
-import { space } from '../../../theme/tokens';
 import type { CircuitFields } from './circuitFields';
 
 const MOST_SUGGESTIONS = 3;
@@ -28,20 +26,12 @@ export function RegionField({ form }: { form: SchemaForm<CircuitFields> }): Reac
         autoCorrect={false}
       />
       {regions.length > 0 && (
-        <View style={styles.chips}>
-          {regions.map((region) => (
-            <Chip
-              key={region}
-              label={region}
-              onPress={() => form.setValue('region', region, { shouldDirty: true })}
-            />
-          ))}
-        </View>
+        <Suggestions
+          suggestions={regions}
+          value={typed}
+          onChoose={(region) => form.setValue('region', region, { shouldDirty: true })}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollBody } from '../../../components/ui';
-import { usePullToRefresh } from '../../../hooks/sync/usePullToRefresh';
 import type { CircuitDetail } from '../../../services/circuits/circuitDetail';
+import { SyncedBody } from '../../shell/SyncedBody';
 import { DeleteCircuit } from './DeleteCircuit';
 import { ListedMap } from './ListedMap';
 import { TeamLayouts } from './TeamLayouts';
@@ -14,7 +13,7 @@ interface Props {
 
 export function CircuitPage({ detail, firstLayoutId }: Props): ReactElement {
   return (
-    <ScrollBody refresh={usePullToRefresh()}>
+    <SyncedBody>
       {detail.layouts.length > 0 ? (
         <TeamLayouts detail={detail} firstLayoutId={firstLayoutId} />
       ) : (
@@ -24,6 +23,6 @@ export function CircuitPage({ detail, firstLayoutId }: Props): ReactElement {
         </>
       )}
       {detail.circuit.custom && <DeleteCircuit {...detail} />}
-    </ScrollBody>
+    </SyncedBody>
   );
 }

@@ -3,7 +3,7 @@ import { Text } from '../../../components/ui';
 import { formatCount } from '../../../helpers/format';
 import { useMayWrite } from '../../../hooks/teams/useTeam';
 import type { CircuitDetail } from '../../../services/circuits/circuitDetail';
-import { DeleteButton } from '../../garage/DeleteButton';
+import { DeleteButton } from '../../shell/DeleteButton';
 
 export function DeleteCircuit({ circuit, sessionCount }: CircuitDetail): ReactElement | null {
   if (!useMayWrite('circuit')) return null;
@@ -18,8 +18,8 @@ export function DeleteCircuit({ circuit, sessionCount }: CircuitDetail): ReactEl
     <DeleteButton
       target={{ kind: 'circuit', id: circuit.id }}
       label="Delete circuit"
-      question={`Delete ${circuit.name}?`}
-      consequence="The circuit and its layouts go for the whole team."
+      title={`Delete ${circuit.name}?`}
+      message="The circuit and its layouts go for the whole team."
     />
   );
 }

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Layout } from '../../../../domain/records/circuit';
-import { Button, Confirmation } from '../../../components/ui';
+import { ConfirmButton } from '../../../components/ui';
 import { useDeleteLayout } from '../../../hooks/circuits/useCircuitEdits';
 
 export function DeleteLayoutButton({
@@ -11,24 +11,12 @@ export function DeleteLayoutButton({
   name: string;
 }): ReactElement {
   const deleting = useDeleteLayout();
-  const [asking, setAsking] = useState(false);
   return (
-    <>
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label="Delete layout"
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <Confirmation
-          title={`Delete the layout “${name}”?`}
-          message="Its start line and corners go for the whole team. The next run on this course draws a new layout."
-          confirmLabel="Delete layout"
-          onConfirm={() => deleting.mutateAsync(layout)}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      label="Delete layout"
+      title={`Delete the layout “${name}”?`}
+      message="Its start line and corners go for the whole team. The next run on this course draws a new layout."
+      onConfirm={() => deleting.mutateAsync(layout)}
+    />
   );
 }

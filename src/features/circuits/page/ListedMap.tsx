@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Notice, Pill, Prompt } from '../../../components/ui';
+import { Button, Card, Notice, PendingPill, Prompt } from '../../../components/ui';
 import { useMayWrite } from '../../../hooks/teams/useTeam';
 import type { CircuitDetail } from '../../../services/circuits/circuitDetail';
 import { MapCredit } from '../MapCredit';
@@ -21,7 +21,7 @@ export function ListedMap({ circuit, isPending }: CircuitDetail): ReactElement {
           title="No map yet"
           message="The first run here with GPS draws the layout, with its start line and corners."
         />
-        {isPending && <Pill label="Pending" />}
+        {isPending && <PendingPill />}
       </Card>
     );
   }

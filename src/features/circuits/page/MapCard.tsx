@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CircuitShape } from '../../../circuits/circuit';
-import { Card, Pill, Text } from '../../../components/ui';
+import { Card, PendingPill, Text } from '../../../components/ui';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { size, space } from '../../../theme/tokens';
 import { CourseMap } from '../../map/CourseMap';
@@ -29,7 +29,7 @@ export function MapCard({ name, shape, lengthM, isPending }: Props): ReactElemen
       />
       {isPending && (
         <View style={styles.status}>
-          <Pill label="Pending" />
+          <PendingPill />
         </View>
       )}
       <View style={[styles.facts, { borderColor: colors.hairline }]}>

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Row, RowGroup, Section, Text } from '../../../components/ui';
+import { CappedRows, Row, RowGroup, Section, Text } from '../../../components/ui';
 import { formatDay, formatDelta, formatLapTime, joinFacts } from '../../../helpers/format';
 import type { DriverBest, Results } from '../../../services/circuits/circuitDetail';
-import { CappedRows } from '../../garage/CappedRows';
 import { SessionRow } from '../../sessions/SessionRow';
 
 export function TeamResults({ sessions, bests }: Results): ReactElement {

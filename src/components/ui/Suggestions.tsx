@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/ui';
 import { space } from '../../theme/tokens';
+import { Chip } from './Chip';
 
 interface Props {
   suggestions: readonly string[];

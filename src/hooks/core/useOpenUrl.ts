@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Action } from '../core/action';
-import { useServices } from '../core/useServices';
+import type { Action } from './action';
+import { useServices } from './useServices';
 
 export function useOpenUrl(): Action<string> {
   const { links } = useServices();

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { pageStyles, Segments, type Option } from '../../components/ui';
 import { space } from '../../theme/tokens';
+import type { Option } from './option';
+import { Segments } from './Segments';
+import { pageStyles } from './usePageScroll';
 
 interface Props<Tab> {
   tabs: Option<Tab>[];

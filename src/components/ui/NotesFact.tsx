@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/ui';
 import { space } from '../../theme/tokens';
+import { Text } from './Text';
 
 /** A line of a RowGroup for free text, which reads badly beside a label. */
 export function NotesFact({ notes }: { notes: string }): ReactElement {

@@ -1,5 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { Button, RowGroup } from '../../components/ui';
+import { Button } from './Button';
+import { RowGroup } from './RowGroup';
 
 const ROWS_PER_PRESS = 20;
 
