@@ -7,8 +7,7 @@ import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { useEngine } from '../../hooks/garage/useGarage';
-import type { ScreenProps } from '../../navigation/routes';
-import type { EngineTab } from '../../navigation/routes';
+import type { ScreenProps, EngineTab } from '../../navigation/routes';
 
 const TABS: Option<EngineTab>[] = [
   { value: 'details', label: 'Details' },

@@ -9,8 +9,7 @@ import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { useKart } from '../../hooks/garage/useGarage';
-import type { ScreenProps } from '../../navigation/routes';
-import type { KartTab } from '../../navigation/routes';
+import type { ScreenProps, KartTab } from '../../navigation/routes';
 
 const TABS: Option<KartTab>[] = [
   { value: 'details', label: 'Details' },

@@ -1,3 +1,0 @@
-export type OverviewRoutes = {
-  Driver: { driverId: string };
-};

@@ -1,5 +1,0 @@
-export type TeamRoutes = {
-  DriverForm: { driverId?: string };
-  Member: { userId: string };
-  RenameTeam: undefined;
-};
