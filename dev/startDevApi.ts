@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
+import { API_HEADER } from '../domain/apiHeader';
 import { startServer, type RunningServer } from '../server/src/startServer';
 
 interface DevApiOptions {
@@ -26,6 +27,10 @@ export function startDevApi(options: DevApiOptions): Promise<RunningServer> {
       TRUSTED_PROXIES: '',
       LOG_LEVEL: 'warn',
     },
-    (app) => app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] }),
+    (app) =>
+      app.register(cors, {
+        methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+        exposedHeaders: [API_HEADER],
+      }),
   );
 }

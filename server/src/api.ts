@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { API_HEADER } from '../../domain/apiHeader';
 import { accountRoutes, signInRoutes } from './accounts/accountRoutes';
 import { requireSignIn } from './accounts/requireSignIn';
 import type { Dependencies } from './dependencies';
@@ -8,6 +9,10 @@ import { inviteRoutes, memberRoutes, teamRoutes } from './teams/teamRoutes';
 
 /** Every route, as a Fastify plugin. */
 export async function api(app: FastifyInstance, dependencies: Dependencies): Promise<void> {
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header(API_HEADER, '1');
+  });
+
   app.get('/health', () => dependencies.database.snapshot(async () => ({ status: 'ok' })));
   app.register(signInRoutes, dependencies);
 

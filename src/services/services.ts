@@ -47,6 +47,13 @@ export interface UploadRequest {
   signal: AbortSignal;
 }
 
+interface UploadResponse {
+  status: number;
+  /** Their names can be in any letter case. */
+  headers: Record<string, string>;
+  body: string;
+}
+
 /** The app's own folder. Paths are relative to it, and writing makes missing folders. */
 export interface FileStorage {
   read(path: string): Promise<Uint8Array>;
@@ -63,7 +70,7 @@ export interface FileStorage {
   /** Removes a file or a whole folder, if it exists. */
   remove(path: string): Promise<void>;
   /** Posts the file as the multipart field `file`. Resolves for any status that comes back. */
-  upload(path: string, request: UploadRequest): Promise<{ status: number; body: string }>;
+  upload(path: string, request: UploadRequest): Promise<UploadResponse>;
 }
 
 export interface Cryptography {

@@ -12,6 +12,11 @@ async function pathsIn(folder: string): Promise<string[]> {
   return (await keys<string>()).filter((path) => path.startsWith(`${folder}/`));
 }
 
+function headersOf(request: XMLHttpRequest): Record<string, string> {
+  const lines = request.getAllResponseHeaders().trim().split('\r\n');
+  return Object.fromEntries(lines.map((line) => line.split(': ')));
+}
+
 /** Through XMLHttpRequest, because a browser's fetch reports no upload progress. */
 function post(
   blob: Blob,
@@ -28,7 +33,12 @@ function post(
   return new Promise((resolve, reject) => {
     request.onloadend = () => {
       if (request.status === 0) reject(new Failure('offline'));
-      else resolve({ status: request.status, body: request.responseText });
+      else
+        resolve({
+          status: request.status,
+          headers: headersOf(request),
+          body: request.responseText,
+        });
     };
     request.send(form);
   });

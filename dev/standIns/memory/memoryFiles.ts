@@ -50,7 +50,11 @@ export function memoryFiles(
       onProgress(0, bytes.length);
       const response = await fetch(url, { method: 'POST', headers, body, signal });
       onProgress(bytes.length, bytes.length);
-      return { status: response.status, body: await response.text() };
+      return {
+        status: response.status,
+        headers: Object.fromEntries(response.headers),
+        body: await response.text(),
+      };
     },
   };
 }

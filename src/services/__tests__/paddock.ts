@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createInjectedApi } from '../../../dev/memoryApi/injectedApi';
+import { API_HEADER } from '../../../domain/apiHeader';
 import { aDriver, aKart, aLap, aSession, aSetup } from '../../../test/builders';
 import { createPhone } from '../../../test/phone';
 import { createAccount } from '../account/account';
@@ -120,7 +121,8 @@ export async function handOver(member, heat, otherRecords = []) {
 
 export const loseRequest = () => Promise.reject(new TypeError('Network request failed'));
 export const loseReply = (sendOn) => sendOn().then(loseRequest);
-export const answerWith = (status, body) => () => new Response(JSON.stringify(body), { status });
+export const answerWith = (status, body) => () =>
+  new Response(JSON.stringify(body), { status, headers: { [API_HEADER]: '1' } });
 
 /** Resolves once the store's state passes the test. */
 export function until(store, test) {

@@ -1,6 +1,8 @@
+import { API_HEADER } from '../../../domain/apiHeader';
 import { Failure } from '../../lib/errors';
+import { joinBytes } from '../../lib/joinBytes';
 import type { Services } from '../services';
-import { failureOf, readReply } from './replies';
+import { failureOf, readReply, type HttpAnswer } from './replies';
 
 const TIMEOUT_MS = 15_000;
 // An upload looks still while the system's send buffer drains, which takes long on a weak signal.
@@ -40,14 +42,12 @@ async function readBytes(response: Response, onChunk: () => void): Promise<Uint8
     chunks.push(part.value);
     onChunk();
   }
+  return joinBytes(chunks);
+}
 
-  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+async function answerOf(response: Response): Promise<HttpAnswer> {
+  const { status, headers } = response;
+  return { status, body: await response.text(), isFromApi: headers.has(API_HEADER) };
 }
 
 /** Requests under way are cut when `closed` aborts. */
@@ -92,12 +92,12 @@ export function createTransport(
           headers: { ...bearer(token), ...(body && { 'Content-Type': 'application/json' }) },
           body: body && JSON.stringify(body),
         });
-        return readReply(response.status, await response.text());
+        return readReply(await answerOf(response));
       }),
 
     upload: ({ path, filePath, onProgress }, token) =>
       watched(UPLOAD_STALL_MS, async (signal, onSignOfLife) => {
-        const { status, body } = await services.files.upload(filePath, {
+        const { status, headers, body } = await services.files.upload(filePath, {
           url: services.apiUrl + path,
           headers: bearer(token),
           signal,
@@ -106,16 +106,16 @@ export function createTransport(
             if (totalBytes > 0) onProgress(sentBytes / totalBytes);
           },
         });
-        readReply(status, body);
+        const isFromApi = Object.keys(headers).some((name) => name.toLowerCase() === API_HEADER);
+        readReply({ status, body, isFromApi });
       }),
 
     download: (path, token) =>
       watched(TIMEOUT_MS, async (signal, onSignOfLife) => {
         const headers = bearer(token);
         const response = await services.fetch(services.apiUrl + path, { signal, headers });
-        if (!response.ok) throw failureOf(response.status, await response.text());
-        // Our server never sends a page, so this is a hotspot's, and must not be kept as the file.
-        if (response.headers.get('Content-Type')?.includes('html')) throw new Failure('offline');
+        if (!response.ok || !response.headers.has(API_HEADER))
+          throw failureOf(await answerOf(response));
         return readBytes(response, onSignOfLife);
       }),
   };
