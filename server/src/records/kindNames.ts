@@ -19,6 +19,6 @@ export const KIND_NAMES: Record<RecordKind, string> = {
   note: 'a note',
   fileAsset: 'a file',
   preferences: 'a setting',
-  favorite: 'a favorite',
+  favorite: 'a favourite',
   savedView: 'a view',
 };

@@ -20,12 +20,21 @@ const NOUNS: Record<RecordKind, string> = {
   note: 'note',
   fileAsset: 'file',
   preferences: 'settings',
-  favorite: 'favorite',
+  favorite: 'favourite',
   savedView: 'view',
 };
 
+// Enough of a note to write it again from, and little enough for a notice.
+const QUOTED_CHARACTERS = 200;
+
+function nameOf(write: Write): string {
+  if (write.action === 'remove') return '';
+  if (write.kind === 'note') return write.record.text.slice(0, QUOTED_CHARACTERS);
+  return 'name' in write.record ? write.record.name : '';
+}
+
 function subjectOf(write: Write): string {
-  const name = write.action !== 'remove' && 'name' in write.record && write.record.name;
+  const name = nameOf(write);
   return name ? `the ${NOUNS[write.kind]} “${name}”` : `the ${NOUNS[write.kind]}`;
 }
 

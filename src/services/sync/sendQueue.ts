@@ -1,6 +1,6 @@
 import type { RecordKey } from '../../../domain/records/kinds';
 import type { EditReply } from '../../../domain/sync';
-import { isFailure, type Failure } from '../../lib/errors';
+import { Failure, isFailure } from '../../lib/errors';
 import { recordsIn, recordsNamedBy, storageKeysOf } from '../records/keys';
 import { needsUpload, type QueuedEdit } from '../records/queuedEdit';
 import type { RecordBook } from '../records/recordBook';
@@ -12,6 +12,8 @@ import type { SyncedBook } from './syncedBook';
 const FILE_FIELDS = ['rawKey', 'sampleKey', 'storageKey'];
 // A server that keeps losing a file must not use up the phone's data plan.
 const MAX_UPLOAD_ROUNDS = 5;
+// No screen shows an edit whose session has left the phone, so nobody else could end its wait.
+const MAX_WAIT_FOR_SESSION_MS = 30 * 24 * 60 * 60_000;
 
 /** The server sweeps files that no record has claimed, as after weeks offline in mid-import. */
 function lacksFile({ status, field = '' }: Failure): boolean {
@@ -56,6 +58,8 @@ async function sendEdit({ book, calls, nowMs }: SyncedBook, edit: QueuedEdit): P
   try {
     const ageMs = Math.max(0, nowMs() - madeAtMs);
     const reply = await calls.sendEdit({ id, ageMs, writes });
+    if (reply.outcome === 'waiting' && ageMs > MAX_WAIT_FOR_SESSION_MS)
+      throw new Failure('refused', 'Its session never reached the team.');
     await book.amend(id, (now) => afterReply(now, reply, book.records()));
     return reply.outcome !== 'waiting';
   } catch (error) {

@@ -1,5 +1,11 @@
 import { aNote } from '../../../../test/builders';
-import { handOver, importHeat, openPaddock, SAMPLE_BYTES } from '../../__tests__/paddock';
+import {
+  handOver,
+  importHeat,
+  MINUTE_MS,
+  openPaddock,
+  SAMPLE_BYTES,
+} from '../../__tests__/paddock';
 
 let paddock, mechanic, coach, session, laps;
 beforeEach(async () => {
@@ -74,4 +80,29 @@ it('can be discarded without losing a note or deleting the team’s session', as
 
   for (const member of [coach, mechanic, coach, mechanic]) await member.sync();
   expect(mechanic.records.where('note', 'sessionId', session.id)).toMatchObject([{ id: note.id }]);
+});
+
+describe('a note whose session has not reached the server in a month', () => {
+  let note;
+  beforeEach(async () => {
+    note = await coach.save('note', aNote({ sessionId: session.id, text: 'Use more kerb' }));
+    paddock.nowMs += 31 * 24 * 60 * MINUTE_MS;
+  });
+
+  it('stays pending while the copy is on the phone', async () => {
+    await coach.sync();
+
+    expect(coach.records.isPending('note', note.id)).toBe(true);
+  });
+
+  it('is given up, and quoted, once the copy is gone', async () => {
+    await coach.remove('session', session);
+
+    await coach.sync();
+
+    expect(coach.status.waitingCount).toBe(0);
+    expect(coach.notices).toEqual([
+      'Couldn’t save the note “Use more kerb”. Its session never reached the team.',
+    ]);
+  });
 });
