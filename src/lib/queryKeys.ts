@@ -2,7 +2,6 @@
 export const queryKeys = {
   teamRecords: (teamId: string) => ['records', 'team', teamId] as const,
   personalRecords: () => ['records', 'personal'] as const,
-  removal: (target: object | null) => ['removal', target] as const,
   lapSamples: (sampleKey: string) => ['lapSamples', sampleKey] as const,
   recording: (rawKey: string) => ['recording', rawKey] as const,
   photo: (storageKey: string) => ['photo', storageKey] as const,

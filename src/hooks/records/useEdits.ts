@@ -1,13 +1,10 @@
-import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { RecordKey, RecordKind } from '../../../domain/records/kinds';
-import type { Removal } from '../../../domain/removal';
 import { Failure } from '../../lib/errors';
-import { queryKeys } from '../../lib/queryKeys';
 import { isPersonal, type Draft } from '../../services/records/drafts';
 import type { RecordBook } from '../../services/records/recordBook';
 import type { Action } from '../core/action';
 import { useUserState } from '../core/dataContext';
-import { useTeamData } from '../core/useTeamData';
 import { useWorkspace } from '../core/useWorkspace';
 
 function useBookFor(): (items: readonly { kind: RecordKind }[]) => RecordBook {
@@ -30,14 +27,4 @@ export function useSaveRecords(): Action<readonly Draft[]> {
 export function useRemoveRecord(): Action<RecordKey> {
   const bookFor = useBookFor();
   return useMutation({ mutationFn: (target) => bookFor([target]).remove(target) });
-}
-
-/** What deleting a record would take with it. Pass null until the question is on the screen. */
-export function useRemovalPreview(target: RecordKey | null): UseQueryResult<Removal> {
-  const { book } = useTeamData();
-  return useQuery({
-    queryKey: queryKeys.removal(target),
-    queryFn: target ? () => book.previewRemoval(target) : skipToken,
-    gcTime: 0,
-  });
 }

@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { RecordKey } from '../../../domain/records/kinds';
-import type { Removal } from '../../../domain/removal';
 import type { ChangePage } from '../../../domain/sync';
 import type { Draft } from './drafts';
 import { addLocalCopy, discardLocalCopy, removeRecord, saveDrafts } from './editing';
@@ -9,19 +8,17 @@ import type { QueuedEdit } from './queuedEdit';
 import { dismissReceipt } from './receipts';
 import type { Records } from './records';
 import { refuse, rewind, settle, takePage } from './settling';
-import { removalFrom } from './tables';
 
 /** One set of records on this phone: a team's, or the user's own. Nothing here needs a network. */
 export interface RecordBook {
   state: StoreApi<BookState>;
   records(): Records;
-  /** Whether the phone knows nothing yet, as opposed to knowing that there is nothing. */
+  /** Whether there is nothing to show until the first sync has ended. */
   isBlank(): boolean;
 
   /** Validates the drafts and saves them as one edit. Store their files first. */
   save(drafts: readonly Draft[]): Promise<void>;
   remove(target: RecordKey): Promise<void>;
-  previewRemoval(target: RecordKey): Promise<Removal>;
 
   /** Shows a handed-over session until the server has it. Store its files first. */
   addLocalCopy(sessionId: string, drafts: readonly Draft[]): Promise<void>;
@@ -50,18 +47,17 @@ export async function openRecordBook(options: BookOptions): Promise<RecordBook> 
   return {
     state,
     records: () => state.getState().records,
-    isBlank: () => server.cursor === null && queue.items.length + copies.items.length === 0,
+    isBlank: () => server.isPartial && queue.items.length + copies.items.length === 0,
 
     save: (drafts) => withLock(() => saveDrafts(ledger, drafts)),
     remove: (target) => withLock(() => removeRecord(ledger, target)),
-    previewRemoval: (target) => removalFrom(ledger.shown.tables, target),
 
     addLocalCopy: (sessionId, drafts) => withLock(() => addLocalCopy(ledger, sessionId, drafts)),
     discardLocalCopy: (sessionId) => withLock(() => discardLocalCopy(ledger, sessionId)),
     dismissReceipt: (sessionId) => withLock(() => dismissReceipt(ledger, sessionId)),
 
     queue: () => queue.items,
-    cursor: () => server.cursor ?? 0,
+    cursor: () => server.cursor,
     takePage: (page) => withLock(() => takePage(ledger, page)),
     rewind: () => withLock(() => rewind(ledger)),
     amend: (editId, change) => withLock(() => ledger.amendEdit(editId, change)),

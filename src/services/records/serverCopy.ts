@@ -1,6 +1,6 @@
 import { group, sum } from 'd3-array';
 import { RECORD_KINDS, type RecordKind } from '../../../domain/records/kinds';
-import type { Change } from '../../../domain/sync';
+import type { ChangePage } from '../../../domain/sync';
 import type { JsonStore } from '../storage/jsonStore';
 import { Pages } from './pages';
 import { Table } from './table';
@@ -10,13 +10,15 @@ import { changesByKind, emptyTables, tablesOf, withChanges, type Row, type Table
 interface Position {
   cursor: number;
   pageCount: number;
+  isPartial?: boolean;
 }
 
 /** The records as the server last told them, and how far its changes have been read. */
 export class ServerCopy {
   tables: Tables = emptyTables();
-  /** Null until the server has been read once. */
-  cursor: number | null = null;
+  cursor = 0;
+  /** True until the server's changes have been read to their end once. */
+  isPartial = true;
   private readonly pagesByKind = new Map<RecordKind, Pages>();
 
   private constructor(private readonly jsonStore: JsonStore) {}
@@ -40,11 +42,12 @@ export class ServerCopy {
     const byKind = group(readable, (page) => page.kind);
     copy.tables = tablesOf((kind) => copy.restore(kind, byKind.get(kind) ?? []));
     copy.cursor = position.cursor;
+    copy.isPartial = position.isPartial ?? false;
     return copy;
   }
 
   /** Stores the changes, and only then shows them. Taking the same ones twice does no harm. */
-  async take(changes: readonly Change[], cursor: number): Promise<void> {
+  async take({ changes, cursor, hasMore }: ChangePage): Promise<void> {
     const tables = withChanges(this.tables, changes);
     const changedPages: Record<string, Row[]> = {};
     for (const [kind, rows] of changesByKind(changes)) {
@@ -56,10 +59,12 @@ export class ServerCopy {
     }
 
     const pageCount = sum(RECORD_KINDS, (kind) => this.pagesOf(kind).count);
+    const isPartial = this.isPartial && hasMore;
     await this.jsonStore.within('pages').write(changedPages);
-    await this.jsonStore.write({ position: { cursor, pageCount } satisfies Position });
+    await this.jsonStore.write({ position: { cursor, pageCount, isPartial } satisfies Position });
     this.tables = tables;
     this.cursor = cursor;
+    this.isPartial = isPartial;
   }
 
   private restore(kind: RecordKind, pages: { number: number; rows: Row[] }[]): Table<Row> {

@@ -10,8 +10,8 @@ import { versionsIn } from './tables';
 /** Stores a page of the server's changes. `settle` shows them. */
 export async function takePage(ledger: Ledger, page: ChangePage): Promise<void> {
   const { copies, server } = ledger.layers;
-  if (page.cursor === server.cursor) return;
-  ledger.hasUnshownPages ||= page.changes.length > 0 || server.cursor === null;
+  if (page.cursor === server.cursor && !server.isPartial) return;
+  ledger.hasUnshownPages ||= page.changes.length > 0 || server.isPartial;
 
   for (const copy of copies.items) {
     const rest = await afterDeletions(copy, page.changes);
@@ -25,7 +25,7 @@ export async function takePage(ledger: Ledger, page: ChangePage): Promise<void> 
     .filter(({ kind }) => RECORD_KINDS.includes(kind))
     .filter((change) => change.action === 'put' || server.tables[change.kind].get(change.id));
   const replaced = versionsIn(server.tables, changes);
-  await server.take(changes, page.cursor);
+  await server.take({ ...page, changes });
   await ledger.releaseFiles(replaced);
 }
 
@@ -35,14 +35,14 @@ export async function takePage(ledger: Ledger, page: ChangePage): Promise<void> 
  */
 export async function rewind({ layers }: Ledger): Promise<void> {
   for (const edit of layers.queue.items) await layers.queue.put({ ...edit, answer: null });
-  await layers.server.take([], 0);
+  await layers.server.take({ changes: [], cursor: 0, hasMore: true });
 }
 
 async function retireAnsweredEdits(ledger: Ledger): Promise<void> {
   const { queue, server } = ledger.layers;
   for (const edit of queue.items) {
     const { answer } = edit;
-    if (!answer || (answer.outcome !== 'refused' && answer.cursor > (server.cursor ?? 0))) continue;
+    if (!answer || (answer.outcome !== 'refused' && answer.cursor > server.cursor)) continue;
 
     const session = importedSessionOf(edit);
     if (session) await writeReceipt(ledger, session, edit, answer);

@@ -4,6 +4,7 @@ import { JsonStore } from '../../storage/jsonStore';
 import { ServerCopy } from '../serverCopy';
 
 const put = (record) => ({ action: 'put', kind: 'driver', record });
+const page = (changes, cursor) => ({ changes, cursor, hasMore: false });
 const SECOND_PAGE = 'kerbline/v1/pages/driver/1';
 
 let values, jsonStore, copy, drivers;
@@ -12,11 +13,11 @@ beforeEach(async () => {
   jsonStore = new JsonStore(memoryStorage(values));
   copy = await ServerCopy.open(jsonStore);
   drivers = Array.from({ length: 300 }, () => aDriver());
-  await copy.take(drivers.map(put), 1);
+  await copy.take(page(drivers.map(put), 1));
 });
 
 it('opens again with its records in order and its cursor', async () => {
-  await copy.take([{ action: 'remove', kind: 'driver', id: drivers[0].id }], 2);
+  await copy.take(page([{ action: 'remove', kind: 'driver', id: drivers[0].id }], 2));
 
   const reopened = await ServerCopy.open(jsonStore);
 
@@ -27,7 +28,7 @@ it('opens again with its records in order and its cursor', async () => {
 it('rewrites only the page of a changed record', async () => {
   const before = new Map(values);
 
-  await (await ServerCopy.open(jsonStore)).take([put({ ...drivers[30], number: 7 })], 2);
+  await (await ServerCopy.open(jsonStore)).take(page([put({ ...drivers[30], number: 7 })], 2));
 
   const rewritten = [...values.keys()].filter((key) => values.get(key) !== before.get(key));
   expect(rewritten).toEqual([SECOND_PAGE, 'kerbline/v1/position']);
@@ -41,6 +42,6 @@ it.each([
 
   const reopened = await ServerCopy.open(jsonStore);
 
-  expect(reopened.cursor).toBeNull();
+  expect(reopened.cursor).toBe(0);
   expect(reopened.tables.driver.list()).toEqual([]);
 });
