@@ -7,6 +7,7 @@ export { ChoiceSheet } from './ChoiceSheet';
 export { Confirmation } from './Confirmation';
 export { ConfirmButton, type ConfirmButtonProps } from './ConfirmButton';
 export { DateSelect } from './DateSelect';
+export { EmptyRow } from './EmptyRow';
 export { Fact } from './Fact';
 export { FailureNotice } from './FailureNotice';
 export { Icon, type IconName } from './Icon';

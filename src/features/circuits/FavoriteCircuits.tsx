@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { QueryView, Row, RowGroup, Section } from '../../components/ui';
+import { EmptyRow, QueryView, Section } from '../../components/ui';
 import { useFavoriteCircuits } from '../../hooks/circuits/useFavorites';
 import { CircuitRows } from './CircuitRows';
 import { MapCredit } from './MapCredit';
@@ -29,13 +29,11 @@ export function FavoriteCircuits(): ReactElement {
 function NoFavorites(): ReactElement {
   const navigation = useNavigation();
   return (
-    <RowGroup>
-      <Row
-        icon="star-outline"
-        title="No favourites yet"
-        subtitle="Star a circuit to keep it here."
-        onPress={() => navigation.navigate('Tabs', { screen: 'Circuits' })}
-      />
-    </RowGroup>
+    <EmptyRow
+      icon="star-outline"
+      title="No favourites yet"
+      subtitle="Star a circuit to keep it here."
+      onPress={() => navigation.navigate('Tabs', { screen: 'Circuits' })}
+    />
   );
 }

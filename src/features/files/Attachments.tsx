@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CappedRows, FailureNotice, QueryView, Row, RowGroup } from '../../components/ui';
+import { CappedRows, EmptyRow, FailureNotice, QueryView } from '../../components/ui';
 import { useAttachFiles, useAttachments } from '../../hooks/files/useAttachments';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { FileOwner } from '../../services/garage/attachments';
@@ -13,16 +13,14 @@ export function Attachments({ ownerType, ownerId }: FileOwner): ReactElement {
   const mayWrite = useMayWrite('fileAsset');
   const whenEmpty = mayWrite
     ? 'Add a document or a photo for the whole team to see.'
-    : 'Documents and photos show here once a mechanic adds them.';
+    : 'Documents and photos show here once the owner or a mechanic adds them.';
 
   return (
     <QueryView query={query}>
       {(attachments) => (
         <>
           {attachments.length === 0 ? (
-            <RowGroup>
-              <Row icon="attach" iconColor="soft" title="No files yet" subtitle={whenEmpty} />
-            </RowGroup>
+            <EmptyRow icon="attach" title="No files yet" subtitle={whenEmpty} />
           ) : (
             <CappedRows
               items={attachments}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { CappedRows, Notice, Row, Section, Text } from '../../components/ui';
+import { CappedRows, EmptyRow, Row, Section, Text } from '../../components/ui';
 import { formatCount, formatDayAndClock, joinFacts } from '../../helpers/format';
 import type { EngineLog, EngineRun } from '../../services/garage/engines';
 import { formatRunningTime } from './timeWording';
@@ -9,7 +9,11 @@ export function EngineRuns({ runs, earlierRunCount }: EngineLog): ReactElement {
   return (
     <Section title="Runs">
       {runs.length === 0 ? (
-        <Notice message="Choose this engine when you import a session, and its run shows here." />
+        <EmptyRow
+          icon="stopwatch-outline"
+          title={earlierRunCount > 0 ? 'No runs since the reading' : 'No runs yet'}
+          subtitle="A session that is imported with this engine shows here."
+        />
       ) : (
         <CappedRows
           items={runs}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Fact, NotesFact, RowGroup } from '../../components/ui';
+import { Fact, NotesFact, RowGroup, Section } from '../../components/ui';
 import type { EquipmentEntry } from '../../services/garage/inventory';
+import { SessionRows } from '../sessions/SessionRows';
 import { DeleteButton } from '../shell/DeleteButton';
 import { SyncedBody } from '../shell/SyncedBody';
 import { Figures } from './Figures';
-import { SessionRows } from './SessionRows';
 import { formatRunningTime } from './timeWording';
 
 export function EquipmentDetails({ equipment, tyreUse }: EquipmentEntry): ReactElement {
@@ -23,10 +23,12 @@ export function EquipmentDetails({ equipment, tyreUse }: EquipmentEntry): ReactE
         {equipment.notes !== '' && <NotesFact notes={equipment.notes} />}
       </RowGroup>
       {tyreUse && (
-        <SessionRows
-          sessions={tyreUse.sessions}
-          whenEmpty="A session counts here when its setup names this tyre set, under More."
-        />
+        <Section title="Sessions">
+          <SessionRows
+            sessions={tyreUse.sessions}
+            whenEmpty="A session counts here when its setup names this tyre set, under More."
+          />
+        </Section>
       )}
       <DeleteButton
         target={{ kind: 'equipment', id: equipment.id }}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { CappedRows, Section } from '../../components/ui';
+import { CappedRows, EmptyRow, Section } from '../../components/ui';
 import type { Inventory, KartEntry } from '../../services/garage/inventory';
 import { EngineRow, EquipmentRow, KartRow } from './GarageRows';
 import { GarageSection } from './GarageSection';
@@ -27,7 +27,7 @@ export function GarageInventory({
           title="Karts"
           kind="vehicle"
           add={{ label: 'Add a kart', onPress: () => navigation.navigate('KartForm', {}) }}
-          whenEmpty="Every kart is retired."
+          empty={<EmptyRow icon="car-sport-outline" title="Every kart is retired" />}
           items={karts}
           {...kartRows}
         />
@@ -36,7 +36,13 @@ export function GarageInventory({
         title="Engines"
         kind="engine"
         add={{ label: 'Add an engine', onPress: () => navigation.navigate('EngineForm', {}) }}
-        whenEmpty="No engines yet. An engine counts its hours from the sessions that it runs."
+        empty={
+          <EmptyRow
+            icon="cog-outline"
+            title="No engines yet"
+            subtitle="An engine counts its hours from the sessions that it runs."
+          />
+        }
         items={engines}
         keyOf={({ engine }) => engine.id}
         renderRow={(entry) => <EngineRow {...entry} />}
@@ -45,7 +51,13 @@ export function GarageInventory({
         title="Equipment"
         kind="equipment"
         add={{ label: 'Add equipment', onPress: () => navigation.navigate('EquipmentForm', {}) }}
-        whenEmpty="No equipment yet. Tyre sets, spares and tools go here."
+        empty={
+          <EmptyRow
+            icon="cube-outline"
+            title="No equipment yet"
+            subtitle="Tyre sets, spares and tools go here."
+          />
+        }
         items={equipment}
         keyOf={(entry) => entry.equipment.id}
         renderRow={(entry) => <EquipmentRow {...entry} />}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import type { TeamKind } from '../../../domain/records/kinds';
-import { CappedRows, Notice, Section } from '../../components/ui';
+import { CappedRows, Section } from '../../components/ui';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 
 interface Props<Item> {
   title: string;
   kind: TeamKind;
   add: { label: string; onPress: () => void };
-  whenEmpty: string;
+  empty: ReactElement;
   items: readonly Item[];
   keyOf: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
@@ -17,13 +17,13 @@ export function GarageSection<Item>({
   title,
   kind,
   add,
-  whenEmpty,
+  empty,
   ...rows
 }: Props<Item>): ReactElement {
   const mayWrite = useMayWrite(kind);
   return (
     <Section title={title} action={mayWrite ? add : undefined}>
-      {rows.items.length === 0 ? <Notice message={whenEmpty} /> : <CappedRows {...rows} />}
+      {rows.items.length === 0 ? empty : <CappedRows {...rows} />}
     </Section>
   );
 }

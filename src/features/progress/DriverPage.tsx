@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { CappedRows, Prompt, Section } from '../../components/ui';
+import { Prompt, Section } from '../../components/ui';
 import type { DriverProgress } from '../../services/sessions/driverProgress';
-import { SessionRow } from '../sessions/SessionRow';
+import { SessionRows } from '../sessions/SessionRows';
 import { SyncedBody } from '../shell/SyncedBody';
 import { BestLaps } from './BestLaps';
 import { Progress } from './Progress';
@@ -25,12 +25,7 @@ export function DriverPage({ driver, courses, sessions }: DriverProgress): React
       )}
       {sessions.length > 0 && (
         <Section title="Recent sessions">
-          <CappedRows
-            items={sessions}
-            keyOf={({ id }) => id}
-            shownAtFirst={SESSIONS_SHOWN_AT_FIRST}
-            renderRow={({ id }) => <SessionRow sessionId={id} under="driver" />}
-          />
+          <SessionRows sessions={sessions} under="driver" shownAtFirst={SESSIONS_SHOWN_AT_FIRST} />
         </Section>
       )}
     </SyncedBody>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { QueryView, Row, RowGroup, Section } from '../../components/ui';
+import { EmptyRow, QueryView, Section } from '../../components/ui';
 import { useUpcomingService } from '../../hooks/service/useService';
 import type { ServiceItem } from '../../services/garage/serviceItems';
 import { ServiceItems } from './ServiceItems';
@@ -34,14 +34,12 @@ export function ServiceDue(): ReactElement {
             onOpen={open}
             shownAtFirst={ITEMS_ON_HOME}
             empty={
-              <RowGroup>
-                <Row
-                  icon="checkmark-circle-outline"
-                  iconColor="gain"
-                  title="Nothing is due"
-                  subtitle={nextUp(items.at(0))}
-                />
-              </RowGroup>
+              <EmptyRow
+                icon="checkmark-circle-outline"
+                iconColor="gain"
+                title="Nothing is due"
+                subtitle={nextUp(items.at(0))}
+              />
             }
           />
         )}

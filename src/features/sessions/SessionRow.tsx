@@ -23,18 +23,14 @@ export function SessionRow({ sessionId, under }: Props): ReactElement | null {
   return (
     <Touchable onPress={() => navigation.navigate('Session', { sessionId })} style={styles.row}>
       <View style={styles.line}>
-        <Text medium numberOfLines={2} style={styles.words}>
+        <Text medium numberOfLines={1} style={styles.words}>
           {title}
+          {place !== null && <Text variant="label" color="soft">{` · ${place}`}</Text>}
         </Text>
         <BestTime timeMs={summary.bestLap?.timeMs} />
       </View>
-      {place !== null && (
-        <Text variant="label" color="soft" numberOfLines={2}>
-          {place}
-        </Text>
-      )}
       <View style={styles.line}>
-        <Text variant="label" color="soft" style={styles.words}>
+        <Text variant="label" color="soft" numberOfLines={1} style={styles.words}>
           {facts}
         </Text>
         <RowStatus sessionId={sessionId} />

@@ -7,19 +7,21 @@ export type RowContext = 'trackDay' | 'driver' | 'circuit';
 
 interface RowWording {
   title: string;
-  facts: string;
+  /** Follows the title, as far as there is room. */
   place: string | null;
+  facts: string;
 }
 
 export function rowWording(summary: SessionSummary, under?: RowContext): RowWording {
   const { session, driver, kart, circuitName, conditions } = summary;
-  const when = (under === 'trackDay' ? formatClock : formatDayAndClock)(session.startedAt);
-  const details = joinFacts(kart?.name, conditionsSummary(conditions));
+  const lead =
+    under === 'trackDay'
+      ? joinFacts(formatClock(session.startedAt), kart?.name)
+      : formatDayAndClock(session.startedAt);
 
-  if (under === 'driver') return { title: when, facts: details, place: circuitName };
   return {
-    title: driver?.name ?? 'Unknown driver',
-    facts: joinFacts(when, details),
+    title: under === 'driver' ? circuitName : (driver?.name ?? 'Unknown driver'),
     place: under ? null : circuitName,
+    facts: joinFacts(lead, conditionsSummary(conditions)),
   };
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, Notice, RowGroup, Section } from '../../components/ui';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { SetupVersion } from '../../services/garage/setupHistory';
-import { SessionRows } from '../garage/SessionRows';
+import { SessionRows } from '../sessions/SessionRows';
 import { SyncedBody } from '../shell/SyncedBody';
 import { SetupChanges } from './SetupChanges';
 import { SetupFacts } from './SetupFacts';
@@ -33,7 +33,9 @@ export function VersionDetails(version: SetupVersion): ReactElement {
           </RowGroup>
         </Section>
       )}
-      <SessionRows sessions={sessions} whenEmpty="No session has run this version." />
+      <Section title="Sessions">
+        <SessionRows sessions={sessions} whenEmpty="No session has run this version." />
+      </Section>
     </SyncedBody>
   );
 }

@@ -1,30 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { CappedRows, Row, RowGroup, Section, Text } from '../../../components/ui';
+import { CappedRows, Row, Section, Text } from '../../../components/ui';
 import { formatDay, formatDelta, formatLapTime, joinFacts } from '../../../helpers/format';
 import type { DriverBest, Results } from '../../../services/circuits/circuitDetail';
-import { SessionRow } from '../../sessions/SessionRow';
+import { SessionRows } from '../../sessions/SessionRows';
 
 export function TeamResults({ sessions, bests }: Results): ReactElement {
   return (
     <>
       {bests.length > 0 && <DriverBests bests={bests} />}
       <Section title="Sessions">
-        {sessions.length === 0 ? (
-          <RowGroup>
-            <Row
-              icon="stopwatch-outline"
-              title="No sessions here yet"
-              subtitle="Imported runs show here, with each driver’s best lap."
-            />
-          </RowGroup>
-        ) : (
-          <CappedRows
-            items={sessions}
-            keyOf={({ id }) => id}
-            renderRow={({ id }) => <SessionRow sessionId={id} under="circuit" />}
-          />
-        )}
+        <SessionRows
+          sessions={sessions}
+          under="circuit"
+          whenEmpty="Imported runs show here, with each driver’s best lap."
+        />
       </Section>
     </>
   );

@@ -9,21 +9,21 @@ const summary = {
   conditions: { purpose: 'heat', surface: 'wet', airTemperatureC: null },
 };
 
-it('says who drove what, where, when and in which conditions', () => {
+it('says who drove where, when and in which conditions', () => {
   expect(rowWording(summary)).toEqual({
     title: 'Junior driver',
     place: 'Club track',
-    facts: '14 Jun 2024, 09:30 · Kart 1 · Heat · Wet',
+    facts: '14 Jun 2024, 09:30 · Heat · Wet',
   });
 });
 
-it('leaves the day and the circuit to a track day’s heading', () => {
+it('names the kart in place of the day and circuit that a heading gives', () => {
   expect(rowWording(summary, 'trackDay')).toMatchObject({
     place: null,
     facts: '09:30 · Kart 1 · Heat · Wet',
   });
 });
 
-it('leads with the time on a driver’s own page', () => {
-  expect(rowWording(summary, 'driver').title).toBe('14 Jun 2024, 09:30');
+it('leads with the circuit on a driver’s own page', () => {
+  expect(rowWording(summary, 'driver').title).toBe('Club track');
 });
