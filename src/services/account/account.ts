@@ -6,10 +6,10 @@ import type {
   SignIn,
   SignUp,
 } from '../../../domain/accounts';
+import { createLock } from '../../lib/concurrency';
 import * as calls from '../api/accountCalls';
 import { createTransport } from '../api/transport';
 import type { Services } from '../services';
-import { createLock } from '../../lib/concurrency';
 import type { Workspace } from '../workspace';
 import { openSignIn, type OpenSignIn } from './openSignIn';
 import { forgetSignIn, readSignIn, storeSignIn } from './storedSignIn';

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Team } from '../../../domain/teams';
+import { createLock } from '../../lib/concurrency';
 import { Failure } from '../../lib/errors';
 import { listTeams } from '../api/teamCalls';
-import { createLock } from '../../lib/concurrency';
 import { openTeamData, type TeamData } from './teamData';
 import type { UserContext } from './userContext';
 

@@ -1,4 +1,5 @@
 import type { Lap } from '../../../domain/records/session';
+import { coalesce } from '../../lib/concurrency';
 import { isFailure } from '../../lib/errors';
 import { latestFirst } from '../../lib/order';
 import type { Pause } from '../../telemetry/pause';
@@ -6,7 +7,6 @@ import { bestLapOf } from '../circuits/referenceLap';
 import { pauseForScreen } from '../pauseForScreen';
 import type { RecordBook } from '../records/recordBook';
 import type { Records } from '../records/records';
-import { coalesce } from '../../lib/concurrency';
 import type { RecordFiles } from './recordFiles';
 
 // About a race weekend for a team of three.

@@ -1,12 +1,12 @@
 import { sum } from 'd3-array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { coalesce } from '../../lib/concurrency';
 import { Failure, isFailure } from '../../lib/errors';
 import type { ApiClient } from '../api/client';
 import { uploadFile } from '../api/fileCalls';
 import { recordsIn } from '../records/keys';
 import { needsUpload, type QueuedEdit } from '../records/queuedEdit';
 import type { RecordBook } from '../records/recordBook';
-import { coalesce } from '../../lib/concurrency';
 import type { RecordFiles } from './recordFiles';
 
 /** By the id of a session or file asset that is still queued: how much has been sent, 0 to 1. */

@@ -1,5 +1,5 @@
-import type { ImportReceipt } from '../records/layers';
-import type { BookState } from '../records/ledger';
+import type { ImportReceipt } from '../records/layers/layers';
+import type { BookState } from '../records/layers/layerStack';
 import { importedSessionOf } from '../records/queuedEdit';
 import { importedSession } from './alreadyImported';
 import type { ImportContext } from './importContext';

@@ -1,7 +1,7 @@
 import type { RecordKey, RecordKind, RecordOf, TaggedRecord } from '../../../domain/records/kinds';
 import { keyOf } from './keys';
 import type { Records } from './records';
-import { emptyTables, withRecords, withRemoval, type Tables } from './tables';
+import { emptyTables, withRecords, withRemoval, type Tables } from './tables/tables';
 
 export function snapshotOf(
   tables: Tables,

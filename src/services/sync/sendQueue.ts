@@ -79,7 +79,7 @@ export async function sendQueue(synced: SyncedBook): Promise<void> {
   const held = new HeldEdits();
 
   for (const { id } of book.queue()) {
-    // Read afresh, since the user may have withdrawn it while the one before was on its way.
+    // Read afresh, since the user may have cancelled it while the one before was on its way.
     const edit = book.queue().find((queued) => queued.id === id);
     if (!edit || edit.answer) continue;
 

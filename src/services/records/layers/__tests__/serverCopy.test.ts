@@ -1,6 +1,6 @@
-import { memoryStorage } from '../../../../dev/standIns/memory/memoryStorage';
-import { aDriver } from '../../../../test/builders';
-import { JsonStore } from '../../storage/jsonStore';
+import { memoryStorage } from '../../../../../dev/standIns/memory/memoryStorage';
+import { aDriver } from '../../../../../test/builders';
+import { JsonStore } from '../../../storage/jsonStore';
 import { ServerCopy } from '../serverCopy';
 
 const put = (record) => ({ action: 'put', kind: 'driver', record });

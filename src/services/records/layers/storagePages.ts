@@ -1,4 +1,4 @@
-import type { RecordKind } from '../../../domain/records/kinds';
+import type { RecordKind } from '../../../../domain/records/kinds';
 
 // A page is one stored value, so even the largest records of a kind must add up to a small one.
 const DEFAULT_RECORDS_PER_PAGE = 25;
@@ -9,7 +9,7 @@ const RECORDS_PER_PAGE: Partial<Record<RecordKind, number>> = {
 };
 
 /** Which page each record of one kind is stored on. New ones fill the last page; none moves. */
-export class Pages {
+export class StoragePages {
   private readonly idsByPage: string[][] = [];
   private readonly pageById = new Map<string, number>();
   private readonly capacity: number;

@@ -1,7 +1,7 @@
-import type { RecordKey, RecordKind, TaggedRecord } from '../../../domain/records/kinds';
-import type { Change, Write } from '../../../domain/sync';
-import { keyOf, recordsNamedBy } from './keys';
-import type { Records } from './records';
+import type { RecordKey, RecordKind, TaggedRecord } from '../../../../domain/records/kinds';
+import type { Change, Write } from '../../../../domain/sync';
+import { keyOf, recordsNamedBy } from '../keys';
+import type { Records } from '../records';
 import {
   emptyTables,
   removalFrom,
@@ -9,7 +9,7 @@ import {
   withRecords,
   withRemoval,
   type Tables,
-} from './tables';
+} from '../tables/tables';
 
 /** A session that a team-mate handed over, with the records that it needs. Never uploaded. */
 export interface LocalCopy {

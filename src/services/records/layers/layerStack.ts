@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { TaggedRecord } from '../../../domain/records/kinds';
-import type { Write } from '../../../domain/sync';
-import type { RecordFiles } from '../files/recordFiles';
-import type { JsonStore } from '../storage/jsonStore';
-import { createLock } from '../../lib/concurrency';
-import { recordsIn, storageKeysOf } from './keys';
+import type { TaggedRecord } from '../../../../domain/records/kinds';
+import type { Write } from '../../../../domain/sync';
+import { createLock } from '../../../lib/concurrency';
+import type { RecordFiles } from '../../files/recordFiles';
+import type { JsonStore } from '../../storage/jsonStore';
+import { recordsIn, storageKeysOf } from '../keys';
+import { importedSessionOf, type QueuedEdit } from '../queuedEdit';
+import type { Records } from '../records';
 import {
   flatten,
   flattenOnto,
@@ -14,8 +16,6 @@ import {
   type Layers,
   type Shown,
 } from './layers';
-import { importedSessionOf, type QueuedEdit } from './queuedEdit';
-import type { Records } from './records';
 
 export interface BookState {
   records: Records;
@@ -34,7 +34,7 @@ export interface BookOptions {
 }
 
 /** The inside of a record book: its stored layers, changed by one piece of work at a time. */
-export class Ledger {
+export class LayerStack {
   readonly state: StoreApi<BookState>;
   readonly withLock = createLock();
   /** Pages are stored as they come but shown together, so that screens never get half a sync. */
@@ -48,9 +48,9 @@ export class Ledger {
     this.state = createStore(() => this.currentState());
   }
 
-  static async open(options: BookOptions): Promise<Ledger> {
+  static async open(options: BookOptions): Promise<LayerStack> {
     const layers = await openLayers(options.jsonStore);
-    return new Ledger(options, layers, await flatten(layers));
+    return new LayerStack(options, layers, await flatten(layers));
   }
 
   /** Stores a new edit, then shows it. */
@@ -83,7 +83,7 @@ export class Ledger {
   }
 
   /** Shows the layers as they are now. */
-  async redraw(): Promise<void> {
+  async showLayers(): Promise<void> {
     this.shown = await flatten(this.layers, this.shown.tables);
     this.hasUnshownPages = false;
     this.publish();

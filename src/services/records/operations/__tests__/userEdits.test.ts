@@ -1,5 +1,5 @@
-import { aCustomCircuit, aDriver, anEngine, aNote, aSetup } from '../../../../test/builders';
-import { importHeat, loseReply, openPaddock } from '../../__tests__/paddock';
+import { aCustomCircuit, aDriver, anEngine, aNote, aSetup } from '../../../../../test/builders';
+import { importHeat, loseReply, openPaddock } from '../../../__tests__/paddock';
 
 let paddock, owner;
 beforeEach(async () => {

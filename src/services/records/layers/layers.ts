@@ -1,15 +1,14 @@
-import type { TaggedRecord } from '../../../domain/records/kinds';
-import type { Write } from '../../../domain/sync';
-import type { JsonStore } from '../storage/jsonStore';
-import { keyOf, recordsIn, storageKeysOf, targetOf } from './keys';
+import type { TaggedRecord } from '../../../../domain/records/kinds';
+import type { Write } from '../../../../domain/sync';
+import type { JsonStore } from '../../storage/jsonStore';
+import { StoredList } from '../../storage/storedList';
+import { keyOf, recordsIn, storageKeysOf, targetOf } from '../keys';
+import type { QueuedEdit } from '../queuedEdit';
+import type { Records } from '../records';
+import { snapshotOf } from '../snapshot';
+import { tablesOf, versionsIn, withRecords, withWrites, type Tables } from '../tables/tables';
 import { localOnlyRecords, type LocalCopy } from './localCopies';
-import { withWrites } from './overlay';
-import type { QueuedEdit } from './queuedEdit';
-import type { Records } from './records';
 import { ServerCopy } from './serverCopy';
-import { snapshotOf } from './snapshot';
-import { StoredList } from '../storage/storedList';
-import { tablesOf, versionsIn, withRecords, type Tables } from './tables';
 
 /** How an import ended. It is kept, across restarts, until it is dismissed. */
 export interface ImportReceipt {

@@ -1,5 +1,5 @@
-import { aKart, aNote } from '../../../../test/builders';
-import { importHeat, openPaddock, RAW_BYTES } from '../../__tests__/paddock';
+import { aKart, aNote } from '../../../../../test/builders';
+import { importHeat, openPaddock, RAW_BYTES } from '../../../__tests__/paddock';
 
 let paddock, owner, mechanic;
 beforeEach(async () => {

@@ -1,10 +1,17 @@
 import { group, sum } from 'd3-array';
-import { RECORD_KINDS, type RecordKind } from '../../../domain/records/kinds';
-import type { ChangePage } from '../../../domain/sync';
-import type { JsonStore } from '../storage/jsonStore';
-import { Pages } from './pages';
-import { Table } from './table';
-import { changesByKind, emptyTables, tablesOf, withChanges, type Row, type Tables } from './tables';
+import { RECORD_KINDS, type RecordKind } from '../../../../domain/records/kinds';
+import type { ChangePage } from '../../../../domain/sync';
+import type { JsonStore } from '../../storage/jsonStore';
+import { Table } from '../tables/table';
+import {
+  changesByKind,
+  emptyTables,
+  tablesOf,
+  withChanges,
+  type Row,
+  type Tables,
+} from '../tables/tables';
+import { StoragePages } from './storagePages';
 
 /** Written after the pages that it counts, so it never claims more than the phone has. */
 interface Position {
@@ -19,7 +26,7 @@ export class ServerCopy {
   cursor = 0;
   /** True until the server's changes have been read to their end once. */
   isPartial = true;
-  private readonly pagesByKind = new Map<RecordKind, Pages>();
+  private readonly pagesByKind = new Map<RecordKind, StoragePages>();
 
   private constructor(private readonly jsonStore: JsonStore) {}
 
@@ -77,8 +84,8 @@ export class ServerCopy {
     return Table.of(rowsById);
   }
 
-  private pagesOf(kind: RecordKind): Pages {
-    const pages = this.pagesByKind.get(kind) ?? new Pages(kind);
+  private pagesOf(kind: RecordKind): StoragePages {
+    const pages = this.pagesByKind.get(kind) ?? new StoragePages(kind);
     this.pagesByKind.set(kind, pages);
     return pages;
   }

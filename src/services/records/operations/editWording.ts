@@ -1,6 +1,6 @@
-import type { RecordKey, RecordKind } from '../../../domain/records/kinds';
-import type { Write } from '../../../domain/sync';
-import { importedSessionOf, type Answer, type QueuedEdit } from './queuedEdit';
+import type { RecordKey, RecordKind } from '../../../../domain/records/kinds';
+import type { Write } from '../../../../domain/sync';
+import { importedSessionOf, type Answer, type QueuedEdit } from '../queuedEdit';
 
 const NOUNS: Record<RecordKind, string> = {
   driver: 'driver',

@@ -3,10 +3,10 @@ import {
   type RecordKey,
   type RecordKind,
   type TaggedRecord,
-} from '../../../domain/records/kinds';
-import { planRemoval, type Removal } from '../../../domain/removal';
-import type { Change } from '../../../domain/sync';
-import { targetOf } from './keys';
+} from '../../../../domain/records/kinds';
+import { planRemoval, type Removal } from '../../../../domain/removal';
+import type { Change, Write } from '../../../../domain/sync';
+import { recordsIn, targetOf } from '../keys';
 import { Table, type RowChanges } from './table';
 
 /** A record of any kind. Tables hold only what has passed its kind's schema. */
@@ -71,4 +71,20 @@ export function withRemoval(tables: Tables, { removed, cleared }: Removal): Tabl
     if (row) changed[kind] = changed[kind].with(new Map([[id, { ...row, [field]: null }]]));
   }
   return changed;
+}
+
+/** What the tables will hold once the server has taken this edit. */
+export async function withWrites(tables: Tables, writes: readonly Write[]): Promise<Tables> {
+  // A deletion beats every edit, so an update never brings a record back.
+  const puts = writes.filter(
+    (write) => write.action !== 'update' || tables[write.kind].get(write.record.id),
+  );
+  let result = withRecords(tables, recordsIn(puts));
+
+  for (const write of writes) {
+    if (write.action !== 'remove') continue;
+    const removal = await removalFrom(result, write);
+    if (removal.blockedBy.length === 0) result = withRemoval(result, removal);
+  }
+  return result;
 }

@@ -1,11 +1,11 @@
-import { aNote } from '../../../../test/builders';
+import { aNote } from '../../../../../test/builders';
 import {
   handOver,
   importHeat,
   MINUTE_MS,
   openPaddock,
   SAMPLE_BYTES,
-} from '../../__tests__/paddock';
+} from '../../../__tests__/paddock';
 
 let paddock, mechanic, coach, session, laps;
 beforeEach(async () => {
