@@ -2,7 +2,7 @@ const {
   transformIgnorePatterns: [expoPackages, ...otherIgnored],
 } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = '@rn-primitives|@bugsnag|d3-|internmap|jose|uuid';
+const ES_MODULE_PACKAGES = '@gorhom|@rn-primitives|@bugsnag|d3-|internmap|uuid';
 const transformIgnorePatterns = [
   expoPackages.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
   ...otherIgnored,

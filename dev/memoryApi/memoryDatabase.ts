@@ -37,5 +37,11 @@ export function memoryDatabase(): Database {
     return result;
   }
 
-  return { ...stores, transaction, snapshot: transaction };
+  // A reader outside a transaction must not see a number that may yet be rolled back.
+  const feed: Stores['feed'] = {
+    ...stores.feed,
+    lastNumber: (scope, userId) => transaction(() => stores.feed.lastNumber(scope, userId)),
+  };
+
+  return { ...stores, feed, transaction, snapshot: transaction };
 }

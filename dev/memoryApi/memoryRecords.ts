@@ -1,5 +1,6 @@
 import { RECORD_KINDS, type TaggedRecord } from '../../domain/records/kinds';
-import type { FeedStore, RecordStore } from '../../server/src/records/recordStores';
+import type { Role } from '../../domain/roles';
+import type { FeedStore, RecordStore, Scope } from '../../server/src/records/recordStores';
 import { tagRecord } from '../../server/src/records/tagRecord';
 import type { MemoryTables } from '../../test/server/memoryTables';
 
@@ -35,14 +36,22 @@ export function memoryRecords({ records }: MemoryTables): RecordStore {
 export function memoryFeed(tables: MemoryTables): FeedStore {
   const { lastNumbers, stamps, replies } = tables;
 
+  /** Null in the user's own scope, and undefined where the user doesn't belong. */
+  function roleIn({ type, id }: Scope, userId: string): Role | null | undefined {
+    if (type === 'team') return tables.memberships.get(`${id}/${userId}`)?.role;
+    return id === userId && tables.accounts.get(id) ? null : undefined;
+  }
+
   return {
-    async takeNumber({ type, id }) {
-      if (!(type === 'team' ? tables.teams : tables.accounts).get(id)) return undefined;
-      const next = (lastNumbers.get(id) ?? 0) + 1;
-      lastNumbers.set(id, next);
-      return next;
+    async takeNumber(scope, userId) {
+      const role = roleIn(scope, userId);
+      if (role === undefined) return undefined;
+      const number = (lastNumbers.get(scope.id) ?? 0) + 1;
+      lastNumbers.set(scope.id, number);
+      return { number, role };
     },
-    lastNumber: async (scope) => lastNumbers.get(scope.id) ?? 0,
+    lastNumber: async (scope, userId) =>
+      roleIn(scope, userId) === undefined ? undefined : (lastNumbers.get(scope.id) ?? 0),
 
     getStamps: async (scope, ids) =>
       ids.flatMap((id) =>
@@ -60,7 +69,11 @@ export function memoryFeed(tables: MemoryTables): FeedStore {
       return later.filter(({ changeNumber }) => changeNumber <= pageEnd);
     },
 
-    getReply: async (scope, editId) => replies.get(`${scope.id}/${editId}`),
-    putReply: async (scope, editId, reply) => replies.set(`${scope.id}/${editId}`, reply),
+    async addReply(scope, editId, reply) {
+      const first = replies.get(`${scope.id}/${editId}`);
+      if (!first) replies.set(`${scope.id}/${editId}`, reply);
+      return first;
+    },
+    replaceReply: async (scope, editId, reply) => replies.set(`${scope.id}/${editId}`, reply),
   };
 }

@@ -21,7 +21,7 @@ export function requireSignIn(app: FastifyInstance, dependencies: Dependencies):
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    const signInId = token && (await readAccessToken(dependencies, token));
+    const signInId = token && readAccessToken(dependencies, token);
     if (!signInId) throw signedOut();
 
     // Looked up each time, so that ending a sign-in ends its access tokens at once.

@@ -21,7 +21,7 @@ export async function startSignIn(
   const tokenHash = hashRefreshToken(refreshToken);
   await signIns.add({ id: signInId, userId: id, tokenHash, previousTokenHash: null });
 
-  const token = await signAccessToken(dependencies, signInId);
+  const token = signAccessToken(dependencies, signInId);
   return { token, refreshToken, user: { id, email, displayName } };
 }
 
@@ -75,7 +75,7 @@ export async function refreshSignIn(
   const user = signInId && (await signIns.userOf(signInId));
   if (!user) throw signedOut();
 
-  return { token: await signAccessToken(dependencies, signInId), refreshToken, user };
+  return { token: signAccessToken(dependencies, signInId), refreshToken, user };
 }
 
 export function signOut({ database }: Dependencies, refreshToken: string): Promise<void> {

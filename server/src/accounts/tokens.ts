@@ -1,31 +1,33 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { Dependencies } from '../dependencies';
 
 const ACCESS_TOKEN_LIFE_MS = 15 * 60_000;
 
-export function signAccessToken(
-  { tokenSecret, now }: Dependencies,
-  signInId: string,
-): Promise<string> {
-  return new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(signInId)
-    .setExpirationTime(new Date(now().getTime() + ACCESS_TOKEN_LIFE_MS))
-    .sign(Buffer.from(tokenSecret));
+export function signAccessToken({ tokenSecret, now }: Dependencies, signInId: string): string {
+  const sign = createSigner({
+    key: tokenSecret,
+    algorithm: 'HS256',
+    clockTimestamp: now().getTime(),
+    expiresIn: ACCESS_TOKEN_LIFE_MS,
+  });
+  return sign({ sub: signInId });
 }
 
 /** The id of the token's sign-in, unless the token is forged or has expired. */
-export async function readAccessToken(
+export function readAccessToken(
   { tokenSecret, now }: Dependencies,
   token: string,
-): Promise<string | undefined> {
+): string | undefined {
+  const verify = createVerifier({
+    key: tokenSecret,
+    algorithms: ['HS256'],
+    clockTimestamp: now().getTime(),
+  });
   try {
-    const options = { algorithms: ['HS256'], currentDate: now() };
-    const { payload } = await jwtVerify(token, Buffer.from(tokenSecret), options);
-    return payload.sub;
+    return verify(token).sub;
   } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
+    if (error instanceof TokenError) return undefined;
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { rootCauseOf } from '../rootCause';
 import { answerError } from './answerError';
 import { Refusal } from './refusal';
@@ -23,6 +23,8 @@ function loggedError(error: Error): { type: string; message: string; stack: stri
 export function createApp({ trustedProxies, logLevel }: AppOptions = {}): FastifyInstance {
   const app = Fastify({
     logger: logLevel ? { level: logLevel, serializers: { err: loggedError } } : false,
+    // Fastify would write two lines a request. The hook below writes one.
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     connectionTimeout: SILENT_CONNECTION_MS,
@@ -34,6 +36,9 @@ export function createApp({ trustedProxies, logLevel }: AppOptions = {}): Fastif
   });
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+  });
+  app.addHook('onResponse', async ({ log, method, url, ip }, { statusCode, elapsedTime }) => {
+    log.info({ method, url, address: ip, status: statusCode, durationMs: Math.round(elapsedTime) });
   });
   return app;
 }

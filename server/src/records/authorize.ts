@@ -2,9 +2,9 @@ import type { User } from '../../../domain/accounts';
 import { TEAM_KINDS, type RecordKind, type TeamKind } from '../../../domain/records/kinds';
 import { mayWrite, type Role } from '../../../domain/roles';
 import type { Write } from '../../../domain/sync';
-import type { Stores } from '../dependencies';
+import { signedOut } from '../accounts/signIns';
 import { Refusal } from '../http/refusal';
-import { requireRole } from '../teams/access';
+import { notInTeam } from '../teams/access';
 import { KIND_NAMES } from './kindNames';
 import type { Scope } from './recordStores';
 
@@ -17,10 +17,9 @@ function isTeamKind(kind: RecordKind): kind is TeamKind {
   return TEAM_KINDS.some((teamKind) => teamKind === kind);
 }
 
-/** The user with their role in the scope. Refuses a stranger. */
-export async function authorIn(stores: Stores, scope: Scope, user: User): Promise<Author> {
-  const role = scope.type === 'team' ? await requireRole(stores, scope.id, user.id) : null;
-  return { ...user, role };
+/** For a user who isn't in the team, or whose account has just been deleted. */
+export function notInScope({ type }: Scope): Refusal {
+  return type === 'team' ? notInTeam() : signedOut();
 }
 
 export function requireRightToWrite({ role }: Author, { kind }: Write): void {

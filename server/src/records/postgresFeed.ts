@@ -1,36 +1,11 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { insertedValues, isAnyOf } from '../database/sql';
-import { users } from '../database/tables/accounts';
 import { teamReplies, teamStamps, userReplies, userStamps } from '../database/tables/feeds';
-import { teams } from '../database/tables/teams';
+import { postgresChangeNumbers } from './postgresChangeNumbers';
 import type { FeedStore, Scope } from './recordStores';
 
 const scopeId = sql.placeholder('scopeId');
-
-function counterOf(
-  db: NodePgDatabase,
-  type: Scope['type'],
-): Pick<FeedStore, 'takeNumber' | 'lastNumber'> {
-  const table = type === 'team' ? teams : users;
-  const fields = { number: table.lastChangeNumber };
-  const select = db
-    .select(fields)
-    .from(table)
-    .where(eq(table.id, scopeId))
-    .prepare(`select_${type}_number`);
-  const raise = db
-    .update(table)
-    .set({ lastChangeNumber: sql`${table.lastChangeNumber} + 1` })
-    .where(eq(table.id, scopeId))
-    .returning(fields)
-    .prepare(`raise_${type}_number`);
-
-  return {
-    takeNumber: async ({ id }) => (await raise.execute({ scopeId: id })).at(0)?.number,
-    lastNumber: async ({ id }) => (await select.execute({ scopeId: id })).at(0)?.number ?? 0,
-  };
-}
 
 function stampsOf(
   db: NodePgDatabase,
@@ -77,44 +52,46 @@ function stampsOf(
 function repliesOf(
   db: NodePgDatabase,
   type: Scope['type'],
-): Pick<FeedStore, 'getReply' | 'putReply'> {
+): Pick<FeedStore, 'addReply' | 'replaceReply'> {
   const table = type === 'team' ? teamReplies : userReplies;
-  const id = sql.placeholder('editId');
-  const select = db
-    .select({ outcome: table.outcome, cursor: table.cursor })
-    .from(table)
-    .where(and(eq(table.scopeId, scopeId), eq(table.id, id)))
-    .prepare(`select_${type}_reply`);
+  const isReplyTo = (scope: Scope, editId: string): SQL | undefined =>
+    and(eq(table.scopeId, scope.id), eq(table.id, editId));
   const insert = db
     .insert(table)
-    .values({ scopeId, id, outcome: sql.placeholder('outcome'), cursor: sql.placeholder('cursor') })
+    .values({
+      scopeId,
+      id: sql.placeholder('editId'),
+      outcome: sql.placeholder('outcome'),
+      cursor: sql.placeholder('cursor'),
+    })
+    .onConflictDoNothing()
     .prepare(`insert_${type}_reply`);
 
   return {
-    getReply: async (scope, editId) => (await select.execute({ scopeId: scope.id, editId })).at(0),
-    async putReply(scope, editId, reply) {
-      await insert.execute({ scopeId: scope.id, editId, ...reply });
+    async addReply(scope, editId, reply) {
+      const { rowCount } = await insert.execute({ scopeId: scope.id, editId, ...reply });
+      if (rowCount === 1) return undefined;
+      const fields = { outcome: table.outcome, cursor: table.cursor };
+      return (await db.select(fields).from(table).where(isReplyTo(scope, editId))).at(0);
+    },
+    async replaceReply(scope, editId, reply) {
+      await db.update(table).set(reply).where(isReplyTo(scope, editId));
     },
   };
 }
 
 /** Teams and users each have their own set of the same tables. */
 export function postgresFeed(db: NodePgDatabase): FeedStore {
-  const feedOf = (type: Scope['type']): FeedStore => ({
-    ...counterOf(db, type),
-    ...stampsOf(db, type),
-    ...repliesOf(db, type),
-  });
-  const feeds = { team: feedOf('team'), user: feedOf('user') };
+  const stamps = { team: stampsOf(db, 'team'), user: stampsOf(db, 'user') };
+  const replies = { team: repliesOf(db, 'team'), user: repliesOf(db, 'user') };
 
   return {
-    takeNumber: (scope) => feeds[scope.type].takeNumber(scope),
-    lastNumber: (scope) => feeds[scope.type].lastNumber(scope),
-    getStamps: (scope, ids) => feeds[scope.type].getStamps(scope, ids),
-    putStamps: (scope, stamps) => feeds[scope.type].putStamps(scope, stamps),
+    ...postgresChangeNumbers(db),
+    getStamps: (scope, ids) => stamps[scope.type].getStamps(scope, ids),
+    putStamps: (scope, changed) => stamps[scope.type].putStamps(scope, changed),
     listStampsAfter: (scope, after, count) =>
-      feeds[scope.type].listStampsAfter(scope, after, count),
-    getReply: (scope, editId) => feeds[scope.type].getReply(scope, editId),
-    putReply: (scope, editId, reply) => feeds[scope.type].putReply(scope, editId, reply),
+      stamps[scope.type].listStampsAfter(scope, after, count),
+    addReply: (scope, editId, reply) => replies[scope.type].addReply(scope, editId, reply),
+    replaceReply: (scope, editId, reply) => replies[scope.type].replaceReply(scope, editId, reply),
   };
 }

@@ -1,7 +1,7 @@
 import { RECORD_KINDS } from '../../../domain/records/kinds';
 import type { Change, ChangePage } from '../../../domain/sync';
 import type { Database, Stores } from '../dependencies';
-import { requireRole } from '../teams/access';
+import { notInScope } from './authorize';
 import type { Scope, Stamp } from './recordStores';
 
 // About 250 kB of laps, which a weak mobile signal still carries within the app's timeout.
@@ -24,20 +24,24 @@ async function changesOf({ records }: Stores, scope: Scope, stamps: Stamp[]): Pr
 }
 
 /** All that one edit changed shares a change number, so no page ends inside an edit. */
-export function readChanges(
+export async function readChanges(
   database: Database,
   scope: Scope,
   userId: string,
   after: number,
 ): Promise<ChangePage> {
+  const lastNumber = await database.feed.lastNumber(scope, userId);
+  if (lastNumber === undefined) throw notInScope(scope);
+  if (after >= lastNumber) return { changes: [], cursor: lastNumber, hasMore: false };
+
   return database.snapshot(async (stores) => {
-    if (scope.type === 'team') await requireRole(stores, scope.id, userId);
     const stamps = await stores.feed.listStampsAfter(scope, after, CHANGES_PER_PAGE);
     const changes = await changesOf(stores, scope, stamps);
 
     const lastOfFullPage = stamps.at(CHANGES_PER_PAGE - 1);
     if (lastOfFullPage) return { changes, cursor: lastOfFullPage.changeNumber, hasMore: true };
     // An edit that changed nothing has a number but no stamp, and its sender waits for that number.
-    return { changes, cursor: await stores.feed.lastNumber(scope), hasMore: false };
+    const cursor = Math.max(lastNumber, stamps.at(-1)?.changeNumber ?? 0);
+    return { changes, cursor, hasMore: false };
   });
 }

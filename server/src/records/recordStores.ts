@@ -1,4 +1,5 @@
 import type { RecordKey, RecordKind, TaggedRecord } from '../../../domain/records/kinds';
+import type { Role } from '../../../domain/roles';
 import type { EditReply } from '../../../domain/sync';
 
 /** Whose records: a team's, or one user's personal ones. Each has a change feed of its own. */
@@ -33,13 +34,21 @@ export interface Stamp extends RecordKey, Origin {
   removed: boolean;
 }
 
+/** A change number of a scope, with the role there of the user who asked. */
+interface FeedPosition {
+  number: number;
+  /** Null among the user's personal records. */
+  role: Role | null;
+}
+
 export interface FeedStore {
   /**
    * Takes the next change number, and locks the scope until the transaction ends. So numbers become
-   * visible in order, and a cursor skips none. Undefined if the team or user is gone.
+   * visible in order, and a cursor skips none. Undefined unless the user belongs to the scope.
    */
-  takeNumber(scope: Scope): Promise<number | undefined>;
-  lastNumber(scope: Scope): Promise<number>;
+  takeNumber(scope: Scope, userId: string): Promise<FeedPosition | undefined>;
+  /** Undefined unless the user belongs to the scope. */
+  lastNumber(scope: Scope, userId: string): Promise<number | undefined>;
 
   /** The stamps with these ids, of whatever kind. */
   getStamps(scope: Scope, ids: string[]): Promise<Stamp[]>;
@@ -47,6 +56,7 @@ export interface FeedStore {
   /** The first `count` stamps after a number, in order, and all that share the last one's number. */
   listStampsAfter(scope: Scope, changeNumber: number, count: number): Promise<Stamp[]>;
 
-  getReply(scope: Scope, editId: string): Promise<EditReply | undefined>;
-  putReply(scope: Scope, editId: string, reply: EditReply): Promise<void>;
+  /** Stores the reply, unless the edit has one already. That one is then returned. */
+  addReply(scope: Scope, editId: string, reply: EditReply): Promise<EditReply | undefined>;
+  replaceReply(scope: Scope, editId: string, reply: EditReply): Promise<void>;
 }

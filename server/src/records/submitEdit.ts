@@ -1,10 +1,9 @@
 import type { User } from '../../../domain/accounts';
 import type { Edit, EditOutcome, EditReply } from '../../../domain/sync';
-import { signedOut } from '../accounts/signIns';
-import type { Dependencies, Stores } from '../dependencies';
+import type { Database, Dependencies, Stores } from '../dependencies';
 import type { FileLocation } from '../files/fileStores';
 import { applyWrites } from './applyWrites';
-import { authorIn } from './authorize';
+import { notInScope } from './authorize';
 import { EditStopped, type EditContext } from './editContext';
 import { FileClaims } from './fileClaims';
 import type { Origin, Scope } from './recordStores';
@@ -34,18 +33,33 @@ async function settle(
   { scope, user, editId, origin }: Submission,
   decide: (context: EditContext) => Promise<EditOutcome>,
 ): Promise<Settled> {
-  const cursor = await stores.feed.takeNumber(scope);
-  const author = await authorIn(stores, scope, user);
-  if (cursor === undefined) throw signedOut();
+  const taken = await stores.feed.takeNumber(scope, user.id);
+  if (!taken) throw notInScope(scope);
+  const { number: cursor, role } = taken;
 
-  const firstReply = await stores.feed.getReply(scope, editId);
+  // Storing the usual reply first also finds a resend, which saves every edit a query.
+  const firstReply = await stores.feed.addReply(scope, editId, { outcome: 'applied', cursor });
   if (firstReply) return { reply: firstReply, freedFiles: [] };
 
+  const author = { ...user, role };
   const stamps = new StampSheet(origin, cursor);
   const files = new FileClaims(stores, scope);
   const reply = { outcome: await decide({ stores, scope, author, stamps, files }), cursor };
-  if (reply.outcome !== 'waiting') await stores.feed.putReply(scope, editId, reply);
+  if (reply.outcome !== 'applied') await stores.feed.replaceReply(scope, editId, reply);
   return { reply, freedFiles: await files.removeUnheld() };
+}
+
+/** The edit has been rolled back. A final outcome is stored by a transaction of its own. */
+async function settleStopped(
+  database: Database,
+  submission: Submission,
+  { outcome }: EditStopped,
+): Promise<Settled> {
+  if (outcome !== 'waiting')
+    return database.transaction((stores) => settle(stores, submission, async () => outcome));
+
+  const cursor = (await database.feed.lastNumber(submission.scope, submission.user.id)) ?? 0;
+  return { reply: { outcome, cursor }, freedFiles: [] };
 }
 
 export async function submitEdit(
@@ -62,10 +76,7 @@ export async function submitEdit(
     )
     .catch((error) => {
       if (!(error instanceof EditStopped)) throw error;
-      // The writes are rolled back, so the outcome needs a transaction of its own.
-      return database.transaction((stores) =>
-        settle(stores, submission, async () => error.outcome),
-      );
+      return settleStopped(database, submission, error);
     });
 
   await files.remove(freedFiles);

@@ -8,7 +8,7 @@ import type { StoredTeam } from './teamStore';
 export const teamParamsSchema = z.object({ teamId: idSchema });
 
 // A stranger isn't told whether the team exists.
-function notInTeam(): Refusal {
+export function notInTeam(): Refusal {
   return new Refusal(404, 'You are not a member of this team.');
 }
 

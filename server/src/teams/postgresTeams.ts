@@ -29,6 +29,18 @@ export function postgresTeams(db: NodePgDatabase): TeamStore {
     .from(memberships)
     .where(isMembership(sql.placeholder('teamId'), sql.placeholder('userId')))
     .prepare('select_role');
+  const selectTeams = db
+    .select(teamFields)
+    .from(teams)
+    .innerJoin(memberships, eq(memberships.teamId, teams.id))
+    .where(eq(memberships.userId, sql.placeholder('userId')))
+    .prepare('select_teams');
+  const selectMembers = db
+    .select(memberFields)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.teamId, sql.placeholder('teamId')))
+    .prepare('select_members');
 
   return {
     async lock(teamId) {
@@ -36,16 +48,10 @@ export function postgresTeams(db: NodePgDatabase): TeamStore {
       return (await query.for('update')).at(0);
     },
     async findByInviteCode(inviteCode) {
-      return (await db.select(teamFields).from(teams).where(eq(teams.inviteCode, inviteCode))).at(
-        0,
-      );
+      const found = await db.select(teamFields).from(teams).where(eq(teams.inviteCode, inviteCode));
+      return found.at(0);
     },
-    listOf: (userId) =>
-      db
-        .select(teamFields)
-        .from(teams)
-        .innerJoin(memberships, eq(memberships.teamId, teams.id))
-        .where(eq(memberships.userId, userId)),
+    listOf: (userId) => selectTeams.execute({ userId }),
     async put(team) {
       await db.insert(teams).values(team).onConflictDoUpdate({ target: teams.id, set: team });
     },
@@ -54,12 +60,7 @@ export function postgresTeams(db: NodePgDatabase): TeamStore {
     },
 
     roleOf: async (teamId, userId) => (await selectRole.execute({ teamId, userId })).at(0)?.role,
-    listMembers: (teamId) =>
-      db
-        .select(memberFields)
-        .from(memberships)
-        .innerJoin(users, eq(users.id, memberships.userId))
-        .where(eq(memberships.teamId, teamId)),
+    listMembers: (teamId) => selectMembers.execute({ teamId }),
     async putMember(membership) {
       await db
         .insert(memberships)
