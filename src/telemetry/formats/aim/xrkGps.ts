@@ -2,7 +2,6 @@ import { median } from 'd3-array';
 import { RADIANS_PER_DEGREE } from '../../geo';
 import { inSlices, stageOf, type Pause } from '../../pause';
 import { convertInPlace } from '../arrays';
-import { PositionList } from './positionList';
 import { payloadLength, type XrkIndex } from './xrkIndex';
 
 const FIX_BYTES = 56;
@@ -66,11 +65,7 @@ function readMotion(view: DataView, at: number, motion: Motion, row: number): vo
 }
 
 /** The logger's time of each fix. Where that is corrupt, it is rebuilt from the time of week. */
-async function readClock(
-  view: DataView,
-  fixesAt: Uint32Array,
-  pause: Pause,
-): Promise<Float64Array> {
+async function readClock(view: DataView, fixesAt: number[], pause: Pause): Promise<Float64Array> {
   const firstOfWeekMs = view.getUint32(fixesAt[0] + 4, true);
   const gpsMsAt = (at: number): number => {
     const elapsedMs = view.getUint32(at + 4, true) - firstOfWeekMs;
@@ -93,13 +88,13 @@ function utcMsAt(view: DataView, at: number): number {
   return GPS_EPOCH_MS + view.getUint16(at + 12, true) * WEEK_MS + view.getUint32(at + 4, true);
 }
 
-async function findFixes(index: XrkIndex, pause: Pause): Promise<Uint32Array> {
-  const payloadsAt = (index.payloadsAt.get('GPS') ?? index.payloadsAt.get('GPS1'))?.all ?? [];
-  const fixesAt = new PositionList();
+async function findFixes(index: XrkIndex, pause: Pause): Promise<number[]> {
+  const payloadsAt = index.payloadsAt.get('GPS') ?? index.payloadsAt.get('GPS1') ?? [];
+  const fixesAt: number[] = [];
   await inSlices(payloadsAt.length, pause, (from, to) => {
     for (let n = from; n < to; n++) if (hasFix(index, payloadsAt[n])) fixesAt.push(payloadsAt[n]);
   });
-  return fixesAt.all;
+  return fixesAt;
 }
 
 export async function xrkGps(index: XrkIndex, pause: Pause): Promise<XrkGps | null> {

@@ -1,5 +1,3 @@
-import { PositionList } from './positionList';
-
 /** Where things are in an XRK file. Each `…At` is a position in its bytes. */
 export interface XrkIndex {
   bytes: Uint8Array;
@@ -8,7 +6,7 @@ export interface XrkIndex {
   channels: (XrkChannel | undefined)[];
   groups: (XrkGroup | undefined)[];
   /** The payloads of the other tagged records, by tag. */
-  payloadsAt: Map<string, PositionList>;
+  payloadsAt: Map<string, number[]>;
 }
 
 export interface Payload {
@@ -20,7 +18,7 @@ export interface XrkChannel {
   definitionAt: number;
   /** Bytes in one sample. */
   width: number;
-  recordsAt: PositionList;
+  recordsAt: number[];
   /** How many more samples than records there are, because a burst holds several. */
   extraSamples: number;
 }
@@ -30,7 +28,7 @@ interface XrkGroup {
   members: number[];
   /** Worked out at the first record, when the channel table is complete. */
   layout?: GroupLayout;
-  recordsAt: PositionList;
+  recordsAt: number[];
 }
 
 interface GroupLayout {
@@ -48,22 +46,21 @@ function defineChannel({ bytes, view, channels }: XrkIndex, { at, length }: Payl
   const known = channels[number];
   // The table can recur and rename a channel, which keeps its samples.
   if (known?.width === width) known.definitionAt = at;
-  else
-    channels[number] = { definitionAt: at, width, recordsAt: new PositionList(), extraSamples: 0 };
+  else channels[number] = { definitionAt: at, width, recordsAt: [], extraSamples: 0 };
 }
 
 function defineGroup({ view, groups }: XrkIndex, { at, length }: Payload): void {
   const number = view.getUint16(at, true);
-  if (length < 4 || groups[number]?.recordsAt.all.length) return;
+  if (length < 4 || groups[number]?.recordsAt.length) return;
   const count = Math.min(view.getUint16(at + 2, true), Math.floor((length - 4) / 2));
   const members = Array.from({ length: count }, (_, n) => view.getUint16(at + 4 + 2 * n, true));
-  groups[number] = { members, recordsAt: new PositionList() };
+  groups[number] = { members, recordsAt: [] };
 }
 
 export function addPayload(index: XrkIndex, tag: string, payload: Payload): void {
   if (tag === 'CHS') return defineChannel(index, payload);
   if (tag === 'GRP') return defineGroup(index, payload);
-  const positions = index.payloadsAt.get(tag) ?? new PositionList();
+  const positions = index.payloadsAt.get(tag) ?? [];
   positions.push(payload.at);
   index.payloadsAt.set(tag, positions);
 }
@@ -73,7 +70,7 @@ export function payloadLength({ view }: XrkIndex, payloadAt: number): number {
 }
 
 export function payloadsOf(index: XrkIndex, tag: string): Payload[] {
-  const positions = index.payloadsAt.get(tag)?.all ?? [];
+  const positions = index.payloadsAt.get(tag) ?? [];
   return Array.from(positions, (at) => ({ at, length: payloadLength(index, at) }));
 }
 

@@ -4,7 +4,7 @@ import type { RawSamples, RawSensor } from '../cleaning/liveChannels';
 import { isSensor } from '../cleaning/sensorNames';
 import { timelineOf } from '../cleaning/timeline';
 import { checkSampleCount } from '../limits';
-import { BURST, EXPANSION, GROUP } from './scanXrk';
+import { BURST, EXPANSION, GROUP, SINGLE } from './scanXrk';
 import { textOf, type XrkChannel, type XrkIndex } from './xrkIndex';
 import { valueReader, XRK_UNITS, type ValueReader } from './xrkValues';
 
@@ -18,27 +18,30 @@ interface XrkSensor {
   width: number;
   periodMs: number;
   valueAt: ValueReader;
-  recordsAt: Uint32Array;
+  recordsAt: number[];
   sampleCount: number;
 }
 
 interface Samples {
   clockMs: Int32Array;
   values: Float32Array;
+  /** How many rows are filled so far, and from how many records. */
+  rowCount: number;
+  recordCount: number;
 }
 
 /** The positions of each channel's records, its groups' included, by channel number. */
-function recordsByChannel({ channels, groups }: XrkIndex): Uint32Array[][] {
-  const lists = channels.map((channel) => (channel ? [channel.recordsAt.all] : []));
+function recordsByChannel({ channels, groups }: XrkIndex): number[][][] {
+  const lists = channels.map((channel) => (channel ? [channel.recordsAt] : []));
   for (const group of groups) {
     if (!group?.layout) continue;
-    for (const member of group.layout.offsets.keys()) lists[member].push(group.recordsAt.all);
+    for (const member of group.layout.offsets.keys()) lists[member].push(group.recordsAt);
   }
   return lists.map((ofChannel) => ofChannel.filter((list) => list.length > 0));
 }
 
-function inFileOrder(lists: Uint32Array[]): Uint32Array {
-  return lists.length === 1 ? lists[0] : Uint32Array.from(merge<number>(lists)).sort();
+function inFileOrder(lists: number[][]): number[] {
+  return lists.length === 1 ? lists[0] : merge<number>(lists).sort((a, b) => a - b);
 }
 
 /** An owner can rename a channel, but its short name still tells the engine's main sensors. */
@@ -49,7 +52,7 @@ function nameOf(index: XrkIndex, { definitionAt }: XrkChannel): string {
     : textOf(index, { at: definitionAt + 32, length: 24 });
 }
 
-function sensorOf(index: XrkIndex, number: number, recordLists: Uint32Array[]): XrkSensor | null {
+function sensorOf(index: XrkIndex, number: number, recordLists: number[][]): XrkSensor | null {
   const channel = index.channels[number];
   if (!channel || recordLists.length === 0) return null;
   const { definitionAt, width } = channel;
@@ -85,26 +88,38 @@ function samplesAt({ bytes, view, groups }: XrkIndex, at: number, channel: numbe
   return at + 8 + (groups[view.getUint16(at + 6, true)]?.layout?.offsets.get(channel) ?? 0);
 }
 
-/** Reads one record into `samples` from row `from` on, and returns the next free row. */
-function readRecord(
+/** Reads whole records until `samples` has at least `wantedCount` rows. */
+function readRecords(
   index: XrkIndex,
-  at: number,
   sensor: XrkSensor,
   samples: Samples,
-  from: number,
-): number {
-  const { width, periodMs, valueAt } = sensor;
+  wantedCount: number,
+): void {
+  const { bytes, view } = index;
+  const { width, periodMs, valueAt, recordsAt } = sensor;
   const { clockMs, values } = samples;
-  const to = from + (index.bytes[at + 1] === BURST ? index.view.getUint16(at + 8, true) : 1);
-  let sampleMs = recordClockMs(index, at);
-  let sampleAt = samplesAt(index, at, sensor.number);
-  for (let row = from; row < to; row++) {
-    clockMs[row] = sampleMs;
-    values[row] = valueAt(sampleAt);
-    sampleMs += periodMs;
-    sampleAt += width;
+  let { rowCount: row, recordCount: record } = samples;
+  while (row < wantedCount) {
+    const at = recordsAt[record++];
+    const kind = bytes[at + 1];
+    // Most records are single samples, so those are read without further calls.
+    if (kind === SINGLE) {
+      clockMs[row] = view.getInt32(at + 2, true);
+      values[row++] = valueAt(at + 8);
+      continue;
+    }
+    const endRow = row + (kind === BURST ? view.getUint16(at + 8, true) : 1);
+    let sampleMs = recordClockMs(index, at);
+    let sampleAt = samplesAt(index, at, sensor.number);
+    for (; row < endRow; row++) {
+      clockMs[row] = sampleMs;
+      values[row] = valueAt(sampleAt);
+      sampleMs += periodMs;
+      sampleAt += width;
+    }
   }
-  return to;
+  samples.rowCount = row;
+  samples.recordCount = record;
 }
 
 async function readSamples(
@@ -113,13 +128,16 @@ async function readSamples(
   zeroMs: number,
   pause: Pause,
 ): Promise<RawSamples> {
-  const { recordsAt, sampleCount } = sensor;
-  const samples = { clockMs: new Int32Array(sampleCount), values: new Float32Array(sampleCount) };
-  let record = 0;
-  let filled = 0;
-  await inSlices(sampleCount, stageOf(pause, 0, 0.7), (_, to) => {
-    while (filled < to) filled = readRecord(index, recordsAt[record++], sensor, samples, filled);
-  });
+  const { sampleCount } = sensor;
+  const samples = {
+    clockMs: new Int32Array(sampleCount),
+    values: new Float32Array(sampleCount),
+    rowCount: 0,
+    recordCount: 0,
+  };
+  await inSlices(sampleCount, stageOf(pause, 0, 0.7), (_, to) =>
+    readRecords(index, sensor, samples, to),
+  );
   const timeline = await timelineOf(samples.clockMs, stageOf(pause, 0.7, 1), zeroMs);
   return { timeline, values: samples.values };
 }

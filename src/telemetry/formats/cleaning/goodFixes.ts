@@ -27,6 +27,11 @@ export interface RawFixes {
   satellites?: Float64Array;
 }
 
+interface VenueFixes extends RawFixes {
+  /** Where most of the fixes are. The first good one is near it. */
+  venue: Position;
+}
+
 /** A receiver without a fix reports 0, 0. */
 export function isOnEarth({ lat, lon }: Position): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Math.hypot(lat, lon) > VENUE_DEG;
@@ -50,47 +55,66 @@ function venueOf(positions: Position[]): Position | null {
   );
 }
 
-async function fixesAround(venue: Position, raw: RawFixes, pause: Pause): Promise<GpsTrack> {
-  const { lat: rawLat, lon: rawLon, speed, courseDeg: course, satellites } = raw;
+/** Adds the good fixes among some of the timeline's rows to a track, and returns its new length. */
+function extend(
+  track: GpsTrack,
+  length: number,
+  raw: VenueFixes,
+  from: number,
+  to: number,
+): number {
+  const { timeMs, lat, lon, speedKmh, courseDeg } = track;
+  const { lat: rawLat, lon: rawLon, speed, courseDeg: course, satellites, venue } = raw;
   const { rows, timeMs: rowTimesMs } = raw.timeline;
-  const [timeMs, lat, lon] = [0, 1, 2].map(() => new Float64Array(rows.length));
-  const [speedKmh, courseDeg] = [0, 1].map(() => new Float32Array(rows.length));
-  let kept = 0;
+  let kept = length;
+  let lastLat = kept ? lat[kept - 1] : venue.lat;
+  let lastLon = kept ? lon[kept - 1] : venue.lon;
+  let lastMs = kept ? timeMs[kept - 1] : 0;
+  for (let n = from; n < to; n++) {
+    const row = rows[n];
+    const rowMs = rowTimesMs[n];
+    const rowLat = rawLat[row];
+    const rowLon = rawLon[row];
+    const rowSpeed = speed ? speed[row] : 0;
+    const northDeg = rowLat - lastLat;
+    const eastDeg = rowLon - lastLon;
+    const reachDeg = kept ? JUMP_DEG + JUMP_DEG_PER_MS * (rowMs - lastMs) : VENUE_DEG;
+    const isInReach = northDeg * northDeg + eastDeg * eastDeg < reachDeg * reachDeg;
+    const hasFix = rowLat !== 0 && satellites?.[row] !== 0;
+    if (!(isInReach && hasFix && rowSpeed >= 0 && rowSpeed < IMPOSSIBLE_SPEED)) continue;
 
-  await inSlices(rows.length, pause, (from, to) => {
-    for (let n = from; n < to; n++) {
-      const row = rows[n];
-      const northDeg = rawLat[row] - (kept ? lat[kept - 1] : venue.lat);
-      const eastDeg = rawLon[row] - (kept ? lon[kept - 1] : venue.lon);
-      const reachDeg = kept
-        ? JUMP_DEG + JUMP_DEG_PER_MS * (rowTimesMs[n] - timeMs[kept - 1])
-        : VENUE_DEG;
-      const isInReach = northDeg * northDeg + eastDeg * eastDeg < reachDeg * reachDeg;
-      const rowSpeed = speed ? speed[row] : 0;
-      const hasFix = rawLat[row] !== 0 && satellites?.[row] !== 0;
-      if (!(isInReach && hasFix && rowSpeed >= 0 && rowSpeed < IMPOSSIBLE_SPEED)) continue;
+    timeMs[kept] = lastMs = rowMs;
+    lat[kept] = lastLat = rowLat;
+    lon[kept] = lastLon = rowLon;
+    speedKmh[kept] = rowSpeed;
+    if (course && courseDeg) courseDeg[kept] = compassDeg(course[row]) ?? courseDeg[kept - 1] ?? 0;
+    kept++;
+  }
+  return kept;
+}
 
-      timeMs[kept] = rowTimesMs[n];
-      lat[kept] = rawLat[row];
-      lon[kept] = rawLon[row];
-      speedKmh[kept] = rowSpeed;
-      if (course) courseDeg[kept] = compassDeg(course[row], kept ? courseDeg[kept - 1] : 0);
-      kept++;
-    }
+async function trackOf(raw: VenueFixes, pause: Pause): Promise<GpsTrack> {
+  const count = raw.timeline.rows.length;
+  const [timeMs, lat, lon] = [0, 1, 2].map(() => new Float64Array(count));
+  const speedKmh = new Float32Array(count);
+  const courseDeg = raw.courseDeg ? new Float32Array(count) : null;
+  let length = 0;
+  await inSlices(count, pause, (from, to) => {
+    length = extend({ timeMs, lat, lon, speedKmh, courseDeg }, length, raw, from, to);
   });
   return {
-    timeMs: timeMs.subarray(0, kept),
-    lat: lat.subarray(0, kept),
-    lon: lon.subarray(0, kept),
-    speedKmh: speedKmh.subarray(0, kept),
-    courseDeg: course ? courseDeg.subarray(0, kept) : null,
+    timeMs: timeMs.subarray(0, length),
+    lat: lat.subarray(0, length),
+    lon: lon.subarray(0, length),
+    speedKmh: speedKmh.subarray(0, length),
+    courseDeg: courseDeg && courseDeg.subarray(0, length),
   };
 }
 
 /** Some files count from −180°, and some leave the course out at a standstill. */
-function compassDeg(courseDeg: number, previousDeg: number): number {
+function compassDeg(courseDeg: number): number | null {
   if (courseDeg >= 0 && courseDeg <= 360) return courseDeg;
-  return courseDeg < 0 && courseDeg >= -360 ? courseDeg + 360 : previousDeg;
+  return courseDeg < 0 && courseDeg >= -360 ? courseDeg + 360 : null;
 }
 
 /** Leaves out rows without a fix and fixes that jump off the path. Null when none are left. */
@@ -103,8 +127,8 @@ export async function goodFixes(raw: RawFixes, pause: Pause): Promise<GpsTrack |
   const [speed, courseDeg, satellites] = [raw.speed, raw.courseDeg, raw.satellites].map((column) =>
     someRows.some((row) => column?.[row]) ? column : undefined,
   );
-  const live = { ...raw, speed, courseDeg, satellites };
-  const track = await fixesAround(venue, live, stageOf(pause, 0, 0.8));
+  const live = { ...raw, speed, courseDeg, satellites, venue };
+  const track = await trackOf(live, stageOf(pause, 0, 0.8));
   if (track.timeMs.length < 2) return null;
 
   const lastStage = stageOf(pause, 0.8, 1);

@@ -1,13 +1,13 @@
 import { CHANNELS } from '../../channels';
 import { inSlices, stageOf, type Pause } from '../../pause';
 import type { RecordedChannel } from '../../recording';
+import { convertInPlace } from '../arrays';
 import { customSensor, knownSensor } from './sensorNames';
 import type { Timeline } from './timeline';
 import { conversionFrom, type Conversion } from './units';
 
-/** No sensor reads this much. It also rules out the infinities that stand for "no sensor". */
-const LARGEST_VALUE = 1e9;
-const SMALLEST_VALUE = -LARGEST_VALUE;
+/** An empty cell, and the infinities that stand for "no sensor". */
+const NO_VALUES = [NaN, Infinity, -Infinity];
 
 export interface RawSamples {
   timeline: Timeline;
@@ -23,28 +23,19 @@ export interface RawSensor {
 
 type Samples = Pick<RecordedChannel, 'timeMs' | 'values'>;
 
-/** Converts some of the timeline's rows into `values`, and returns how many had none. */
-function convertRows(
-  raw: RawSamples,
-  { scale, offset }: Conversion,
-  values: Float32Array,
-  from: number,
-  to: number,
-): number {
-  const {
-    timeline: { rows },
-    values: rawValues,
-  } = raw;
-  let missing = 0;
-  for (let n = from; n < to; n++) {
-    const value = rawValues[rows[n]];
-    if (value < LARGEST_VALUE && value > SMALLEST_VALUE) values[n] = value * scale + offset;
-    else {
-      values[n] = NaN;
-      missing++;
-    }
-  }
-  return missing;
+async function valuesOnTimeline(
+  { timeline, values }: RawSamples,
+  pause: Pause,
+): Promise<Float32Array> {
+  const { rows } = timeline;
+  const kept = new Float32Array(rows.length);
+  await inSlices(rows.length, pause, (from, to) => {
+    // Few rows are left out, so most slices are copied whole, which is many times faster.
+    const isUnbroken = rows[to - 1] - rows[from] === to - 1 - from && rows[to - 1] < values.length;
+    if (isUnbroken) kept.set(values.subarray(rows[from], rows[to - 1] + 1), from);
+    else for (let n = from; n < to; n++) kept[n] = values[rows[n]];
+  });
+  return kept;
 }
 
 async function withoutMissing({ timeMs, values }: Samples, pause: Pause): Promise<Samples> {
@@ -52,7 +43,7 @@ async function withoutMissing({ timeMs, values }: Samples, pause: Pause): Promis
   let kept = 0;
   await inSlices(timeMs.length, pause, (from, to) => {
     for (let n = from; n < to; n++) {
-      if (Number.isNaN(values[n])) continue;
+      if (!Number.isFinite(values[n])) continue;
       keptTimesMs[kept] = timeMs[n];
       values[kept++] = values[n];
     }
@@ -62,18 +53,16 @@ async function withoutMissing({ timeMs, values }: Samples, pause: Pause): Promis
 
 async function finiteSamples(
   raw: RawSamples,
-  conversion: Conversion,
+  { scale, offset }: Conversion,
   pause: Pause,
 ): Promise<Samples> {
-  const { timeMs } = raw.timeline;
-  const values = new Float32Array(timeMs.length);
-  let missing = 0;
-  await inSlices(timeMs.length, stageOf(pause, 0, 0.5), (from, to) => {
-    missing += convertRows(raw, conversion, values, from, to);
-  });
-  return missing === 0
-    ? { timeMs, values }
-    : withoutMissing({ timeMs, values }, stageOf(pause, 0.5, 1));
+  const values = await valuesOnTimeline(raw, stageOf(pause, 0, 0.2));
+  if (scale !== 1) {
+    await convertInPlace(values, stageOf(pause, 0.2, 0.6), (value) => value * scale + offset);
+  }
+  const samples = { timeMs: raw.timeline.timeMs, values };
+  const lacksSome = NO_VALUES.some((noValue) => values.includes(noValue));
+  return lacksSome ? withoutMissing(samples, stageOf(pause, 0.6, 1)) : samples;
 }
 
 async function everChanges(values: Float32Array, pause: Pause): Promise<boolean> {
