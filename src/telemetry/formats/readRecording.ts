@@ -1,5 +1,5 @@
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTES } from '../../../domain/files';
-import { Failure } from '../../lib/errors';
+import { Failure, isFailure } from '../../lib/errors';
 import { stageOf, type Pause } from '../pause';
 import type { Recording, RecordingFile } from '../recording';
 import { isAimCsv, readAimCsv } from './aim/readAimCsv';
@@ -7,7 +7,7 @@ import { isXrk, readXrk } from './aim/readXrk';
 import { isAlfanoCsv, readAlfanoCsv } from './alfano/readAlfanoCsv';
 import { isAlfanoMember, isAlfanoZip, readAlfanoZip } from './alfano/readAlfanoZip';
 import { inflate, isZlib } from './archives/inflate';
-import { damagedArchive, isZip, unzip } from './archives/unzip';
+import { damagedArchive, isCutOff, isZip, unzip, type ZipMember } from './archives/unzip';
 import { isRaceChronoCsv, readRaceChronoCsv } from './raceChrono/readRaceChronoCsv';
 import { isRcz, isRczMember, readRcz } from './raceChrono/readRcz';
 import { isPlainCsv, readPlainCsv } from './readPlainCsv';
@@ -25,13 +25,23 @@ async function readXrz(packed: Uint8Array, pause: Pause): Promise<Recording> {
   return readXrk(bytes, 'AiM XRZ', stageOf(pause, UNPACKING_SHARE, 1));
 }
 
+async function readMembers(members: ZipMember[], pause: Pause): Promise<Recording> {
+  if (isAlfanoZip(members)) return readAlfanoZip(members, pause);
+  if (isRcz(members)) return readRcz(members, pause);
+  throw otherZip(members.map(({ name }) => name));
+}
+
 async function readZip(packed: Uint8Array, pause: Pause): Promise<Recording> {
   const isWanted = (name: string): boolean => isAlfanoMember(name) || isRczMember(name);
   const members = await unzip(packed, isWanted, stageOf(pause, 0, UNPACKING_SHARE));
-  const reading = stageOf(pause, UNPACKING_SHARE, 1);
-  if (isAlfanoZip(members)) return readAlfanoZip(members, reading);
-  if (isRcz(members)) return readRcz(members, reading);
-  throw otherZip(members.map(({ name }) => name));
+  try {
+    const recording = await readMembers(members, stageOf(pause, UNPACKING_SHARE, 1));
+    // With its positions cut off, it would pass for a whole run that was driven indoors.
+    if (!recording.gps && isCutOff(packed)) throw damagedArchive();
+    return recording;
+  } catch (error) {
+    throw isFailure(error, 'invalid') && isCutOff(packed) ? damagedArchive(error) : error;
+  }
 }
 
 async function readText({ name, bytes }: RecordingFile, pause: Pause): Promise<Recording> {

@@ -26,7 +26,6 @@ const OTHER_FILES: Signs = [
   ],
   [/<gpx[\s>]/i, 'GPX files can’t be read. Export the run as VBO or CSV instead.'],
   [/^\$G[A-Z](RMC|GGA),/m, `NMEA logs can’t be read. Export the run as VBO, or as ${PLAIN_CSV}.`],
-  [/^timestamp,sats,hdop/im, `Dove logs can’t be read as they are. Save the run as ${PLAIN_CSV}.`],
   [
     /^"?# RaceRender Data/i,
     `TrackAddict files can’t be read as they are. Save the run as ${PLAIN_CSV}, without the # rows.`,

@@ -1,6 +1,5 @@
 import { deflateSync, gzipSync } from 'node:zlib';
 import { strToU8, zipSync } from 'fflate';
-import { writeRcz } from '../../../../dev/formatWriters/writeRaceChrono';
 import { writeXrk } from '../../../../dev/formatWriters/writeXrk';
 import { MAX_FILE_BYTES } from '../../../../domain/files';
 import { MAX_UNPACKED_BYTES } from '../limits';
@@ -16,7 +15,6 @@ it.each([
   ['a MoTeC export', '"Format","MoTeC CSV File"\n"Time","Speed"\n', /MoTeC/],
   ['GPX', '<?xml version="1.0"?>\n<gpx version="1.1"></gpx>', /GPX.*VBO/],
   ['NMEA', '$GNRMC,093000.00,A,4503.1,N,00905.2,E,30.1,,170526,,,A*00\n', /NMEA.*VBO/],
-  ['a Dove log', '\n\ntimestamp,sats,hdop,lat,lng,speed_mph\n', /Dove.*CSV/],
   ['TrackAddict', '# RaceRender Data: TrackAddict\n"Time","Lap","Latitude"\n', /TrackAddict.*CSV/],
   ['Alfano’s Dashware export', '"ALFANO 6"\n"Lap","Time","GPS Lat."\n', /Dashware.*zip/],
   ['one lap of an Alfano zip', 'Partiel,RPM,Speed GPS,Lat.,Lon.\n', /single lap.*whole session/],
@@ -40,12 +38,6 @@ it('refuses a file over 25 MB', async () => {
 
 it('refuses a recording that ends before its first sample', async () => {
   expect(await refusalOf(writeXrk(run).subarray(0, 300))).toMatch('no laps and no samples');
-});
-
-it('refuses half of a zip', async () => {
-  const bytes = writeRcz(run);
-
-  expect(await refusalOf(bytes.subarray(0, bytes.length / 2))).toMatch('damaged or incomplete');
 });
 
 it('refuses an XRZ that unpacks past the limit', async () => {

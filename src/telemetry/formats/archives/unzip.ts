@@ -4,6 +4,10 @@ import type { Pause } from '../../pause';
 import { checkUnpackedSize } from '../limits';
 import { feedInSlices, UnpackedBytes } from './unpacking';
 
+/** A zip's last record starts with this mark, and has room for a comment after it. */
+const END_MARK = 'PK\x05\x06';
+const END_BYTES = 1024;
+
 export interface ZipMember {
   folder: string;
   name: string;
@@ -20,7 +24,11 @@ export function damagedArchive(cause?: unknown): Failure {
   return new Failure('invalid', message, { cause });
 }
 
-/** Lists every member, and unpacks those whose name is wanted. */
+export function isCutOff(zip: Uint8Array): boolean {
+  return !new TextDecoder().decode(zip.subarray(-END_BYTES)).includes(END_MARK);
+}
+
+/** Lists every member, and unpacks those whose name is wanted. One that is cut off is left out. */
 export async function unzip(
   packed: Uint8Array,
   isWanted: (name: string) => boolean,
@@ -32,22 +40,20 @@ export async function unzip(
     const nameAt = file.name.lastIndexOf('/') + 1;
     const [folder, name] = [file.name.slice(0, nameAt), file.name.slice(nameAt)];
     const unpacked = new UnpackedBytes(0);
-    const member = { folder, name, bytes: unpacked.bytes };
-    members.push(member);
-    file.ondata = (error, chunk) => {
+    file.ondata = (error, chunk, isLastChunk) => {
       if (error) throw error;
       totalBytes += chunk.length;
       checkUnpackedSize(totalBytes);
       unpacked.add(chunk);
-      member.bytes = unpacked.bytes;
+      if (isLastChunk) members.push({ folder, name, bytes: unpacked.bytes });
     };
     if (isWanted(name)) file.start();
+    else members.push({ folder, name, bytes: unpacked.bytes });
   });
   archive.register(UnzipInflate);
 
   try {
     await feedInSlices(archive, packed, pause);
-    archive.push(new Uint8Array(0), true);
   } catch (error) {
     throw error instanceof Failure ? error : damagedArchive(error);
   }
