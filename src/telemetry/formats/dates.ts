@@ -34,11 +34,12 @@ export function spelledDate(dayText: string, timeText: string): Date | null {
   );
 }
 
-/** Unix milliseconds for ISO 8601 text, also with a space for the T or a decimal comma. */
+/** Unix ms for ISO 8601 text, also with a space for the T, 9:30 for 09:30 or a decimal comma. */
 export function isoToMs(text: string): number {
   const iso = text.trim().toUpperCase().replace(' ', 'T').replace(',', '.');
   // Engines differ in what else they take for a date.
-  return iso[10] === 'T' ? Date.parse(iso) : NaN;
+  if (iso[10] !== 'T') return NaN;
+  return Date.parse(iso[12] === ':' ? iso.replace('T', 'T0') : iso);
 }
 
 /** The moment with this time of day that is nearest to `nearMs`. */

@@ -36,6 +36,7 @@ describe('time', () => {
     ['Timestamp', [1779010200, 1779010201, 1779010202]],
     ['Timestamp', [1779010200000, 1779010201000, 1779010202000]],
     ['Time', ['2026-05-17 09:30:00Z', '2026-05-17 09:30:01Z', '2026-05-17 09:30:02Z']],
+    ['Time', ['2026-05-17 9:59:59Z', '2026-05-17 10:00:00Z', '2026-05-17 10:00:01Z']],
     ['Time', ['23:59:59.5', '0:00:00.5', '0:00:01.5']],
   ])('is read from %s as %j', async (heading, cells) => {
     expect(await fixTimesMs({ [heading]: cells })).toEqual([0, 1000, 2000]);
@@ -127,6 +128,12 @@ describe('sensors', () => {
     expect(valuesOf(recording, 'rpm')).toEqual([9000, 0]);
   });
 
+  it('have 8,198 as rpm also beside decimal commas', async () => {
+    const text = 'Time (s);Lat;Lon;RPM\n0;45,0001;9;8,198\n1;45,0002;9;12,000\n2;45,0003;9;950\n';
+
+    expect(valuesOf(await read(text), 'rpm')).toEqual([8198, 12_000, 950]);
+  });
+
   it('keep their own name and unit when the app doesn’t know them', async () => {
     const { channels } = await read(csvWith({ 'fuel_flow [l/h]': [3, 4] }));
 
@@ -167,6 +174,14 @@ describe('lap numbers', () => {
       'in',
     ]);
   });
+});
+
+it('reads a Dove log, past the summary above its names', async () => {
+  const summary =
+    'datetime,driver,best_lap_ms\n2026-05-17 09:45:00,Driver,52310\nlaps_ms\n52310\n\n';
+  const log = csvWith({ Timestamp: [1779010200000, 1779010201000], speed_mph: [25, 25] });
+
+  expect(topSpeedKmh(await read(summary + log))).toBeCloseTo(40.2, 1);
 });
 
 it('names a missing column', async () => {

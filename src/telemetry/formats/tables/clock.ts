@@ -4,7 +4,7 @@ import { conversionFrom } from '../cleaning/units';
 import { isoToMs } from '../dates';
 import type { Column } from './header';
 
-const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d/i;
+const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d?:\d\d:\d\d/i;
 const TIME_OF_DAY = /^(\d\d?:)?\d\d?:\d\d([.,]\d+)?$/;
 /** Unix time passed these in 2001, and no run is as long. */
 const UNIX_SECONDS = 1e9;

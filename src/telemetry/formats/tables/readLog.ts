@@ -9,6 +9,7 @@ import { checkChannelCount } from '../limits';
 import type { Column, Header } from './header';
 import type { Heading } from './headings';
 import { readColumns } from './readColumns';
+import { restoreRpmThousands } from './rpmInThousands';
 import type { Table } from './table';
 
 /** Parsing the text is this much of the work of reading a table. */
@@ -65,6 +66,9 @@ export async function readLog(
   for (const role of ROLES) {
     const column = roles[role];
     if (column) log[role] = values[known.indexOf(column)];
+  }
+  for (const sensor of log.sensors) {
+    await restoreRpmThousands(sensor.name, sensor.values, stageOf(pause, 1, 1));
   }
   return log;
 }
