@@ -62,7 +62,9 @@ async function timeRows(
   await inSlices(timesMs.length, pause, (from, to) => {
     for (let n = from; n < to; n++) {
       const row = lap.firstRow + n;
-      if (isBesideMadeUpFix(labelsMs[row]) && labelsMs[row] - labelsMs[fixRow] === FIX_MS) {
+      // The Excel export leaves out up to three rows before a lap's last one.
+      const isUneven = row === lap.endRow - 1 || isBesideMadeUpFix(labelsMs[row]);
+      if (isUneven && labelsMs[row] - labelsMs[fixRow] === FIX_MS) {
         errorMs += FIX_MS - (travelMs(log, fixRow, row) ?? FIX_MS);
       }
       if (labelsMs[row] % FIX_MS === 0) fixRow = row;

@@ -128,4 +128,17 @@ describe('an Excel CSV', () => {
 
     expect([...gps.timeMs.subarray(0, 5)]).toEqual([0, 50, 100, 200, 300]);
   });
+
+  it('times the step to a lap’s last row by the way covered', async () => {
+    const metres = [...range(0, 60, 2), 66];
+
+    const { gps } = await read(
+      lapOf(
+        3.3,
+        metres.map((covered, row) => [row / 10, covered]),
+      ),
+    );
+
+    expect([...gps.timeMs.subarray(-2)]).toEqual([2900, 3300]);
+  });
 });
