@@ -65,10 +65,14 @@ export function courseAlong(path: MetrePath, startM: number, cornersM: number[])
   };
 }
 
+export function pathOfLap(lap: Positions): MetrePath {
+  if (lap.lat.length < 3) throw notALoop();
+  return resampleLoop(closeLap(loopOf(lap)));
+}
+
 /** The course that a lap drove. It starts where the lap passed `startLine`, or where it began. */
 export function courseFromLap(lap: Positions, startLine?: StartLine | null): Course {
-  if (lap.lat.length < 3) throw notALoop();
-  const path = resampleLoop(closeLap(loopOf(lap)));
+  const path = pathOfLap(lap);
   return courseAlong(path, startLine ? metreOfLine(path, startLine) : 0, findCornerMetres(path));
 }
 

@@ -1,20 +1,42 @@
 import { greatest, mode } from 'd3-array';
 import type { Course, StartLine } from '../../../domain/records/circuit';
 import { isFailure } from '../../lib/errors';
+import { findCornerMetres } from '../corners/findCorners';
 import type { Pause } from '../pause';
-import { courseFromLap, type Positions } from './course';
-import { coursesMatch } from './matchCourses';
+import { courseAlong, pathOfLap, type Positions } from './course';
+import { pathsMatch } from './matchCourses';
+import { metreOfLine, type MetrePath } from './metrePath';
 
 /** Enough to outvote two odd laps. */
 export const LAPS_TO_LEARN_FROM = 5;
 
-function courseIfAny(lap: Positions, startLine: StartLine | null): Course | null {
+interface LapShape {
+  path: MetrePath;
+  cornersM: number[];
+}
+
+function unlessRefused<Result>(work: () => Result): Result | null {
   try {
-    return courseFromLap(lap, startLine);
+    return work();
   } catch (error) {
     if (isFailure(error, 'invalid')) return null;
     throw error;
   }
+}
+
+async function groupByWayRound(laps: Positions[], pause: Pause): Promise<LapShape[][]> {
+  const waysRound: LapShape[][] = [];
+  for (const [index, lap] of laps.entries()) {
+    await pause(index / laps.length);
+    const path = unlessRefused(() => pathOfLap(lap));
+    if (!path) continue;
+
+    const shape = { path, cornersM: findCornerMetres(path) };
+    const sameWay = waysRound.find(([first]) => pathsMatch(first.path, path));
+    if (sameWay) sameWay.push(shape);
+    else waysRound.push([shape]);
+  }
+  return waysRound;
 }
 
 /**
@@ -27,18 +49,13 @@ export async function courseOfRun(
   startLine: StartLine | null,
   pause: Pause,
 ): Promise<Course | null> {
-  const waysRound: Course[][] = [];
-  for (const [index, lap] of laps.slice(0, LAPS_TO_LEARN_FROM).entries()) {
-    await pause(index / LAPS_TO_LEARN_FROM);
-    const course = courseIfAny(lap, startLine);
-    if (!course) continue;
+  const waysRound = await groupByWayRound(laps.slice(0, LAPS_TO_LEARN_FROM), pause);
+  const usualWay = greatest(waysRound, (shapes) => shapes.length) ?? [];
+  const usualCount = mode(usualWay, ({ cornersM }) => cornersM.length);
+  const usual = usualWay.find(({ cornersM }) => cornersM.length === usualCount);
+  if (!usual) return null;
 
-    const sameWay = waysRound.find(([first]) => coursesMatch(first, course));
-    if (sameWay) sameWay.push(course);
-    else waysRound.push([course]);
-  }
-
-  const usualWay = greatest(waysRound, (courses) => courses.length) ?? [];
-  const usualCount = mode(usualWay, ({ corners }) => corners.length);
-  return usualWay.find(({ corners }) => corners.length === usualCount) ?? null;
+  await pause(1);
+  const startM = startLine ? metreOfLine(usual.path, startLine) : 0;
+  return unlessRefused(() => courseAlong(usual.path, startM, usual.cornersM));
 }

@@ -1,5 +1,5 @@
 import type { Course } from '../../../domain/records/circuit';
-import type { Point } from '../geo';
+import { distanceBetweenM, toPosition, type Point } from '../geo';
 import { resampleLoop, type MetrePath } from './metrePath';
 import { trackScale } from './trackScale';
 
@@ -12,6 +12,10 @@ const MOST_OFFSET_M = 20;
 /** With the offset removed, two lines round one course are at most a track's width apart. */
 const MOST_GAP_M = 10;
 const MOST_GAP_ON_CAR_CIRCUIT_M = 16;
+
+function lengthsMatch(aM: number, bM: number): boolean {
+  return Math.abs(aM - bM) <= LENGTH_TOLERANCE * Math.max(aM, bM);
+}
 
 function centreOf({ x, y, lengthM }: MetrePath): Point {
   const centre = { x: 0, y: 0 };
@@ -42,18 +46,22 @@ function follows(other: MetrePath, path: MetrePath, offset: Point): boolean {
   return metre === path.lengthM;
 }
 
-/** Whether two courses take the same way round in the same direction, wherever their lines are. */
-export function coursesMatch(a: Course, b: Course): boolean {
-  const longerM = Math.max(a.lengthM, b.lengthM);
-  if (Math.abs(a.lengthM - b.lengthM) > LENGTH_TOLERANCE * longerM) return false;
-
-  const first = resampleLoop(a.path);
-  const second = resampleLoop(b.path, first.plane);
+/** Whether two paths take the same way round in the same direction, wherever they start. */
+export function pathsMatch(first: MetrePath, second: MetrePath): boolean {
   const [from, to] = [centreOf(first), centreOf(second)];
+  const apartM = distanceBetweenM(toPosition(first.plane, from), toPosition(second.plane, to));
   const offset = { x: to.x - from.x, y: to.y - from.y };
   return (
-    Math.hypot(offset.x, offset.y) <= MOST_OFFSET_M &&
+    lengthsMatch(first.lengthM, second.lengthM) &&
+    apartM <= MOST_OFFSET_M &&
     follows(second, first, offset) &&
     follows(first, second, { x: -offset.x, y: -offset.y })
+  );
+}
+
+export function coursesMatch(a: Course, b: Course): boolean {
+  // Most other layouts differ in length, which spares resampling them.
+  return (
+    lengthsMatch(a.lengthM, b.lengthM) && pathsMatch(resampleLoop(a.path), resampleLoop(b.path))
   );
 }
