@@ -4,7 +4,7 @@ import { readRecording } from '../../src/telemetry/formats/readRecording';
 import { findLaps } from '../../src/telemetry/laps/findLaps';
 import { neverPause } from '../../src/telemetry/pause';
 import { checkCaptures } from './captures';
-import { checkComparisons } from './comparisons';
+import { checkComparisons } from './comparisons/checkComparisons';
 import { readExpected, type Expected, type Outcome } from './expected';
 import { checkGpsTiming, checkPathAlone, gpsTimingErrorsMs } from './gpsTiming';
 import { checkLoggerFigures } from './loggerFigures';

@@ -1,5 +1,5 @@
 import { range, sum } from 'd3-array';
-import { moved, withTimeLost } from '../../../../dev/checkRecordings/comparisons.alterLap';
+import { moved, withTimeLost } from '../../../../dev/checkRecordings/comparisons/alterLap';
 import { planeAround, toPosition } from '../../geo';
 import { moveStartLine } from '../../layouts/editCourse';
 import { positionAt, resampleLoop } from '../../layouts/metrePath';

@@ -5,7 +5,7 @@ import {
   withSlowerApex,
   withSlowerExit,
   withTimeLost,
-} from '../../../../dev/checkRecordings/comparisons.alterLap';
+} from '../../../../dev/checkRecordings/comparisons/alterLap';
 import {
   simulateBaseline,
   simulateLaps,

@@ -1,4 +1,4 @@
-import { withTimeLost } from '../../../../dev/checkRecordings/comparisons.alterLap';
+import { withTimeLost } from '../../../../dev/checkRecordings/comparisons/alterLap';
 import {
   simulateBaseline,
   simulateLaps,

@@ -1,10 +1,10 @@
 import { median, zip } from 'd3-array';
-import type { Course, Position } from '../../domain/records/circuit';
-import { compareLaps } from '../../src/telemetry/comparison/compareLaps';
-import type { ComparedLap } from '../../src/telemetry/comparison/comparison';
-import { distanceBetweenM } from '../../src/telemetry/geo';
-import type { SampledLap } from '../inspect/readRun';
-import { worst, type Measure } from './comparisons.measure';
+import type { Course, Position } from '../../../domain/records/circuit';
+import { compareLaps } from '../../../src/telemetry/comparison/compareLaps';
+import type { ComparedLap } from '../../../src/telemetry/comparison/comparison';
+import { distanceBetweenM } from '../../../src/telemetry/geo';
+import type { SampledLap } from '../../inspect/readRun';
+import { worst, type Measure } from './measure';
 
 /** Two karts at one corner point are within a track's width of each other. */
 const TRACK_WIDTH_M = 10;

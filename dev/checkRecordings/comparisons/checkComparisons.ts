@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import { group } from 'd3-array';
-import type { Course } from '../../domain/records/circuit';
-import { coursesMatch } from '../../src/telemetry/layouts/matchCourses';
-import { readRun, type SampledLap } from '../inspect/readRun';
-import { measureAlignment } from './comparisons.alignment';
-import { plantedLossVerdicts } from './comparisons.debrief';
-import { worst, type Measure } from './comparisons.measure';
-import { measureTwoRuns } from './comparisons.twoRuns';
+import type { Course } from '../../../domain/records/circuit';
+import { coursesMatch } from '../../../src/telemetry/layouts/matchCourses';
+import { readRun, type SampledLap } from '../../inspect/readRun';
+import { measureAlignment } from './alignment';
+import { plantedLossVerdicts } from './debrief';
+import { worst, type Measure } from './measure';
+import { measureTwoRuns } from './twoRuns';
 
 /** Now and then a planted loss really does look like another, such as braking like a slow entry. */
 const LEAST_NAMED_SHARE = 0.98;

@@ -1,9 +1,13 @@
 import { range, sum } from 'd3-array';
-import type { Course } from '../../domain/records/circuit';
-import { baselineOf, compareLap, type Baseline } from '../../src/telemetry/comparison/compareLaps';
-import type { SampledLap } from '../inspect/readRun';
-import { moved, withTimeLost } from './comparisons.alterLap';
-import { worst, type Measure } from './comparisons.measure';
+import type { Course } from '../../../domain/records/circuit';
+import {
+  baselineOf,
+  compareLap,
+  type Baseline,
+} from '../../../src/telemetry/comparison/compareLaps';
+import type { SampledLap } from '../../inspect/readRun';
+import { moved, withTimeLost } from './alterLap';
+import { worst, type Measure } from './measure';
 
 const MOVED_M = 3;
 const PLANTED_MS = 400;

@@ -1,9 +1,9 @@
 import { bisectLeft, range, sum } from 'd3-array';
-import type { AlignedLap, CornerResult } from '../../src/telemetry/comparison/comparison';
-import { peakMetre } from '../../src/telemetry/comparison/series';
-import { planeAround, type Point } from '../../src/telemetry/geo';
-import { accelerationsOf } from '../../src/telemetry/laps/accelerations';
-import type { LapSamples } from '../../src/telemetry/laps/lapSamples';
+import type { AlignedLap, CornerResult } from '../../../src/telemetry/comparison/comparison';
+import { peakMetre } from '../../../src/telemetry/comparison/series';
+import { planeAround, type Point } from '../../../src/telemetry/geo';
+import { accelerationsOf } from '../../../src/telemetry/laps/accelerations';
+import type { LapSamples } from '../../../src/telemetry/laps/lapSamples';
 
 /** The middle of a corner reaches this far on either side of its apex. */
 export const APEX_REACH_M = 20;

@@ -1,17 +1,16 @@
-import type { Course } from '../../domain/records/circuit';
-import { baselineOf, compareLap, type Baseline } from '../../src/telemetry/comparison/compareLaps';
-import type { CornerResult } from '../../src/telemetry/comparison/comparison';
-import { findingsOf } from '../../src/telemetry/insights/findings';
-import type { Cause } from '../../src/telemetry/insights/insights';
-import { LEAST_LOSS_MS } from '../../src/telemetry/insights/noiseFloors';
-import type { LapSamples } from '../../src/telemetry/laps/lapSamples';
-import type { SampledLap } from '../inspect/readRun';
+import type { Course } from '../../../domain/records/circuit';
 import {
-  APEX_REACH_M,
-  withEarlierBraking,
-  withSlowerApex,
-  withSlowerExit,
-} from './comparisons.alterLap';
+  baselineOf,
+  compareLap,
+  type Baseline,
+} from '../../../src/telemetry/comparison/compareLaps';
+import type { CornerResult } from '../../../src/telemetry/comparison/comparison';
+import { findingsOf } from '../../../src/telemetry/insights/findings';
+import type { Cause } from '../../../src/telemetry/insights/insights';
+import { LEAST_LOSS_MS } from '../../../src/telemetry/insights/noiseFloors';
+import type { LapSamples } from '../../../src/telemetry/laps/lapSamples';
+import type { SampledLap } from '../../inspect/readRun';
+import { APEX_REACH_M, withEarlierBraking, withSlowerApex, withSlowerExit } from './alterLap';
 
 const EARLIER_M = 8;
 const SLOWER_KMH = 5;
