@@ -1,8 +1,8 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { fonts, radius, size, space, typeScale } from '../../theme/tokens';
+import { SheetTextInput } from './SheetTextInput';
 
 /** A sheet moves clear of the keyboard only for its own kind of text input. */
 export const InsideSheet = createContext(false);
@@ -24,7 +24,7 @@ export function Input({
 }: InputProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
-  const NativeInput = useContext(InsideSheet) ? BottomSheetTextInput : TextInput;
+  const NativeInput = useContext(InsideSheet) ? SheetTextInput : TextInput;
 
   return (
     <View

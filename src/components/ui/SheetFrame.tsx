@@ -3,8 +3,15 @@ import {
   BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, size, space } from '../../theme/tokens';
@@ -27,18 +34,23 @@ export function SheetFrame({ onClose, tall = false, children }: Props): ReactEle
   const modal = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    const sheet = modal.current;
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
+    // The library's own clean-up misses a sheet that hasn't begun to slide in, and a keyboard that
+    // closes at the same time interrupts it.
+    return () => sheet?.dismiss();
   }, []);
 
+  const onBack = useEffectEvent(onClose);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      onBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   // A sheet that its owner took away slides out afterwards, and must not close the next one.
   function closeIfStillRendered(): void {
@@ -55,6 +67,7 @@ export function SheetFrame({ onClose, tall = false, children }: Props): ReactEle
       snapPoints={tall ? TALL : undefined}
       topInset={insets.top + space.sm}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalLayer}
       backdropComponent={Backdrop}
       style={{ marginHorizontal: Math.max(0, (width - size.readableWidth) / 2) }}
       backgroundStyle={{ backgroundColor: colors.card, borderRadius: radius.sheet }}
@@ -65,6 +78,19 @@ export function SheetFrame({ onClose, tall = false, children }: Props): ReactEle
   );
 }
 
+/** Keeps VoiceOver from wandering onto the screen behind. */
+function ModalLayer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
