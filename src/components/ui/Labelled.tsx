@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface Labels {
   label: string;
@@ -16,6 +17,7 @@ export function Labelled({
   error,
   children,
 }: Labels & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label" medium aria-hidden>

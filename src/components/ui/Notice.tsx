@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Action } from './Section';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type NoticeTone = 'soft' | 'gain' | 'warning' | 'loss';
 
@@ -25,6 +26,7 @@ interface Props {
 /** A sentence about what just happened, or about why something is missing. */
 export function Notice({ message, tone = 'soft', action }: Props): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'loss' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors.field }]}>
       <Icon name={ICONS[tone]} color={tone} size={20} />

@@ -23,6 +23,8 @@ export function Text({
   return (
     <NativeText
       {...props}
+      // React Native reads `aria-live` only on a View.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         typeScale[variant],
         { color: colors[color] },
