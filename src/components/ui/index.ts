@@ -29,7 +29,7 @@ export { Prompt } from './Prompt';
 export { QueryView, type QueryState } from './QueryView';
 export { Row } from './Row';
 export { RowGroup } from './RowGroup';
-export { ScrollBody } from './ScrollBody';
+export { AboveKeyboard, ScrollBody } from './ScrollBody';
 export { SearchInput } from './SearchInput';
 export { Section } from './Section';
 export { Segments } from './Segments';

@@ -1,6 +1,7 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +21,8 @@ interface Props {
 /** The frame of Home and Sign in: a navy header that scrolls away with the content. */
 export function NavyScreen({ header, refresh, children }: Props): ReactElement {
   const { colors } = useTheme();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const { user } = useAccount();
   const pageScroll = usePageScroll(refresh);
   const isFocused = useIsFocused();
@@ -32,7 +34,7 @@ export function NavyScreen({ header, refresh, children }: Props): ReactElement {
       <View style={{ height: top, backgroundColor: colors.header }} />
       <KeyboardAwareScrollView
         {...pageScroll}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom: isTab ? 0 : bottom }]}
         bottomOffset={size.target}
       >
         <View style={[styles.header, sides, { backgroundColor: colors.header }]}>

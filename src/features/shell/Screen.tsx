@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '../../components/ui';
+import { AboveKeyboard, Text } from '../../components/ui';
 import { useAccount } from '../../hooks/account/useAccount';
-import { useTheme } from '../../theme/ThemeProvider';
 import { size, space } from '../../theme/tokens';
+import { ScreenFooter } from './ScreenFooter';
 import { SyncLine } from './SyncLine';
 import { BackButton, HomeButton } from './WayBackButtons';
 
@@ -24,10 +24,10 @@ interface Props {
 
 /** The frame of every screen without the navy header: safe area, title bar and sync status. */
 export function Screen({ title, subtitle, actions, footer, wide, children }: Props): ReactElement {
-  const { colors } = useTheme();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const { user } = useAccount();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <View
@@ -58,11 +58,13 @@ export function Screen({ title, subtitle, actions, footer, wide, children }: Pro
         </View>
         {user && <SyncLine />}
       </View>
-      <View style={styles.fill}>{children}</View>
+      <View style={styles.fill}>
+        <AboveKeyboard value={footer ? footerHeight : 0}>{children}</AboveKeyboard>
+      </View>
       {Boolean(footer) && (
-        <View style={[styles.footerEdge, { borderColor: colors.hairline }]}>
-          <View style={[styles.footer, !wide && styles.readable]}>{footer}</View>
-        </View>
+        <ScreenFooter wide={wide} onCover={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
       )}
     </View>
   );
@@ -78,6 +80,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
-  footerEdge: { borderTopWidth: size.hairline },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });
