@@ -7,15 +7,15 @@ import { prepareSearch } from '../../circuits/search';
 import { circuitDetail, type CircuitDetail } from '../../services/circuits/circuitDetail';
 import { outlineOf, ownCircuits, teamCircuits } from '../../services/circuits/teamCircuits';
 import { pauseForScreen } from '../../services/pauseForScreen';
-import { useTeamRecords } from '../records/useRecords';
+import { useTeamRecords, useTeamRecordsOfKinds } from '../records/useRecords';
 
 /** The bundled circuits need no sync, so they are there before the team's own. */
 export function useAllCircuits(): readonly Circuit[] {
-  return useTeamRecords(teamCircuits).data ?? bundledCircuits();
+  return useTeamRecordsOfKinds(['circuit', 'layout'], teamCircuits).data ?? bundledCircuits();
 }
 
 export function useOwnCircuits(): UseQueryResult<Circuit[]> {
-  return useTeamRecords(ownCircuits);
+  return useTeamRecordsOfKinds(['circuit', 'layout', 'session'], ownCircuits);
 }
 
 export function useOutline(circuit: Circuit): Loop | null {

@@ -13,7 +13,7 @@ import {
   type SessionFilter,
 } from '../../services/sessions/sessionFilter';
 import { trackDays } from '../../services/sessions/trackDays';
-import { useTeamRecords } from '../records/useRecords';
+import { useTeamRecordsOfKinds } from '../records/useRecords';
 import { useLinkedDriver } from './useLinkedDriver';
 import { useToday } from './useToday';
 
@@ -33,7 +33,7 @@ function teamSessions(records: Records): TeamSessions {
 }
 
 export function useTeamSessions(): UseQueryResult<TeamSessions> {
-  return useTeamRecords(teamSessions);
+  return useTeamRecordsOfKinds(['session', 'driver', 'vehicle', 'circuit'], teamSessions);
 }
 
 /** A member who is linked to a driver starts on that driver. */
