@@ -10,7 +10,7 @@ interface Question {
 const REMOVING_A_COPY: Question = {
   title: 'Remove this copy?',
   message:
-    'The session stays on the phone that it came from. Notes that you wrote still reach the team once that phone has synced.',
+    'The session stays on the phone that it came from. Notes that you wrote still reach the team if that phone syncs before they are 30 days old.',
   confirmLabel: 'Remove from this phone',
 };
 
