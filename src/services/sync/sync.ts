@@ -19,7 +19,7 @@ export interface SyncStatus {
   /** Edits that the server has yet to confirm, in all of the user's teams. */
   waitingCount: number;
   lastSyncAt: string | null;
-  /** Why the last sync failed although the server was in reach. */
+  /** Why the last sync or upload failed although the server was in reach. */
   problem: string | null;
 }
 
@@ -45,6 +45,10 @@ async function inSequence(steps: (() => Promise<void>)[]): Promise<void> {
   if (errors.length > 0) throw errors.at(-1);
 }
 
+function problemOf(error: unknown): string | null {
+  return isFailure(error, 'offline', 'timeout', 'signedOut') ? null : messageOf(error);
+}
+
 export async function openSync(
   context: UserContext,
   personal: SyncedBook,
@@ -59,6 +63,7 @@ export async function openSync(
     lastSyncAt: storedSyncAt,
     problem: null,
   }));
+  let uploadProblem: string | null = null;
   const books = (): SyncedBook[] => [...teams.allData(), personal];
 
   function onError(error: unknown): void {
@@ -73,18 +78,27 @@ export async function openSync(
       await inSequence(books().map((synced) => () => exchange(synced)));
       const lastSyncAt = new Date(nowMs()).toISOString();
       await jsonStore.write({ lastSyncAt });
-      status.setState({ syncing: false, problem: null, lastSyncAt });
+      status.setState({ syncing: false, problem: uploadProblem, lastSyncAt });
     } catch (error) {
       const offline = isFailure(error, 'offline', 'timeout');
-      const problem = offline || isFailure(error, 'signedOut') ? null : messageOf(error);
-      status.setState({ syncing: false, offline, problem });
+      status.setState({ syncing: false, offline, problem: problemOf(error) });
       throw error;
     } finally {
       if (!status.getState().offline) for (const job of [uploads, downloads]) job.request();
     }
   }
 
-  const sendFiles = (): Promise<void> => inSequence(teams.allData().map((t) => t.uploads.sendAll));
+  async function sendFiles(): Promise<void> {
+    try {
+      await inSequence(teams.allData().map((team) => team.uploads.sendAll));
+      uploadProblem = null;
+    } catch (error) {
+      uploadProblem = problemOf(error);
+      if (uploadProblem) status.setState({ problem: uploadProblem });
+      throw error;
+    }
+  }
+
   const fetchFiles = (): Promise<void> => inSequence(teams.allData().map((t) => t.fetchAhead));
   const records = createJob({ work: syncRecords, repeatMs: REPEAT_MS, onError, closed });
   const uploads = createJob({ work: sendFiles, onError, closed });

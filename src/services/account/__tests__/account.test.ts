@@ -1,5 +1,12 @@
 import { aDriver } from '../../../../test/builders';
-import { importHeat, loseReply, MINUTE_MS, openPaddock, PASSWORD } from '../../__tests__/paddock';
+import {
+  importHeat,
+  loseReply,
+  MINUTE_MS,
+  openPaddock,
+  PASSWORD,
+  until,
+} from '../../__tests__/paddock';
 import { confirmReset, requestReset } from '../../api/accountCalls';
 import { createTransport } from '../../api/transport';
 
@@ -99,6 +106,17 @@ describe('signing out', () => {
     await expect(owner.sync()).rejects.toMatchObject({ kind: 'signedOut' });
 
     expect(owner.phone.stored.values).toEqual(new Map());
+  });
+
+  it('lets an upload that was under way store nothing afterwards', async () => {
+    const { laps } = await importHeat(owner, paddock.aHeat());
+    const lastFile = new RegExp(laps[0].sampleKey);
+    owner.intercept(lastFile, (sendOn) => sendOn().finally(owner.account.signOut));
+
+    await expect(owner.sync()).rejects.toMatchObject({ kind: 'signedOut' });
+    await until(owner.account.state, ({ status }) => status === 'signedOut');
+
+    expect(owner.phone.stored).toEqual({ values: new Map(), secrets: new Map(), files: new Map() });
   });
 
   it('wipes the phone when the account is deleted', async () => {

@@ -94,6 +94,26 @@ it('does not let a file that the server fails on hold up the next', async () => 
   expect(owner.records.isPending('fileAsset', second.id)).toBe(false);
 });
 
+describe('an upload that the server fails on', () => {
+  beforeEach(async () => {
+    await attachFile();
+    owner.intercept(/files/, answerWith(500, { message: 'Down' }));
+    await owner.sync().catch(syncWithoutUploading);
+  });
+
+  it('shows in the sync status, although the records sync', () => {
+    expect(owner.status.problem).toBe('The server has a problem. Try again in a moment.');
+  });
+
+  it('leaves the sync status once it has gone through', async () => {
+    owner.stopIntercepting();
+
+    await owner.sync();
+
+    expect(owner.status.problem).toBeNull();
+  });
+});
+
 it('rolls back an edit whose file has gone from the phone, and says so', async () => {
   await attachFile();
   owner.phone.stored.files.clear();
