@@ -7,6 +7,7 @@ import { bestLapOf } from '../circuits/referenceLap';
 import { pauseForScreen } from '../pauseForScreen';
 import type { RecordBook } from '../records/recordBook';
 import type { Records } from '../records/records';
+import { surfaceOf } from '../sessions/surface';
 import type { RecordFiles } from './recordFiles';
 
 // About a race weekend for a team of three.
@@ -18,13 +19,14 @@ function recentLaps(records: Records): Lap[] {
     .flatMap((session) => records.where('lap', 'sessionId', session.id));
 }
 
-/** Each driver's fastest valid lap with samples, on each layout of each circuit. */
+/** Each driver's fastest valid lap with samples, on each layout of each circuit, dry and wet. */
 async function referenceLaps(records: Records, pause: Pause): Promise<Lap[]> {
   const bestLaps = new Map<string, Lap>();
   for (const session of records.list('session')) {
-    const course = `${session.driverId}/${session.circuitId}/${session.layoutId}`;
+    const { driverId, circuitId, layoutId } = session;
+    const key = [driverId, circuitId, layoutId, surfaceOf(records, session)].join('/');
     const lap = bestLapOf(records, session);
-    if (lap && lap.timeMs < (bestLaps.get(course)?.timeMs ?? Infinity)) bestLaps.set(course, lap);
+    if (lap && lap.timeMs < (bestLaps.get(key)?.timeMs ?? Infinity)) bestLaps.set(key, lap);
     await pause(0);
   }
   return [...bestLaps.values()];

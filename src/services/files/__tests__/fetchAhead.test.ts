@@ -51,6 +51,16 @@ it('fetches the next best lap when the best has been marked invalid', async () =
   expect(fetched).toEqual(keysOf([...recent, nextBest]));
 });
 
+it('fetches a driver’s best wet lap as well as the faster dry one', async () => {
+  const [dry, wet] = [oldSession(51_800), oldSession(61_000)];
+  const conditions = { kind: 'conditions', record: { id: wet.session.id, surface: 'wet' } };
+  const { run, fetched } = fetchAheadFor([dry, wet, ...recent], [conditions]);
+
+  await run();
+
+  expect(fetched).toEqual(keysOf([...recent, dry, wet]));
+});
+
 it('finishes next time when the connection drops', async () => {
   const { run, fetch, fetched } = fetchAheadFor(recent);
   fetch.mockRejectedValueOnce(new Failure('offline'));
