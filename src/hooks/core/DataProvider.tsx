@@ -1,11 +1,11 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { createAccount, type Account } from '../../services/account/account';
 import type { Services } from '../../services/services';
 import { createUserStore } from '../../stores/userStore';
 import { DataContext, type Data } from './dataContext';
 import { createQueryClient, mirrorRecords } from './queryClient';
+import { useOnReturn } from './useOnReturn';
 
 function createData(services: Services, queryClient: QueryClient): Data {
   const account = createAccount(services);
@@ -22,14 +22,9 @@ function createData(services: Services, queryClient: QueryClient): Data {
 function useAppLifetime(account: Account): void {
   useEffect(() => {
     void account.restore();
-    const foreground = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') account.state.getState().workspace?.sync.request();
-    });
-    return () => {
-      foreground.remove();
-      void account.close();
-    };
+    return () => void account.close();
   }, [account]);
+  useOnReturn(() => account.state.getState().workspace?.sync.request());
 }
 
 interface Props {
