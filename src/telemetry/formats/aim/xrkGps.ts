@@ -1,7 +1,7 @@
 import { median } from 'd3-array';
 import { RADIANS_PER_DEGREE } from '../../geo';
 import { inSlices, stageOf, type Pause } from '../../pause';
-import { convertInPlace } from '../arrays';
+import { convertInPlace, spreadRows } from '../arrays';
 import { payloadLength, type XrkIndex } from './xrkIndex';
 
 const FIX_BYTES = 56;
@@ -9,8 +9,8 @@ export const WEEK_MS = 604_800_000;
 /** GPS time began on 6 January 1980, and has run 18 leap seconds ahead of UTC since 2017. */
 export const GPS_EPOCH_MS = Date.UTC(1980, 0, 6) - 18_000;
 /** The logger's clock drifts about 60 ms from GPS time in ten minutes. A jump is a fault. */
+const CLOCK_DRIFT_SHARE = 0.0001;
 const CLOCK_JUMP_MS = 500;
-const FIXES_TO_SET_CLOCK = 25;
 
 // The WGS 84 ellipsoid.
 export const EQUATOR_RADIUS_CM = 637_813_700;
@@ -64,6 +64,16 @@ function readMotion(view: DataView, at: number, motion: Motion, row: number): vo
   motion.courseDeg[row] = Math.atan2(east, north) / RADIANS_PER_DEGREE;
 }
 
+/** How far the logger's clock is ahead at the first fix that agrees with most of the others. */
+function firstLeadMs(view: DataView, fixesAt: number[], gpsMsAt: (at: number) => number): number {
+  const leadMsAt = (at: number): number => view.getInt32(at, true) - gpsMsAt(at);
+  const someFixesAt = spreadRows(fixesAt.length).map((row) => fixesAt[row]);
+  const usualMs = median(someFixesAt, leadMsAt) ?? 0;
+  const driftMs = CLOCK_DRIFT_SHARE * (median(someFixesAt, gpsMsAt) ?? 0);
+  const firstAt = fixesAt.find((at) => Math.abs(leadMsAt(at) - usualMs) <= CLOCK_JUMP_MS + driftMs);
+  return firstAt === undefined ? usualMs : leadMsAt(firstAt);
+}
+
 /** The logger's time of each fix. Where that is corrupt, it is rebuilt from the time of week. */
 async function readClock(view: DataView, fixesAt: number[], pause: Pause): Promise<Float64Array> {
   const firstOfWeekMs = view.getUint32(fixesAt[0] + 4, true);
@@ -71,8 +81,7 @@ async function readClock(view: DataView, fixesAt: number[], pause: Pause): Promi
     const elapsedMs = view.getUint32(at + 4, true) - firstOfWeekMs;
     return elapsedMs < -WEEK_MS / 2 ? elapsedMs + WEEK_MS : elapsedMs;
   };
-  const firstFixesAt = fixesAt.slice(0, FIXES_TO_SET_CLOCK);
-  let leadMs = median(firstFixesAt, (at) => view.getInt32(at, true) - gpsMsAt(at)) ?? 0;
+  let leadMs = firstLeadMs(view, fixesAt, gpsMsAt);
 
   const clockMs = new Float64Array(fixesAt.length);
   await convertInPlace(clockMs, pause, (_, row) => {

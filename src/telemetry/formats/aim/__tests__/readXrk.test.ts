@@ -138,6 +138,15 @@ describe('GPS at 4 Hz', () => {
     expect(await fixTimesMs(records)).toEqual(STEADY_MS);
   });
 
+  it('keeps to the laps’ clock when its first times are the corrupt ones', async () => {
+    const outLap = lapRecord(1, { kind: 'out', startMs: 5000, timeMs: 10_000 });
+    const records = STEADY_MS.map((timeMs) =>
+      fixAt(timeMs, 5000 + timeMs + (timeMs < 4000 ? 65_536 : 0)),
+    );
+
+    expect(await fixTimesMs([outLap, ...records])).toEqual(STEADY_MS);
+  });
+
   it('runs on into a new GPS week', async () => {
     const records = STEADY_MS.map((timeMs) =>
       fixAt(timeMs, 5000 + timeMs, new Date('2026-05-16T23:59:37Z')),
