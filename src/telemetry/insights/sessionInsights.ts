@@ -39,7 +39,8 @@ async function measureLaps(
     await pause(index / laps.length);
     try {
       baseline ??= baselineOf(course, samples);
-      const lap = compareLap(baseline, samples);
+      const isReference = samples === baseline.reference.samples;
+      const lap = isReference ? baseline.reference : compareLap(baseline, samples);
       const hasNoGap = isMeasuredThrough(lap, { fromM: 0, toM: baseline.lengthM });
       if (hasNoGap || measured.length === 0) measured.push({ number, lap });
     } catch (error) {

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import type { XrkIndex } from './xrkIndex';
 
 /** Reads one sample at a position in the file. */
@@ -25,18 +26,21 @@ export const XRK_UNITS: Record<number, string | undefined> = {
 
 const INT32_ENCODINGS = [0, 3, 8, 12, 22, 24, 26, 27, 31, 32, 33, 37, 38, 39];
 
-/** What one step of a half float's fraction is worth, for each sign and exponent. */
-const HALF_FLOAT_STEPS = Array.from({ length: 64 }, (_, top) => {
-  const exponent = top & 31;
-  const step = exponent === 31 ? NaN : 2 ** (Math.max(exponent, 1) - 25);
-  return top < 32 ? step : -step;
-});
+function halfFloatOf(bits: number): number {
+  const exponent = (bits >> 10) & 31;
+  if (exponent === 31) return NaN;
+  const fraction = (bits & 1023) + (exponent > 0 ? 1024 : 0);
+  return (bits >> 15 ? -1 : 1) * fraction * 2 ** (Math.max(exponent, 1) - 25);
+}
+
+// Most samples are half floats. The high byte gives a base, and the low byte counts steps from it.
+const HALF_FLOAT_BASES = range(256).map((high) => halfFloatOf(high << 8));
+const HALF_FLOAT_STEPS = HALF_FLOAT_BASES.map((base, high) => halfFloatOf((high << 8) + 1) - base);
 
 function halfFloatReader(bytes: Uint8Array): ValueReader {
   return (at) => {
     const high = bytes[at + 1];
-    const leadingOne = high & 0x7c ? 1024 : 0;
-    return HALF_FLOAT_STEPS[high >> 2] * (leadingOne | ((high & 3) << 8) | bytes[at]);
+    return HALF_FLOAT_BASES[high] + HALF_FLOAT_STEPS[high] * bytes[at];
   };
 }
 
