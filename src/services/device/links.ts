@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import * as Linking from 'expo-linking';
+import { AppState } from 'react-native';
 import type { CrashReporter, Links, OutsideFile } from '../services';
 import { arrivals } from './arrivals';
 import { moveFile, newPassingFolder } from './disk';
@@ -12,6 +13,7 @@ const IOS_INBOX_FILE = /^file:\/\/.*Inbox\/[^/]+$/;
 export function deviceLinks(crashReporter: CrashReporter): Links {
   const links = arrivals<string>();
   const openedFiles = arrivals<OutsideFile>();
+  let launchUrl: string | null = null;
 
   async function receive(url: string | null): Promise<void> {
     if (url === null) return;
@@ -23,7 +25,18 @@ export function deviceLinks(crashReporter: CrashReporter): Links {
     else if (IOS_INBOX_FILE.test(url)) openedFiles.deliver(takeFromInbox(file));
   }
 
-  Linking.getInitialURL().then(receive).catch(crashReporter.report);
+  async function receiveLaunchUrl(): Promise<void> {
+    const url = await Linking.getInitialURL();
+    if (url === launchUrl) return;
+    launchUrl = url;
+    await receive(url);
+  }
+
+  receiveLaunchUrl().catch(crashReporter.report);
+  // On Android, Back ends the activity but not this code, and the next activity sends no event.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') receiveLaunchUrl().catch(crashReporter.report);
+  });
   Linking.addEventListener('url', ({ url }) => receive(url).catch(crashReporter.report));
 
   return {

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
+import { AppState } from 'react-native';
 import { deviceLinks } from '../links';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
@@ -12,6 +13,12 @@ async function launchedWith(url) {
   const links = deviceLinks({ report: console.error });
   await Linking.getInitialURL.mock.results.at(-1).value;
   return links;
+}
+
+async function returnToApp() {
+  const [, onChange] = AppState.addEventListener.mock.lastCall;
+  onChange('active');
+  await Linking.getInitialURL.mock.results.at(-1).value;
 }
 
 function heardFrom(subscribe) {
@@ -39,6 +46,23 @@ it('delivers a link that is opened while the app runs', async () => {
   const [, onUrl] = Linking.addEventListener.mock.lastCall;
 
   await onUrl({ url: INVITE });
+
+  expect(heard).toEqual([INVITE]);
+});
+
+it('delivers a link that opens a new Android activity, after Back had closed the last', async () => {
+  const heard = heardFrom((await launchedWith(null)).onLink);
+  Linking.getInitialURL.mockResolvedValue(INVITE);
+
+  await returnToApp();
+
+  expect(heard).toEqual([INVITE]);
+});
+
+it('doesn’t repeat the launching link when the user returns to the app', async () => {
+  const heard = heardFrom((await launchedWith(INVITE)).onLink);
+
+  await returnToApp();
 
   expect(heard).toEqual([INVITE]);
 });
