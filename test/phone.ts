@@ -1,23 +1,7 @@
 import { memoryFiles } from '../dev/standIns/memory/memoryFiles';
 import { memoryServices } from '../dev/standIns/memory/memoryServices';
 import { memorySecrets, memoryStorage } from '../dev/standIns/memory/memoryStorage';
-
-/** What arrives while the app isn't running is delivered once at its next launch. */
-function inbox() {
-  const listeners = new Set();
-  const undelivered = [];
-  return {
-    send(item) {
-      if (listeners.size === 0) undelivered.push(item);
-      listeners.forEach((listener) => listener(item));
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      undelivered.splice(0).forEach((item) => listener(item));
-      return () => void listeners.delete(listener);
-    },
-  };
-}
+import { arrivals } from '../src/services/device/arrivals';
 
 function outsideFile({ name, bytes, mime = 'application/octet-stream', size = bytes.length }) {
   return { name, mime, size, read: async () => bytes };
@@ -28,7 +12,7 @@ function outsideFile({ name, bytes, mime = 'application/octet-stream', size = by
  * to a new `<App>` or `createAccount`. A test assigns the plain fields to set the scene.
  */
 export function createPhone(api) {
-  const [links, files] = [inbox(), inbox()];
+  const [links, files] = [arrivals(), arrivals()];
   const networkListeners = new Set();
   let isOnline = true;
 
@@ -57,8 +41,8 @@ export function createPhone(api) {
       isOnline = online;
       networkListeners.forEach((listener) => listener(online));
     },
-    openLink: links.send,
-    openFile: (file) => files.send(outsideFile(file)),
+    openLink: links.deliver,
+    openFile: (file) => files.deliver(outsideFile(file)),
   };
 
   async function fetchIfOnline(url, init) {

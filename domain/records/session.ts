@@ -33,9 +33,6 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-/** How far a run is on its way to the team. Only the phone knows it: the server's are all ready. */
-export type SessionStatus = 'queued' | 'processing' | 'uploading' | 'ready' | 'failed';
-
 export const lapSchema = z.object({
   id: idSchema,
   sessionId: idSchema,

@@ -60,7 +60,6 @@ export interface FileStorage {
   /** Replaces the file in one step, so a crash never leaves half of it. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   append(path: string, bytes: Uint8Array): Promise<void>;
-  move(fromPath: string, toPath: string): Promise<void>;
   /** Null when there is no such file. */
   sizeOf(path: string): Promise<number | null>;
   /** The address at which an `Image` can load the file. */

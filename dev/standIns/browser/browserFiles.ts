@@ -1,4 +1,4 @@
-import { del, delMany, get, keys, set } from 'idb-keyval';
+import { delMany, get, keys, set } from 'idb-keyval';
 import { Failure } from '../../../src/lib/errors';
 import type { FileStorage, UploadRequest } from '../../../src/services/services';
 
@@ -55,11 +55,6 @@ export function browserFiles(): FileStorage {
     uriOf: async (path) => URL.createObjectURL(await blobAt(path)),
     remove: async (path) => delMany([path, ...(await pathsIn(path))]),
     upload: async (path, request) => post(await blobAt(path), request),
-
-    async move(fromPath, toPath) {
-      await set(toPath, await blobAt(fromPath));
-      await del(fromPath);
-    },
 
     async list(folder) {
       const names = (await pathsIn(folder)).map((path) => path.slice(folder.length + 1));

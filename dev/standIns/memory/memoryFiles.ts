@@ -28,12 +28,6 @@ export function memoryFiles(
       contents.set(path, whole);
     },
 
-    async move(fromPath, toPath) {
-      const bytes = await read(fromPath);
-      contents.delete(fromPath);
-      contents.set(toPath, bytes);
-    },
-
     list: async (folder) =>
       pathsIn(folder)
         .map((path) => path.slice(folder.length + 1))

@@ -5,10 +5,6 @@ import { Failure } from '../../lib/errors';
 /** Left free so that the records and the edit queue can still be saved. */
 const SPARE_BYTES = 10 * 1024 * 1024;
 
-export function missingFile(cause?: unknown): Failure {
-  return new Failure('storage', 'This file is no longer on the phone.', { cause });
-}
-
 /** Runs a change to the disk, and words its failure. */
 export async function saving(change: () => void): Promise<void> {
   try {
@@ -28,8 +24,6 @@ export function writeBytes(file: File, bytes: Uint8Array, { append = false } = {
 }
 
 export function moveFile(file: File, target: File): void {
-  // The library removes the target before it looks for the file.
-  if (!file.exists) throw missingFile();
   makeFolderOf(target);
   file.moveSync(target, { overwrite: true });
 }

@@ -1,7 +1,7 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Failure } from '../../lib/errors';
 import type { FileStorage } from '../services';
-import { missingFile, moveFile, saving, writeBytes } from './disk';
+import { moveFile, saving, writeBytes } from './disk';
 
 /** iOS keeps things of its own in the documents folder, so the app's files have one inside it. */
 const APP_FOLDER = 'kerbline';
@@ -12,6 +12,10 @@ function fileAt(path: string): File {
 
 function folderAt(path: string): Directory {
   return new Directory(Paths.document, APP_FOLDER, path);
+}
+
+function missingFile(cause?: unknown): Failure {
+  return new Failure('storage', 'This file is no longer on the phone.', { cause });
 }
 
 export const files: FileStorage = {
@@ -32,8 +36,6 @@ export const files: FileStorage = {
     }),
 
   append: (path, bytes) => saving(() => writeBytes(fileAt(path), bytes, { append: true })),
-
-  move: (fromPath, toPath) => saving(() => moveFile(fileAt(fromPath), fileAt(toPath))),
 
   async sizeOf(path) {
     const file = fileAt(path);

@@ -53,20 +53,6 @@ it.each(['write', 'append'])(
   },
 );
 
-it('moves a file over another', async () => {
-  await files.write('raw/newer', Uint8Array.of(3));
-
-  await files.move('raw/newer', 'raw/run');
-
-  expect(await bytesAt('raw/run')).toEqual([3]);
-  expect(await files.sizeOf('raw/newer')).toBeNull();
-});
-
-it('keeps the target when the file to move is missing', async () => {
-  await expect(files.move('raw/gone', 'raw/run')).rejects.toThrow('no longer on the phone');
-  expect(await files.sizeOf('raw/run')).toBe(2);
-});
-
 it('lists a folder’s files without its folders', async () => {
   await files.write('raw/partial/run', Uint8Array.of(1));
 

@@ -1,3 +1,4 @@
+import { createLock } from '../../../lib/concurrency';
 import type { Sockets } from '../sockets';
 import { withChannel, type Channel } from './channel';
 import { converse, type Transfer } from './conversation';
@@ -30,7 +31,8 @@ export function myChronLink(
   const [host, port] = address.split(':');
   const udp = { host, port: port ? Number(port) : UDP_PORT };
   const tcp = { host, port: port ? Number(port) : TCP_PORT };
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  // The logger serves one TCP client at a time.
+  const withLock = createLock();
 
   function keepingAlive<Result>(work: Work<Result>): Promise<Result> {
     return withChannel(
@@ -52,11 +54,7 @@ export function myChronLink(
 
   return {
     identify: () => keepingAlive((channel) => channel.receive()),
-    run(command, take) {
-      // The logger serves one TCP client at a time.
-      const turn = lastTurn.then(() => connected((channel) => converse(channel, command, take)));
-      lastTurn = turn.catch(() => {});
-      return turn;
-    },
+    run: (command, take) =>
+      withLock(() => connected((channel) => converse(channel, command, take))),
   };
 }
