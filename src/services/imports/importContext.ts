@@ -1,10 +1,11 @@
 import type { User } from '../../../domain/accounts';
+import type { WithLock } from '../../lib/concurrency';
 import { Failure } from '../../lib/errors';
 import type { RecordFiles } from '../files/recordFiles';
 import type { RecordBook } from '../records/recordBook';
 import type { Services } from '../services';
-import type { WithLock } from '../../lib/concurrency';
 import type { JobStore } from './jobStore';
+import type { TimedRun } from './waitingRuns';
 
 /** What saving a session to a team takes. */
 export interface TeamContext {
@@ -19,6 +20,7 @@ export interface TeamContext {
 
 export interface ImportContext extends TeamContext {
   jobs: JobStore;
+  waitingRuns: Map<string, TimedRun>;
   /** Adding, saving and discarding take turns, since each decides who owns a job's files. */
   withLock: WithLock;
 }

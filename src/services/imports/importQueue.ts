@@ -1,7 +1,7 @@
+import { coalesce, createLock } from '../../lib/concurrency';
 import { Failure } from '../../lib/errors';
 import type { RecordingFile } from '../../telemetry/recording';
 import type { JsonStore } from '../storage/jsonStore';
-import { coalesce, createLock } from '../../lib/concurrency';
 import { addFile, addLoggerFiles, type LoggerOrder } from './addJobs';
 import { answerJob } from './answerJob';
 import { awaitsDownload, downloadJob } from './downloadJob';
@@ -10,6 +10,7 @@ import type { ImportContext, TeamContext } from './importContext';
 import type { Answers, ImportJob } from './importJob';
 import { JobStore } from './jobStore';
 import { awaitsReading, readJob } from './readJob';
+import { waitingRunsOf } from './waitingRuns';
 
 /** One team's imports on this phone. Each call resolves once it is stored, and the work follows. */
 export interface ImportQueue extends Pick<JobStore, 'state' | 'progress'> {
@@ -60,7 +61,7 @@ export async function openImportQueue(
 ): Promise<ImportQueue> {
   const jobs = await JobStore.open(jsonStore);
   const withLock = createLock();
-  const context = { ...team, jobs, withLock };
+  const context = { ...team, jobs, withLock, waitingRuns: waitingRunsOf(jobs) };
   const report = (error: unknown): void => reportUnexpected(team, error);
   let afterDownload = (): void => undefined;
 

@@ -43,8 +43,7 @@ export function circuitIdOfRun(
 }
 
 /** Where a file without lap marks is timed: the team's own lines, then the listed one. */
-export function startLinesAt(records: Records, circuitId: string | null): StartLine[] {
-  if (circuitId === null) return [];
+export function startLinesAt(records: Records, circuitId: string): StartLine[] {
   const usable = records.withoutCopies();
   const listed = findCircuit(usable, circuitId)?.shape()?.startLine;
   const learnt = layoutsAt(usable, circuitId).map(({ startLine }) => startLine);

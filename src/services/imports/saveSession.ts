@@ -1,20 +1,16 @@
 import { lapIdOf } from '../../../domain/ids';
 import type { Course } from '../../../domain/records/circuit';
 import type { Session } from '../../../domain/records/session';
-import type { ProcessedLap, ProcessedRun } from '../../telemetry/processRun';
+import type { ProcessedLap } from '../../telemetry/processRun';
 import { pauseForScreen } from '../pauseForScreen';
 import type { Draft } from '../records/drafts';
 import { importedSession } from './alreadyImported';
 import type { ImportContext } from './importContext';
 import { sourceFileOf, type ImportJob } from './importJob';
 import { settle, type Settled } from './questions';
+import { startLinesAt } from './runCircuit';
 import { ensureLayout, ensureSetup } from './sessionParts';
-
-export interface TimedRun extends ProcessedRun {
-  sessionId: string;
-  /** The circuit whose start lines the laps were looked for at. */
-  circuitId: string | null;
-}
+import { wasTimedAt, type TimedRun } from './waitingRuns';
 
 async function storeLaps(
   { services, files, jobs }: ImportContext,
@@ -62,7 +58,7 @@ async function sessionFields(
   };
 }
 
-/** Saves the run as a session, unless it has a question open, or must be timed at another circuit. */
+/** Saves the run as a session, unless it has a question open, or must be timed at other lines. */
 export async function saveSession(
   context: ImportContext,
   jobId: string,
@@ -74,7 +70,8 @@ export async function saveSession(
   function settledNow(): Settled | null {
     if (!job?.facts || importedSession(book.records(), run.sessionId)) return null;
     const result = settle(book.records(), job, job.facts);
-    return result.kind === 'settled' && result.circuitId === run.circuitId ? result : null;
+    if (result.kind !== 'settled') return null;
+    return wasTimedAt(run, startLinesAt(book.records(), result.circuitId)) ? result : null;
   }
 
   if (!job || !settledNow()) return;

@@ -89,19 +89,38 @@ describe('after a first run at a circuit', () => {
     expect(owner.records.list('layout')).toHaveLength(2);
   });
 
-  it('a file without lap marks is timed at the layout’s line', async () => {
-    const moved = await owner.save('layout', {
-      ...layout,
-      ...moveStartLine(layout, layout.corners[3]),
-    });
-    const recording = aRecording({ startedAt: new Date('2026-06-01T09:00:00Z') });
+  it('a file that waits for its assignment isn’t read a second time', async () => {
+    await owner.data.imports.addFile(NEXT_HEAT).then(queue.idle);
+    const read = jest.spyOn(owner.phone.services.files, 'read');
 
-    await queue.pick(asCsv({ ...recording, loggerLaps: [] }));
+    await queue.pick(NEXT_HEAT);
 
-    const lap = owner.records
-      .where('lap', 'sessionId', queue.session.id)
-      .find(({ valid }) => valid);
-    const { lat, lon } = decodeLapSamples(await owner.data.files.read(lap.sampleKey));
-    expect(distanceBetweenM({ lat: lat[0], lon: lon[0] }, moved.startLine)).toBeLessThan(5);
+    expect(queue.job.stage).toBe('upload');
+    expect(read).not.toHaveBeenCalled();
   });
+
+  it.each([
+    ['found', SIMULATED_CIRCUIT_ID, null],
+    ['chosen once it has been read', ELSEWHERE.id, ELSEWHERE.id],
+  ])(
+    'a file without lap marks is timed at the line of the circuit %s',
+    async (_, circuitId, chosenId) => {
+      const moved = await owner.save('layout', {
+        ...layout,
+        circuitId,
+        ...moveStartLine(layout, layout.corners[3]),
+      });
+      const recording = aRecording({ startedAt: new Date('2026-06-01T09:00:00Z') });
+      const file = asCsv({ ...recording, loggerLaps: [] });
+      await owner.data.imports.addFile(file).then(queue.idle);
+
+      await queue.pick(file, { circuitId: chosenId });
+
+      const lap = owner.records
+        .where('lap', 'sessionId', queue.session.id)
+        .find(({ valid }) => valid);
+      const { lat, lon } = decodeLapSamples(await owner.data.files.read(lap.sampleKey));
+      expect(distanceBetweenM({ lat: lat[0], lon: lon[0] }, moved.startLine)).toBeLessThan(5);
+    },
+  );
 });

@@ -1,11 +1,15 @@
+import { nodeSockets } from '../../../../dev/standIns/loggers/nodeSockets';
 import { MAX_FILE_BYTES } from '../../../../domain/files';
 import { anEngine } from '../../../../test/builders';
 import { openPaddock, until } from '../../__tests__/paddock';
+import { httpLoggerClient } from '../../loggers/httpLoggerClient';
+import { myChronClient } from '../../loggers/myChron/myChronClient';
 import { HEAT, importer, NEXT_HEAT } from './importing';
 
 const UNREACHABLE = 'Logger not reachable, check you are on its Wi-Fi';
 const SIZE = HEAT.bytes.length;
 const HALF = Math.floor(SIZE / 2);
+const SHORT_SILENCE_MS = 500;
 
 let paddock, owner, queue;
 beforeEach(async () => {
@@ -26,6 +30,21 @@ async function dropDownloadAt(atByte, kind = 'http') {
   return logger;
 }
 
+/** The clients give up on a silent logger sooner than usual, for this first try only. */
+async function stallDownloadAt(atByte, kind) {
+  const logger = await queue.addLogger([HEAT], kind);
+  const { clientFor } = owner.phone.loggers;
+  const { download } =
+    kind === 'http'
+      ? httpLoggerClient(logger.address, fetch, SHORT_SILENCE_MS)
+      : myChronClient(logger.address, nodeSockets, SHORT_SILENCE_MS);
+  owner.phone.loggers.clientFor = () => ({ ...clientFor(logger), download });
+  logger.controls.fault = { kind: 'stall', atByte };
+  await queue.importAllFrom(logger);
+  logger.controls.fault = null;
+  owner.phone.loggers.clientFor = clientFor;
+}
+
 describe.each(['http', 'mychron'])('a download from a logger of kind %s', (kind) => {
   it.each([
     ['start', 0],
@@ -33,6 +52,15 @@ describe.each(['http', 'mychron'])('a download from a logger of kind %s', (kind)
     ['end', SIZE - 1],
   ])('fails when dropped at its %s, and is whole after a retry', async (_, atByte) => {
     await dropDownloadAt(atByte, kind);
+    expect(queue.job).toMatchObject({ stage: 'download', failure: { message: UNREACHABLE } });
+
+    await queue.retry();
+
+    expect(await hasRawFile(HEAT)).toBe(true);
+  });
+
+  it('fails when it stalls, and is whole after a retry', async () => {
+    await stallDownloadAt(HALF, kind);
     expect(queue.job).toMatchObject({ stage: 'download', failure: { message: UNREACHABLE } });
 
     await queue.retry();
