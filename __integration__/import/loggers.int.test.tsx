@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { SIMULATED_CIRCUIT_ID } from '../../dev/simulator/track';
 import { bundledCircuit } from '../../src/circuits/bundledCircuits';
 import { choose, launch, press, type } from '../../test/app';
@@ -150,6 +151,31 @@ it('lists no files of a logger with another serial', async () => {
 
   expect(await screen.findByText(/another logger \(serial KL-204817\)/)).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+it('imports a file instead while the saved logger is out of reach', async () => {
+  const { team, standIn } = await teamWithLogger();
+  const phone = await team.phoneOf('owner');
+  phone.filesToPick = [standIn.controls.files[0]];
+  await openImport(phone);
+  await screen.findByText(UNREACHABLE);
+
+  await press('Import from files');
+
+  expect(await screen.findByRole('checkbox', { name: 'a_0041.xrz' })).toBeChecked();
+});
+
+it('lists the next heat when the user returns to an Import screen that was left open', async () => {
+  const { phone, standIn } = await teamWithLogger();
+  const nextHeat = standIn.controls.files.pop();
+  AppState.addEventListener.mockClear();
+  await openImport(phone);
+  await screen.findByRole('checkbox', { name: 'a_0041.xrz' });
+  standIn.controls.files.push(nextHeat);
+
+  for (const [, onChange] of AppState.addEventListener.mock.calls) onChange('active');
+
+  expect(await screen.findByRole('checkbox', { name: 'a_0042.xrz' })).toBeChecked();
 });
 
 it('needs a driver before it imports', async () => {

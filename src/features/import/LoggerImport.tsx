@@ -7,6 +7,7 @@ import { useAddLoggerFiles } from '../../hooks/imports/useImportActions';
 import { useJobsOfVisit } from '../../hooks/imports/useImportJobs';
 import { useListedFiles, useLoggerFiles } from '../../hooks/loggers/useLoggerFiles';
 import { LoggerConnection } from '../loggers/LoggerConnection';
+import { NetworkAccessHelp } from '../loggers/NetworkAccessHelp';
 import { usualAssignment } from './assignmentForm';
 import { FileChoices } from './FileChoices';
 import { ImportFrame } from './ImportFrame';
@@ -55,6 +56,7 @@ export function LoggerImport({ logger, choices }: Props): ReactElement {
       <LoggerConnection query={query} logger={logger} />
       <FileChoices title="On the logger" selection={selection} />
       {files.length === 0 && <PickFilesButton variant="plain" />}
+      {query.isLoadingError && <NetworkAccessHelp />}
     </ImportFrame>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { SubmitButton, TextField, useSchemaForm } from '../../components/form';
+import { returnKey, SubmitButton, TextField, useSchemaForm } from '../../components/form';
 import { Sheet } from '../../components/ui';
 
 interface Props {
@@ -24,14 +24,7 @@ export function NameSheet(props: Props): ReactElement {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <TextField
-        form={form}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-      />
+      <TextField form={form} name="name" label="Name" autoCapitalize="words" {...returnKey(form)} />
       <SubmitButton form={form} label={submitLabel} />
     </Sheet>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { Logger } from '../../../domain/records/logger';
 import { Button, Card, FailureNotice, LoadingBlocks, Prompt, Text } from '../../components/ui';
 import type { LoggerFile } from '../../services/loggers/loggerClient';
-import { NetworkAccessHelp } from './NetworkAccessHelp';
 import { WifiSettingsButton } from './WifiSettingsButton';
 
 interface Props {
@@ -17,19 +16,16 @@ export function LoggerConnection({ query, logger }: Props): ReactElement | null 
 
   if (query.error) {
     return (
-      <>
-        <Card>
-          <FailureNotice error={query.error} />
-          <WifiSettingsButton />
-          <Button
-            variant={query.data ? 'quiet' : 'filled'}
-            label="Retry"
-            busy={query.isFetching}
-            onPress={retry}
-          />
-        </Card>
-        {!query.data && <NetworkAccessHelp />}
-      </>
+      <Card>
+        <FailureNotice error={query.error} />
+        <WifiSettingsButton />
+        <Button
+          variant={query.data ? 'quiet' : 'filled'}
+          label="Retry"
+          busy={query.isFetching}
+          onPress={retry}
+        />
+      </Card>
     );
   }
   if (!query.data) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { loggerSchema } from '../../../domain/records/logger';
-import { TextField, useSchemaForm } from '../../components/form';
+import { returnKey, TextField, useSchemaForm } from '../../components/form';
 import { Card, Fact, Notice, RowGroup } from '../../components/ui';
 import { useLoggers } from '../../hooks/loggers/useLoggers';
 import { useAddLogger } from '../../hooks/loggers/useLoggerSetup';
@@ -46,8 +46,7 @@ export function NameStep({ found }: { found: FoundLogger }): ReactElement {
           label="Name"
           hint="The kart that it is on makes a good name."
           selectTextOnFocus
-          enterKeyHint="done"
-          onSubmitEditing={form.submit}
+          {...returnKey(form)}
         />
       </Card>
     </FormScreen>

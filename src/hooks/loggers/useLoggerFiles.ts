@@ -4,13 +4,14 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { queryKeys } from '../../lib/queryKeys';
 import { isAlreadyImported, isJobFor } from '../../services/imports/alreadyImported';
+import { awaitsDownload } from '../../services/imports/downloadJob';
 import { listLoggerFiles } from '../../services/imports/savedLoggers';
 import type { LoggerFile } from '../../services/loggers/loggerClient';
 import type { Records } from '../../services/records/records';
+import { useOnReturn } from '../core/useOnReturn';
 import { useTeamData } from '../core/useTeamData';
 import { useWorkspace } from '../core/useWorkspace';
 import { useTeamContext } from '../imports/useTeamContext';
-import { useOnReturn } from '../core/useOnReturn';
 import { useTeamRecords } from '../records/useRecords';
 
 export interface ListedFile {
@@ -23,6 +24,7 @@ export interface ListedFile {
 /** Connects to the logger and lists its files, newest first. */
 export function useLoggerFiles(loggerId: string): UseQueryResult<LoggerFile[]> {
   const context = useTeamContext();
+  const { imports } = useTeamData();
   const { sync } = useWorkspace();
   const query = useQuery({
     queryKey: queryKeys.loggerFiles(loggerId),
@@ -34,7 +36,11 @@ export function useLoggerFiles(loggerId: string): UseQueryResult<LoggerFile[]> {
     // The list from the heat before would look as if the logger had nothing new.
     gcTime: 0,
   });
-  useOnReturn(() => query.isError && query.refetch());
+  // The user may be back from the Wi-Fi settings, or from the next heat. A download has priority.
+  useOnReturn(() => {
+    if (!imports.state.getState().some(awaitsDownload))
+      void query.refetch({ cancelRefetch: false });
+  });
   return query;
 }
 
