@@ -5,13 +5,13 @@ import { useAnswerJobs } from '../../hooks/imports/useImportActions';
 import { useJobsOfVisit } from '../../hooks/imports/useImportJobs';
 import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
 import type { ImportJob } from '../../services/imports/importJob';
-import { usualAssignment } from './assignmentForm';
-import { FileChoices } from './FileChoices';
+import { usualAssignment } from './assignment/assignmentForm';
+import { FileChoices } from './files/FileChoices';
 import { ImportFrame } from './ImportFrame';
-import { JobList } from './JobList';
-import { offerPickedFile } from './offeredFiles';
+import { JobList } from './jobs/JobList';
+import { offerPickedFile } from './files/offeredFiles';
 import { PickFilesButton } from './PickFilesButton';
-import { useFileSelection } from './useFileSelection';
+import { useFileSelection } from './files/useFileSelection';
 
 function awaitsAssignment({ stage, assignment, failure }: ImportJob): boolean {
   return stage === 'read' && assignment === null && failure === null;

@@ -6,7 +6,7 @@ import { Text } from '../../components/ui';
 import { formatCount } from '../../helpers/format';
 import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
 import type { Assignment } from '../../services/imports/importJob';
-import { assignmentSummary } from './assignmentForm';
+import { assignmentSummary } from './assignment/assignmentForm';
 
 interface Props {
   form: SchemaForm<Assignment>;

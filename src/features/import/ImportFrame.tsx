@@ -7,11 +7,11 @@ import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices
 import type { Answers, Assignment } from '../../services/imports/importJob';
 import { DiscardGuard } from '../shell/DiscardGuard';
 import { Screen } from '../shell/Screen';
-import { AssignmentFields } from './AssignmentFields';
-import { assignmentSchema } from './assignmentForm';
+import { AssignmentFields } from './assignment/AssignmentFields';
+import { assignmentSchema } from './assignment/assignmentForm';
 import { ImportFooter } from './ImportFooter';
 import type { RunPreview } from './runPreview';
-import { useDetection } from './useDetection';
+import { useDetection } from './assignment/useDetection';
 
 interface Props {
   title: string;

@@ -8,13 +8,13 @@ import { useJobsOfVisit } from '../../hooks/imports/useImportJobs';
 import { useListedFiles, useLoggerFiles } from '../../hooks/loggers/useLoggerFiles';
 import { LoggerConnection } from '../loggers/LoggerConnection';
 import { NetworkAccessHelp } from '../loggers/NetworkAccessHelp';
-import { usualAssignment } from './assignmentForm';
-import { FileChoices } from './FileChoices';
+import { usualAssignment } from './assignment/assignmentForm';
+import { FileChoices } from './files/FileChoices';
 import { ImportFrame } from './ImportFrame';
-import { JobList } from './JobList';
-import { offerLoggerFile } from './offeredFiles';
+import { JobList } from './jobs/JobList';
+import { offerLoggerFile } from './files/offeredFiles';
 import { PickFilesButton } from './PickFilesButton';
-import { useFileSelection } from './useFileSelection';
+import { useFileSelection } from './files/useFileSelection';
 
 interface Props {
   logger: Logger;

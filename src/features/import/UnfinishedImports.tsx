@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Section } from '../../components/ui';
 import { useUnsavedJobs } from '../../hooks/imports/useImportJobs';
-import { JobList } from './JobList';
+import { JobList } from './jobs/JobList';
 
 /** The runs on this phone that are no session yet. Nothing when there are none. */
 export function UnfinishedImports(): ReactElement | null {

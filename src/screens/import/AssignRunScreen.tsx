@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Prompt } from '../../components/ui';
-import { AssignRunForm } from '../../features/import/AssignRunForm';
-import { WithChoices } from '../../features/import/WithChoices';
+import { AssignRunForm } from '../../features/import/assignment/AssignRunForm';
+import { WithChoices } from '../../features/import/assignment/WithChoices';
 import { Screen } from '../../features/shell/Screen';
 import { useImportJob } from '../../hooks/imports/useImportJobs';
 import type { ScreenProps } from '../../navigation/routes';

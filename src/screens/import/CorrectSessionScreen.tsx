@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { CorrectSessionForm } from '../../features/import/CorrectSessionForm';
-import { WithChoices } from '../../features/import/WithChoices';
+import { CorrectSessionForm } from '../../features/import/assignment/CorrectSessionForm';
+import { WithChoices } from '../../features/import/assignment/WithChoices';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { useSessionToCorrect } from '../../hooks/imports/useCorrectSession';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/ui';
-import type { Answers, ImportJob } from '../../services/imports/importJob';
-import { CircuitSheet } from './CircuitSheet';
-import { previewOfJob } from './runPreview';
-import { useAddCircuit } from './useAddCircuit';
+import { Button } from '../../../components/ui';
+import type { Answers, ImportJob } from '../../../services/imports/importJob';
+import { CircuitSheet } from '../assignment/CircuitSheet';
+import { previewOfJob } from '../runPreview';
+import { useAddCircuit } from '../assignment/useAddCircuit';
 
 interface Props {
   job: ImportJob;

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Row, Text } from '../../components/ui';
-import { useJobDetails, useStepProgress } from '../../hooks/imports/useImportJobs';
-import { useSessionDelivery } from '../../hooks/imports/useSessionDelivery';
-import { useMayWrite } from '../../hooks/teams/useTeam';
-import type { ImportJob } from '../../services/imports/importJob';
-import { space } from '../../theme/tokens';
+import { Card, Row, Text } from '../../../components/ui';
+import { useJobDetails, useStepProgress } from '../../../hooks/imports/useImportJobs';
+import { useSessionDelivery } from '../../../hooks/imports/useSessionDelivery';
+import { useMayWrite } from '../../../hooks/teams/useTeam';
+import type { ImportJob } from '../../../services/imports/importJob';
+import { space } from '../../../theme/tokens';
 import { JobMenu } from './JobMenu';
 import { JobNextStep } from './JobNextStep';
 import { jobFraction, jobStatus, jobSubtitle } from './jobWording';
-import { StatusLine } from './StatusLine';
+import { StatusLine } from '../StatusLine';
 
 /** One file on its way. Once it is a session, its row opens that. */
 export function JobCard({ job }: { job: ImportJob }): ReactElement {

@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ChoiceField, type SchemaForm } from '../../components/form';
-import { useSetupChoices, useSetupInForce } from '../../hooks/imports/useAssignmentChoices';
-import type { Assignment } from '../../services/imports/importJob';
-import { versionByline, versionName } from '../setups/setupWording';
-import type { RunPreview } from './runPreview';
+import { ChoiceField, type SchemaForm } from '../../../components/form';
+import { useSetupChoices, useSetupInForce } from '../../../hooks/imports/useAssignmentChoices';
+import type { Assignment } from '../../../services/imports/importJob';
+import { versionByline, versionName } from '../../setups/setupWording';
+import type { RunPreview } from '../runPreview';
 
 interface Props {
   form: SchemaForm<Assignment>;

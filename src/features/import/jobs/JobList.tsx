@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/ui';
-import type { ImportJob } from '../../services/imports/importJob';
+import { Button } from '../../../components/ui';
+import type { ImportJob } from '../../../services/imports/importJob';
 import { JobCard } from './JobCard';
 
 const MORE_AT_A_TIME = 20;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Button, FailureNotice } from '../../components/ui';
-import { useAnswerJobs } from '../../hooks/imports/useImportActions';
-import type { Answers, ImportJob } from '../../services/imports/importJob';
-import type { Question } from '../../services/imports/questions';
+import { Button, FailureNotice } from '../../../components/ui';
+import { useAnswerJobs } from '../../../hooks/imports/useImportActions';
+import type { Answers, ImportJob } from '../../../services/imports/importJob';
+import type { Question } from '../../../services/imports/questions';
 import { CircuitQuestion } from './CircuitQuestion';
 import { DiscardJobSheet } from './DiscardJobSheet';
 import { RunDateSheet } from './RunDateSheet';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { idSchema } from '../../../domain/fields';
-import { circuitIdSchema } from '../../../domain/records/circuit';
-import type { Logger } from '../../../domain/records/logger';
-import { joinFacts } from '../../helpers/format';
-import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
-import type { Assignment } from '../../services/imports/importJob';
+import { idSchema } from '../../../../domain/fields';
+import { circuitIdSchema } from '../../../../domain/records/circuit';
+import type { Logger } from '../../../../domain/records/logger';
+import { joinFacts } from '../../../helpers/format';
+import type { AssignmentChoices } from '../../../hooks/imports/useAssignmentChoices';
+import type { Assignment } from '../../../services/imports/importJob';
 
 export const assignmentSchema: z.ZodType<Assignment, Assignment> = z.object({
   driverId: z.uuid('Choose a driver'),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ChoiceField } from '../../components/form';
-import { Card } from '../../components/ui';
-import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
+import { ChoiceField } from '../../../components/form';
+import { Card } from '../../../components/ui';
+import type { AssignmentChoices } from '../../../hooks/imports/useAssignmentChoices';
 import { CircuitField, type CircuitFieldProps } from './CircuitField';
 import { DriverField } from './DriverField';
 import { KartField } from './KartField';

@@ -1,12 +1,12 @@
 import { isToday } from 'date-fns/isToday';
-import { MAX_FILE_BYTES } from '../../../domain/files';
-import type { Tone } from '../../components/ui';
-import { formatDayAndClock, formatFileSize, joinFacts } from '../../helpers/format';
-import type { ListedFile } from '../../hooks/loggers/useLoggerFiles';
-import type { ImportJob } from '../../services/imports/importJob';
-import type { LoggerFile } from '../../services/loggers/loggerClient';
-import { lapsSummary } from './jobWording';
-import { previewOfJob, previewOfLoggerFile, type RunPreview } from './runPreview';
+import { MAX_FILE_BYTES } from '../../../../domain/files';
+import type { Tone } from '../../../components/ui';
+import { formatDayAndClock, formatFileSize, joinFacts } from '../../../helpers/format';
+import type { ListedFile } from '../../../hooks/loggers/useLoggerFiles';
+import type { ImportJob } from '../../../services/imports/importJob';
+import type { LoggerFile } from '../../../services/loggers/loggerClient';
+import { lapsSummary } from '../jobs/jobWording';
+import { previewOfJob, previewOfLoggerFile, type RunPreview } from '../runPreview';
 
 interface Flag {
   label: string;

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { driverSchema, type Driver } from '../../../domain/records/driver';
-import { ChoiceField, type SchemaForm } from '../../components/form';
-import { useSaveRecords } from '../../hooks/records/useEdits';
-import { useNewId } from '../../hooks/records/useNewId';
-import { useMayWrite } from '../../hooks/teams/useTeam';
-import type { Assignment } from '../../services/imports/importJob';
-import { NameSheet } from './NameSheet';
+import { driverSchema, type Driver } from '../../../../domain/records/driver';
+import { ChoiceField, type SchemaForm } from '../../../components/form';
+import { useSaveRecords } from '../../../hooks/records/useEdits';
+import { useNewId } from '../../../hooks/records/useNewId';
+import { useMayWrite } from '../../../hooks/teams/useTeam';
+import type { Assignment } from '../../../services/imports/importJob';
+import { NameSheet } from '../NameSheet';
 
 const WHO_ADDS_DRIVERS = 'Only the team’s owner can add a driver.';
 

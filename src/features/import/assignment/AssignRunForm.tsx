@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useSchemaForm } from '../../components/form';
-import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
-import { useAnswerJobs } from '../../hooks/imports/useImportActions';
-import type { ImportJob } from '../../services/imports/importJob';
-import { FormScreen } from '../shell/FormScreen';
+import { useSchemaForm } from '../../../components/form';
+import type { AssignmentChoices } from '../../../hooks/imports/useAssignmentChoices';
+import { useAnswerJobs } from '../../../hooks/imports/useImportActions';
+import type { ImportJob } from '../../../services/imports/importJob';
+import { FormScreen } from '../../shell/FormScreen';
 import { AssignmentFields } from './AssignmentFields';
 import { assignmentSchema, usualAssignment, whatIsLeftOf } from './assignmentForm';
-import { previewOfJob } from './runPreview';
+import { previewOfJob } from '../runPreview';
 import { useDetection } from './useDetection';
 
 interface Props {

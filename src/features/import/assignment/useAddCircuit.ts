@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useNewId } from '../../hooks/records/useNewId';
-import type { RunPreview } from './runPreview';
+import { useNewId } from '../../../hooks/records/useNewId';
+import type { RunPreview } from '../runPreview';
 
 /** Opens the form for a circuit where this run was driven, and gives the id that it will have once saved. */
 export function useAddCircuit(): (run: RunPreview) => string {

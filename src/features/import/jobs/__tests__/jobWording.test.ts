@@ -1,4 +1,4 @@
-import { newJob } from '../../../services/imports/importJob';
+import { newJob } from '../../../../services/imports/importJob';
 import { jobFraction, jobStatus, lapsSummary } from '../jobWording';
 
 const SENT = { isLocalCopy: false, isPending: false, uploadedFraction: null, isOffline: false };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Confirmation } from '../../components/ui';
-import { useDiscardJob } from '../../hooks/imports/useImportActions';
-import type { ImportJob } from '../../services/imports/importJob';
+import { Confirmation } from '../../../components/ui';
+import { useDiscardJob } from '../../../hooks/imports/useImportActions';
+import type { ImportJob } from '../../../services/imports/importJob';
 
 interface Props {
   job: ImportJob;

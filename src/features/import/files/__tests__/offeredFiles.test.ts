@@ -1,5 +1,5 @@
 import { startOfYesterday } from 'date-fns/startOfYesterday';
-import { MAX_FILE_BYTES } from '../../../../domain/files';
+import { MAX_FILE_BYTES } from '../../../../../domain/files';
 import { offerLoggerFile } from '../offeredFiles';
 
 function offer({ isImported = false, ...fields }) {

@@ -1,8 +1,8 @@
 import { isFuture } from 'date-fns/isFuture';
 import { useState, type ReactElement } from 'react';
-import { Button, DateSelect, FailureNotice, Sheet, Text } from '../../components/ui';
-import { useAnswerJobs } from '../../hooks/imports/useImportActions';
-import type { ImportJob } from '../../services/imports/importJob';
+import { Button, DateSelect, FailureNotice, Sheet, Text } from '../../../components/ui';
+import { useAnswerJobs } from '../../../hooks/imports/useImportActions';
+import type { ImportJob } from '../../../services/imports/importJob';
 
 interface Props {
   job: ImportJob;

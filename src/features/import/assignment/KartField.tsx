@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { vehicleSchema, type Vehicle } from '../../../domain/records/garage';
-import { ChoiceField, type SchemaForm } from '../../components/form';
-import { useSaveRecords } from '../../hooks/records/useEdits';
-import { useNewId } from '../../hooks/records/useNewId';
-import type { Assignment } from '../../services/imports/importJob';
-import { NameSheet } from './NameSheet';
+import { vehicleSchema, type Vehicle } from '../../../../domain/records/garage';
+import { ChoiceField, type SchemaForm } from '../../../components/form';
+import { useSaveRecords } from '../../../hooks/records/useEdits';
+import { useNewId } from '../../../hooks/records/useNewId';
+import type { Assignment } from '../../../services/imports/importJob';
+import { NameSheet } from '../NameSheet';
 
 interface Props {
   form: SchemaForm<Assignment>;

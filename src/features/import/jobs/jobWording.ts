@@ -1,10 +1,10 @@
-import { formatCount, formatDayAndClock, formatLapTime, joinFacts } from '../../helpers/format';
-import type { JobDetails } from '../../hooks/imports/useImportJobs';
-import type { Delivery } from '../../hooks/imports/useSessionDelivery';
-import type { ImportJob, RunFacts, Stage } from '../../services/imports/importJob';
-import type { Question } from '../../services/imports/questions';
-import { previewOfJob } from './runPreview';
-import { sessionStatusWording, type StatusWording } from './sessionStatusWording';
+import { formatCount, formatDayAndClock, formatLapTime, joinFacts } from '../../../helpers/format';
+import type { JobDetails } from '../../../hooks/imports/useImportJobs';
+import type { Delivery } from '../../../hooks/imports/useSessionDelivery';
+import type { ImportJob, RunFacts, Stage } from '../../../services/imports/importJob';
+import type { Question } from '../../../services/imports/questions';
+import { previewOfJob } from '../runPreview';
+import { sessionStatusWording, type StatusWording } from '../sessionStatusWording';
 
 interface JobState {
   job: ImportJob;

@@ -1,5 +1,5 @@
-import { usePhonePosition } from '../../hooks/location/usePhonePosition';
-import type { Answers } from '../../services/imports/importJob';
+import { usePhonePosition } from '../../../hooks/location/usePhonePosition';
+import type { Answers } from '../../../services/imports/importJob';
 
 /** Whoever has denied location picks the circuit by hand. */
 export function useDetection(): Answers['detection'] {

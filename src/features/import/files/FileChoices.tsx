@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button, RowGroup, Section } from '../../components/ui';
+import { Button, RowGroup, Section } from '../../../components/ui';
 import { FileRow } from './FileRow';
 import type { FileSelection } from './useFileSelection';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CheckRow, Icon, Pill, Row, Text } from '../../components/ui';
+import { CheckRow, Icon, Pill, Row, Text } from '../../../components/ui';
 import type { OfferedFile } from './offeredFiles';
 
 interface Props {

@@ -1,9 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { Button, ChoiceSheet, Notice, SearchInput, Text, type Option } from '../../components/ui';
-import { useCircuitSearch, useCircuitSuggestions } from '../../hooks/imports/useCircuitChoices';
-import { usePhonePosition } from '../../hooks/location/usePhonePosition';
+import {
+  Button,
+  ChoiceSheet,
+  Notice,
+  SearchInput,
+  Text,
+  type Option,
+} from '../../../components/ui';
+import { useCircuitSearch, useCircuitSuggestions } from '../../../hooks/imports/useCircuitChoices';
+import { usePhonePosition } from '../../../hooks/location/usePhonePosition';
 import { circuitOption, suggestionOption } from './circuitWording';
-import type { RunPreview } from './runPreview';
+import type { RunPreview } from '../runPreview';
 import { useAddCircuit } from './useAddCircuit';
 
 const FIND_FROM_GPS: Option<null> = { value: null, label: 'Find from GPS' };

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Prompt } from '../../components/ui';
+import { Prompt } from '../../../components/ui';
 import {
   useAssignmentChoices,
   type AssignmentChoices,
-} from '../../hooks/imports/useAssignmentChoices';
-import { useMayWrite } from '../../hooks/teams/useTeam';
-import { RecordScreen } from '../shell/RecordScreen';
-import { Screen } from '../shell/Screen';
+} from '../../../hooks/imports/useAssignmentChoices';
+import { useMayWrite } from '../../../hooks/teams/useTeam';
+import { RecordScreen } from '../../shell/RecordScreen';
+import { Screen } from '../../shell/Screen';
 
 interface Props {
   title: string;

@@ -1,9 +1,9 @@
-import type { Circuit } from '../../circuits/circuit';
-import { countryName } from '../../circuits/countries';
-import type { Option } from '../../components/ui';
-import { joinFacts } from '../../helpers/format';
-import type { CircuitSuggestion } from '../../services/imports/circuitSuggestions';
-import type { RunPreview } from './runPreview';
+import type { Circuit } from '../../../circuits/circuit';
+import { countryName } from '../../../circuits/countries';
+import type { Option } from '../../../components/ui';
+import { joinFacts } from '../../../helpers/format';
+import type { CircuitSuggestion } from '../../../services/imports/circuitSuggestions';
+import type { RunPreview } from '../runPreview';
 
 const REASONS = { favorite: 'Favourite', recent: 'Recent', custom: 'Your team’s' };
 

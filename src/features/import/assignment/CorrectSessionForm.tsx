@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useSchemaForm } from '../../components/form';
-import { Notice } from '../../components/ui';
-import { formatDayAndClock, joinFacts } from '../../helpers/format';
-import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
-import { useCorrectSession, type SessionToCorrect } from '../../hooks/imports/useCorrectSession';
-import { FormScreen } from '../shell/FormScreen';
+import { useSchemaForm } from '../../../components/form';
+import { Notice } from '../../../components/ui';
+import { formatDayAndClock, joinFacts } from '../../../helpers/format';
+import type { AssignmentChoices } from '../../../hooks/imports/useAssignmentChoices';
+import { useCorrectSession, type SessionToCorrect } from '../../../hooks/imports/useCorrectSession';
+import { FormScreen } from '../../shell/FormScreen';
 import { AssignmentFields } from './AssignmentFields';
 import { assignmentSchema } from './assignmentForm';
-import { previewOfSession } from './runPreview';
+import { previewOfSession } from '../runPreview';
 
 interface Props extends SessionToCorrect {
   choices: AssignmentChoices;

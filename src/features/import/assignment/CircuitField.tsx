@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import type { SchemaForm } from '../../components/form';
-import { Select } from '../../components/ui';
-import { useChosenCircuitName, useCircuitAt } from '../../hooks/imports/useCircuitChoices';
-import type { Answers, Assignment } from '../../services/imports/importJob';
+import type { SchemaForm } from '../../../components/form';
+import { Select } from '../../../components/ui';
+import { useChosenCircuitName, useCircuitAt } from '../../../hooks/imports/useCircuitChoices';
+import type { Answers, Assignment } from '../../../services/imports/importJob';
 import { CircuitSheet } from './CircuitSheet';
 import { circuitFieldWording } from './circuitWording';
-import type { RunPreview } from './runPreview';
+import type { RunPreview } from '../runPreview';
 
 export interface CircuitFieldProps {
   form: SchemaForm<Assignment>;

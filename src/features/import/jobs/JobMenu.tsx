@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Button, FailureNotice, IconButton, Sheet } from '../../components/ui';
-import { useAnswerJobs, useExportJob } from '../../hooks/imports/useImportActions';
-import { useMayWrite } from '../../hooks/teams/useTeam';
-import type { ImportJob } from '../../services/imports/importJob';
+import { Button, FailureNotice, IconButton, Sheet } from '../../../components/ui';
+import { useAnswerJobs, useExportJob } from '../../../hooks/imports/useImportActions';
+import { useMayWrite } from '../../../hooks/teams/useTeam';
+import type { ImportJob } from '../../../services/imports/importJob';
 import { DiscardJobSheet } from './DiscardJobSheet';
 
 /** All that can be done with a run that is no session yet. */

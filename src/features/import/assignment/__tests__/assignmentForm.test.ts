@@ -1,4 +1,4 @@
-import { aDriver, aKart, aLogger, anEngine } from '../../../../test/builders';
+import { aDriver, aKart, aLogger, anEngine } from '../../../../../test/builders';
 import { usualAssignment, whatIsLeftOf } from '../assignmentForm';
 
 const [driver, kart, engine] = [aDriver(), aKart(), anEngine()];
