@@ -49,7 +49,7 @@ export function Screen({ title, subtitle, actions, footer, wide, children }: Pro
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant="label" color="soft" numberOfLines={2}>
+              <Text variant="label" color="soft" numberOfLines={wide ? 1 : 2}>
                 {subtitle}
               </Text>
             )}
