@@ -1,8 +1,7 @@
-import { startOfDay } from 'date-fns/startOfDay';
-import { subDays } from 'date-fns/subDays';
 import type { User } from '../../domain/accounts';
 import { derivedId } from '../../domain/ids';
 import type { Draft } from '../../src/services/records/drafts';
+import { daysAgoAt } from './daysAgoAt';
 
 export interface Entry {
   driverId: string;
@@ -22,8 +21,6 @@ export const JUNIOR = entry('junior');
 export const SENIOR = entry('senior');
 const TYRE_SET_ID = derivedId('tyre set');
 
-const daysAgo = (days: number): string => startOfDay(subDays(new Date(), days)).toISOString();
-
 function setups({ id: createdBy, displayName: createdByName }: User): Draft[] {
   const base = {
     createdBy,
@@ -40,11 +37,11 @@ function setups({ id: createdBy, displayName: createdByName }: User): Draft[] {
     carb: 'Low 1 turn, high 1¼',
   };
   return [
-    { ...base, createdAt: daysAgo(60) },
-    { ...base, createdAt: daysAgo(22), gearing: '11/82', rearWidthMm: 1400 },
+    { ...base, createdAt: daysAgoAt(60, '18:10') },
+    { ...base, createdAt: daysAgoAt(21, '08:45'), gearing: '11/82', rearWidthMm: 1400 },
     {
       ...base,
-      createdAt: daysAgo(2),
+      createdAt: daysAgoAt(1, '09:05'),
       gearing: '11/82',
       rearWidthMm: 1400,
       tyrePressureRearBar: 0.65,
@@ -53,7 +50,7 @@ function setups({ id: createdBy, displayName: createdByName }: User): Draft[] {
     },
     {
       ...base,
-      createdAt: daysAgo(60),
+      createdAt: daysAgoAt(60, '18:40'),
       vehicleId: SENIOR.vehicleId,
       gearing: '12/82',
       axle: 'Hard',
@@ -63,28 +60,54 @@ function setups({ id: createdBy, displayName: createdByName }: User): Draft[] {
 
 function serviceRecords(): Draft[] {
   return [
-    { engineId: JUNIOR.engineId, item: 'Piston', dueEveryHours: 8 },
-    { engineId: JUNIOR.engineId, item: 'Carburettor membranes', dueEverySessions: 6 },
-    { engineId: SENIOR.engineId, item: 'Piston', dueEveryHours: 8 },
-    { vehicleId: JUNIOR.vehicleId, item: 'Chain', dueEverySessions: 5 },
+    {
+      engineId: JUNIOR.engineId,
+      item: 'Piston',
+      dueEveryHours: 8,
+      doneAt: daysAgoAt(62, '19:30'),
+      notes: 'New ring and small-end bearing too.',
+    },
+    {
+      engineId: JUNIOR.engineId,
+      item: 'Carburettor membranes',
+      dueEverySessions: 7,
+      doneAt: daysAgoAt(62, '20:15'),
+    },
+    { engineId: SENIOR.engineId, item: 'Piston', dueEveryHours: 8, doneAt: daysAgoAt(30, '18:50') },
+    {
+      vehicleId: JUNIOR.vehicleId,
+      item: 'Chain',
+      dueEverySessions: 6,
+      doneAt: daysAgoAt(60, '17:25'),
+    },
+    {
+      vehicleId: JUNIOR.vehicleId,
+      item: 'Bearings',
+      dueEveryHours: 10,
+      doneAt: daysAgoAt(34, '18:05'),
+      notes: 'Rear axle, after the wet day.',
+    },
   ].map((record, index) => ({
     kind: 'serviceRecord',
-    record: { ...record, id: derivedId('service', index), doneAt: daysAgo(60) },
+    record: { ...record, id: derivedId('service', index) },
   }));
 }
 
-/** The demo team's drivers and equipment. */
-export function demoGarage(user: User): Draft[] {
-  const hoursReadAt = daysAgo(60);
+export const DEMO_DRIVERS: Draft[] = [
+  {
+    kind: 'driver',
+    record: { id: JUNIOR.driverId, name: 'Junior driver', category: 'X30 Junior', number: 27 },
+  },
+  {
+    kind: 'driver',
+    record: { id: SENIOR.driverId, name: 'Senior driver', category: 'X30 Senior', number: 214 },
+  },
+];
+
+/** The demo team's equipment, with the setups and service that this mechanic has logged. */
+export function demoGarage(mechanic: User): Draft[] {
+  const hoursReadAt = daysAgoAt(62, '19:00');
   return [
-    {
-      kind: 'driver',
-      record: { id: JUNIOR.driverId, name: 'Junior driver', category: 'X30 Junior', number: 27 },
-    },
-    {
-      kind: 'driver',
-      record: { id: SENIOR.driverId, name: 'Senior driver', category: 'X30 Senior', number: 214 },
-    },
     {
       kind: 'vehicle',
       record: { id: JUNIOR.vehicleId, name: 'Kart 27', chassis: 'Tony Kart Racer 401', year: 2025 },
@@ -108,7 +131,7 @@ export function demoGarage(user: User): Draft[] {
       record: { id: SENIOR.engineId, model: 'IAME X30', serial: 'S-2208', hours: 23, hoursReadAt },
     },
     { kind: 'equipment', record: { id: TYRE_SET_ID, kind: 'Tyre set', name: 'Slicks, set A' } },
-    ...setups(user),
+    ...setups(mechanic),
     ...serviceRecords(),
   ];
 }
