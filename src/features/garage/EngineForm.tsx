@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { engineSchema } from '../../../domain/records/garage';
-import { NumberField, TextField, useSchemaForm } from '../../components/form';
+import { NumberField, returnKey, TextField, useSchemaForm } from '../../components/form';
 import { Card } from '../../components/ui';
 import { useSaveEngine } from '../../hooks/garage/useSaveEngine';
 import { useRecordId } from '../../hooks/records/useRecordId';
@@ -29,6 +29,7 @@ export function EngineForm({ log }: { log?: EngineLog }): ReactElement {
     <FormScreen title={log ? 'Edit engine' : 'New engine'} form={form} submitLabel="Save engine">
       <Card>
         <TextField
+          {...returnKey(form, 'serial')}
           form={form}
           name="model"
           label="Model"
@@ -37,6 +38,7 @@ export function EngineForm({ log }: { log?: EngineLog }): ReactElement {
           autoCorrect={false}
         />
         <TextField
+          {...returnKey(form, 'hours')}
           form={form}
           name="serial"
           label="Serial number"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { equipmentSchema, type Equipment } from '../../../domain/records/garage';
-import { TextField, useSchemaForm } from '../../components/form';
+import { returnKey, TextField, useSchemaForm } from '../../components/form';
 import { Card, Suggestions } from '../../components/ui';
 import { useSaveRecords } from '../../hooks/records/useEdits';
 import { useRecordId } from '../../hooks/records/useRecordId';
@@ -38,7 +38,7 @@ export function EquipmentForm({ equipment, newTyreSetId }: Props): ReactElement 
       submitLabel="Save equipment"
     >
       <Card>
-        <TextField form={form} name="name" label="Name" />
+        <TextField {...returnKey(form, 'kind')} form={form} name="name" label="Name" />
         <TextField
           form={form}
           name="kind"

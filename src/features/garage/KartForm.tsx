@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { vehicleSchema, type Vehicle } from '../../../domain/records/garage';
-import { NumberField, SwitchField, TextField, useSchemaForm } from '../../components/form';
+import {
+  NumberField,
+  returnKey,
+  SwitchField,
+  TextField,
+  useSchemaForm,
+} from '../../components/form';
 import { Card } from '../../components/ui';
 import { useSaveRecords } from '../../hooks/records/useEdits';
 import { useRecordId } from '../../hooks/records/useRecordId';
@@ -27,12 +33,14 @@ export function KartForm({ kart }: { kart?: Vehicle }): ReactElement {
     <FormScreen title={kart ? 'Edit kart' : 'New kart'} form={form} submitLabel="Save kart">
       <Card>
         <TextField
+          {...returnKey(form, 'chassis')}
           form={form}
           name="name"
           label="Name"
           hint="What the team calls it, such as Kart 27."
         />
         <TextField
+          {...returnKey(form, 'year')}
           form={form}
           name="chassis"
           label="Chassis"

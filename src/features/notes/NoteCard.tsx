@@ -30,7 +30,7 @@ function NoteActions({ note }: { note: Note }): ReactElement {
       {deleting && (
         <Confirmation
           title="Delete this note?"
-          message="It goes for the whole team."
+          message="It is deleted for the whole team."
           confirmLabel="Delete note"
           onConfirm={() => remove.mutateAsync({ kind: 'note', id: note.id })}
           onClose={() => setDeleting(false)}

@@ -32,7 +32,7 @@ export function deletionWording(detail: SessionDetail): Question {
   if (detail.isLocalCopy) return REMOVING_A_COPY;
   return {
     title: 'Delete this session?',
-    message: `It goes for the whole team, with ${belongings(detail)}. Its running time no longer counts towards service.`,
+    message: `It is deleted for the whole team, with ${belongings(detail)}. Its running time no longer counts towards service.`,
     confirmLabel: 'Delete session',
   };
 }

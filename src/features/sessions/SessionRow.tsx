@@ -30,10 +30,10 @@ export function SessionRow({ sessionId, under }: Props): ReactElement | null {
         <BestTime timeMs={summary.bestLap?.timeMs} />
       </View>
       <View style={styles.line}>
-        <Text variant="label" color="soft" numberOfLines={1} style={styles.words}>
+        <Text variant="label" color="soft" style={styles.words}>
           {facts}
         </Text>
-        <RowStatus sessionId={sessionId} />
+        <RowStatus sessionId={sessionId} saysReady={under === 'trackDay'} />
       </View>
     </Touchable>
   );

@@ -19,7 +19,7 @@ export function DeleteCircuit({ circuit, sessionCount }: CircuitDetail): ReactEl
       target={{ kind: 'circuit', id: circuit.id }}
       label="Delete circuit"
       title={`Delete ${circuit.name}?`}
-      message="The circuit and its layouts go for the whole team."
+      message="The circuit and its layouts are deleted for the whole team."
     />
   );
 }

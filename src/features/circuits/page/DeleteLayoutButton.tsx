@@ -15,7 +15,7 @@ export function DeleteLayoutButton({
     <ConfirmButton
       label="Delete layout"
       title={`Delete the layout “${name}”?`}
-      message="Its start line and corners go for the whole team. The next run on this course draws a new layout."
+      message="Its start line and corners are deleted for the whole team. The next run on this course draws a new layout."
       onConfirm={() => deleting.mutateAsync(layout)}
     />
   );
