@@ -122,6 +122,7 @@ module.exports = defineConfig([
         'error',
         ...[
           { property: 'toSorted' },
+          { property: 'throwIfAborted' },
           { object: 'Object', property: 'groupBy' },
           { object: 'Map', property: 'groupBy' },
           { object: 'Array', property: 'fromAsync' },
@@ -138,6 +139,10 @@ module.exports = defineConfig([
           selector:
             'MemberExpression[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/][object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]',
           message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+        },
+        {
+          selector: 'NewExpression[callee.name="TextDecoder"][arguments.length>0]',
+          message: 'The phone’s TextDecoder reads only UTF-8.',
         },
       ],
     },
