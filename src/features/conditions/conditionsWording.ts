@@ -32,7 +32,7 @@ function surfaceText({ surface }: Conditions): string | null {
 }
 
 function airText({ airTemperatureC }: Conditions): string | null {
-  return airTemperatureC === null ? null : `${airTemperatureC} °C`.replace('-', '−');
+  return airTemperatureC === null ? null : `${airTemperatureC}\u00A0°C`.replace('-', '−');
 }
 
 function pressureText(pressureBar: number | null, unit: PressureUnit): string | null {

@@ -7,7 +7,7 @@ const noted = (fields) => conditionsSchema.parse({ id: randomUUID(), ...fields }
 it('sums a day up in one line', () => {
   const conditions = noted({ purpose: 'heat', surface: 'wet', airTemperatureC: 0 });
 
-  expect(conditionsSummary(conditions)).toBe('Heat · Wet · 0 °C');
+  expect(conditionsSummary(conditions)).toBe('Heat · Wet · 0\u00A0°C');
 });
 
 it('says nothing of a session without conditions', () => {
