@@ -42,7 +42,10 @@ async function readBytes(response: Response, onChunk: () => void): Promise<Uint8
     chunks.push(part.value);
     onChunk();
   }
-  return joinBytes(chunks);
+  const bytes = joinBytes(chunks);
+  // On Android, Expo's fetch reports a body that broke off before reading began as complete.
+  if (bytes.length < Number(response.headers.get('content-length'))) throw new Failure('offline');
+  return bytes;
 }
 
 async function answerOf(response: Response): Promise<HttpAnswer> {

@@ -51,6 +51,14 @@ describe('answers', () => {
     });
   });
 
+  it('does not take the first part of a file for all of it', async () => {
+    const transport = answering(200, 'half', { ...FROM_API, 'Content-Length': '8' });
+
+    await expect(transport.download('/files/1', 'token')).rejects.toMatchObject({
+      kind: 'offline',
+    });
+  });
+
   it('cuts a call when the sign-in closes', async () => {
     const lifetime = new AbortController();
     const call = transportWith({ fetch: silentFetch }, lifetime.signal).call(GET_TEAMS);
