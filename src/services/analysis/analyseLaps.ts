@@ -1,18 +1,12 @@
 import { sort } from 'd3-array';
 import type { Course } from '../../../domain/records/circuit';
-import type { Lap } from '../../../domain/records/session';
 import { Failure } from '../../lib/errors';
 import { baselineOf, compareLap, type Baseline } from '../../telemetry/comparison/compareLaps';
 import type { ComparedLap, CornerStretch } from '../../telemetry/comparison/comparison';
-import type { LapSamples } from '../../telemetry/laps/lapSamples';
 import { courseFromLap } from '../../telemetry/layouts/course';
 import type { Pause } from '../../telemetry/pause';
+import { readLap, type ReadSamples } from './readLap';
 import { bestFirst, type DrivenLap, type Selection } from './selection';
-
-const PART_LAP = 'This lap starts or ends in the pits, so it can’t be compared.';
-const NO_SAMPLES = 'The logger has no GPS for this lap, so it can’t be charted.';
-
-type ReadSamples = (sampleKey: string) => Promise<LapSamples>;
 
 export interface AnalysedLap extends DrivenLap {
   compared: ComparedLap;
@@ -38,12 +32,6 @@ export interface AnalysisOutcome {
   problems: LapProblem[];
 }
 
-function samplesOf({ kind, sampleKey }: Lap, read: ReadSamples): Promise<LapSamples> {
-  if (kind !== 'full') throw new Failure('invalid', PART_LAP);
-  if (sampleKey === null) throw new Failure('invalid', NO_SAMPLES);
-  return read(sampleKey);
-}
-
 /** The first of these that can be charted is what the others are measured against. */
 function referenceFirst({ laps, reference }: Selection): DrivenLap[] {
   const others = bestFirst(laps.filter(({ lap }) => lap.id !== reference?.lap.id));
@@ -67,13 +55,16 @@ export async function analyseLaps(
   pause: Pause,
 ): Promise<AnalysisOutcome> {
   const queue = referenceFirst(selection);
+  const readings = queue.map(({ lap }) => readLap(lap, read));
+  await Promise.allSettled(readings);
+
   const analysed: AnalysedLap[] = [];
   const problems: LapProblem[] = [];
   let baseline: (Baseline & { course: Course }) | undefined;
 
   for (const [index, driven] of queue.entries()) {
     try {
-      const samples = await samplesOf(driven.lap, read);
+      const samples = await readings[index];
       await pause(index / queue.length);
       if (baseline) {
         analysed.push({ ...driven, compared: compareLap(baseline, samples) });

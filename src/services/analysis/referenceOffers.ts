@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { Conditions, Session } from '../../../domain/records/session';
 import { layoutOfSession, sessionsOnLayout } from '../circuits/layouts';
 import { comparableLaps, referenceCandidates } from '../circuits/referenceLap';
@@ -41,7 +43,7 @@ export function referenceOffers(records: Records, { laps, choice }: Selection): 
   });
 }
 
-/** Every session of the team on this session's layout, fastest first. */
+/** The team's sessions on this one's layout: that day's, then the rest, each fastest first. */
 export function sessionOffers(records: Records, own: Session): SessionOffer[] {
   const layout = layoutOfSession(records, own);
   if (!layout) return [];
@@ -49,7 +51,9 @@ export function sessionOffers(records: Records, own: Session): SessionOffer[] {
   const bestsMs = new Map(
     referenceCandidates(records, own).map(({ session, lap }) => [session, lap.timeMs]),
   );
-  return [...new Set([...bestsMs.keys(), ...sessionsOnLayout(records, layout)])].map((session) => ({
+  const fastestFirst = new Set([...bestsMs.keys(), ...sessionsOnLayout(records, layout)]);
+  const sessions = sort(fastestFirst, ({ startedAt }) => !isSameDay(startedAt, own.startedAt));
+  return sessions.map((session) => ({
     session,
     driverName: driverNameOf(records, session),
     surface: records.get('conditions', session.id)?.surface ?? null,

@@ -3,9 +3,10 @@ import { Failure } from '../../lib/errors';
 import type { Finding, SessionInsights } from '../../telemetry/insights/insights';
 import { sessionInsights } from '../../telemetry/insights/sessionInsights';
 import type { Pause } from '../../telemetry/pause';
+import { readLap, type ReadSamples } from '../analysis/readLap';
 import type { DebriefLaps } from './debriefPlan';
 import { ownLapInsights } from './ownLapInsights';
-import { readLap, readLaps, type ReadSamples } from './readLaps';
+import { readLaps } from './readLaps';
 
 /** What became of the reference. Unless it is `compared`, the session's other laps are the measure. */
 export type ReferenceUse = 'compared' | 'personalBest' | 'notOnPhone' | 'unusable';

@@ -72,3 +72,11 @@ it('measures along the lap itself in a session without a layout', async () => {
 
   expect(analysis.lengthM / layout.lengthM).toBeCloseTo(1, 1);
 });
+
+it('asks for every lap’s file without waiting for the first', () => {
+  const neverAnswers = jest.fn(() => new Promise(() => undefined));
+
+  void analyseLaps({ layout, laps: [slow], reference: quick }, neverAnswers, neverPause);
+
+  expect(neverAnswers.mock.calls).toEqual([['quick'], ['slow']]);
+});

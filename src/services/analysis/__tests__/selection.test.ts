@@ -62,3 +62,10 @@ it('lists the layout’s sessions fastest first, and those without a valid lap l
 
   expect(offers.map(({ bestMs }) => bestMs)).toEqual([51_800, 52_310, null]);
 });
+
+it('lists the same day’s sessions before a faster one of another day', () => {
+  const lastYear = { ...earlier, startedAt: '2025-01-01T10:00:00.000Z' };
+  const season = recordsWith({ layout: [full], session: [lastYear, session], lap: [quick, best] });
+
+  expect(sessionOffers(season, session).map(({ bestMs }) => bestMs)).toEqual([52_310, 51_800]);
+});
