@@ -4,8 +4,7 @@ import type { Point } from '../../telemetry/geo';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
 import { AxisLabel } from '../charts/AxisLabel';
-
-export const BADGE_DP = 18;
+import { BADGE_DP } from './cornerLabels';
 
 interface Props extends Point {
   n: number;

@@ -6,11 +6,11 @@ import { toPoint, type Point } from '../../telemetry/geo';
 import { pointAt, resampleLoop } from '../../telemetry/layouts/metrePath';
 import { useTheme } from '../../theme/ThemeProvider';
 import { size, space } from '../../theme/tokens';
-import { gapBetween, labelPlaces } from './cornerLabels';
-import { BADGE_DP, CornerNumber } from './CornerNumber';
+import { BADGE_DP, labelPlaces } from './cornerLabels';
+import { CornerNumber } from './CornerNumber';
 import { onCanvas, planeOf, type Canvas } from './projection';
 import { roadWidthOn } from './Road';
-import { arrowPlace, StartMark } from './StartMark';
+import { arrowPlace, StartMark, type StartPlace } from './StartMark';
 import { turnedBy } from './turning';
 
 /** Enough points of the track for a label to keep clear of it. */
@@ -33,12 +33,42 @@ export function cornerNear(
   tap: Point,
   dpPerM: number,
 ): Corner | undefined {
-  const gapDp = (corner: Corner): number =>
-    gapBetween(tap, turnedBy(turnDeg)(toPoint(planeOf(loop), corner))) * dpPerM;
+  function gapDp(corner: Corner): number {
+    const { x, y } = turnedBy(turnDeg)(toPoint(planeOf(loop), corner));
+    return Math.hypot(x - tap.x, y - tap.y) * dpPerM;
+  }
   return least(
     corners.filter((corner) => gapDp(corner) <= size.target),
     gapDp,
   );
+}
+
+interface PlacedMarks {
+  start: StartPlace | undefined;
+  cornerPoints: Point[];
+  labels: Point[];
+}
+
+function placeMarks(
+  canvas: Canvas,
+  { loop, startLine, corners = [], turnDeg = 0 }: Marks,
+): PlacedMarks {
+  const path = resampleLoop(loop);
+  const turn = turnedBy(turnDeg);
+  const drawnAt = (point: Point): Point => onCanvas(canvas, turn(point));
+  const cornerPoints = corners.map((corner) => drawnAt(toPoint(path.plane, corner)));
+  const trackMetres = range(0, path.lengthM, path.lengthM / TRACK_POINTS);
+  const track = trackMetres.map((metre) => drawnAt(pointAt(path, metre)));
+  const start = startLine
+    ? {
+        at: drawnAt(toPoint(path.plane, startLine)),
+        headingDeg: startLine.heading + turnDeg,
+        edge: roadWidthOn(canvas) / 2 + space.xs,
+      }
+    : undefined;
+  const taken = start ? [...track, arrowPlace(start)] : track;
+  const reach = (roadWidthOn(canvas) + space.xs + BADGE_DP) / 2;
+  return { start, cornerPoints, labels: labelPlaces(cornerPoints, taken, reach) };
 }
 
 /** The start line and the corner numbers. */
@@ -46,16 +76,16 @@ export function CourseMarks({
   canvas,
   loop,
   startLine,
-  corners = [],
+  corners,
   highlighted = [],
-  turnDeg = 0,
+  turnDeg,
 }: Marks & { canvas: Canvas }): ReactElement {
   const { colors } = useTheme();
-  const path = useMemo(() => resampleLoop(loop), [loop]);
-  const turn = turnedBy(turnDeg);
-  const drawnAt = (point: Point): Point => onCanvas(canvas, turn(point));
-  const edge = roadWidthOn(canvas) / 2 + space.xs;
-  const cornerPoints = corners.map((corner) => drawnAt(toPoint(path.plane, corner)));
+  const { start, cornerPoints, labels } = useMemo(
+    () => placeMarks(canvas, { loop, startLine, corners, turnDeg }),
+    [canvas, loop, startLine, corners, turnDeg],
+  );
+
   if (startLine === null) {
     return (
       <G fill={colors.accent} stroke={colors.card}>
@@ -65,21 +95,11 @@ export function CourseMarks({
       </G>
     );
   }
-
-  const trackMetres = range(0, path.lengthM, path.lengthM / TRACK_POINTS);
-  const track = trackMetres.map((metre) => drawnAt(pointAt(path, metre)));
-  const start = startLine && {
-    at: drawnAt(toPoint(path.plane, startLine)),
-    headingDeg: startLine.heading + turnDeg,
-    edge,
-  };
-  const taken = start ? [...track, arrowPlace(start)] : track;
-  const places = labelPlaces(cornerPoints, taken, edge + BADGE_DP / 2);
   return (
     <G>
       {start && <StartMark {...start} />}
-      {corners.map(({ n }, index) => (
-        <CornerNumber key={n} n={n} {...places[index]} standsOut={highlighted.includes(n)} />
+      {corners?.map(({ n }, index) => (
+        <CornerNumber key={n} n={n} {...labels[index]} standsOut={highlighted.includes(n)} />
       ))}
     </G>
   );

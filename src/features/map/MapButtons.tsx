@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Touchable, type IconName } from '../../components/ui';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radius, size, space } from '../../theme/tokens';
+import { radius, size } from '../../theme/tokens';
+
+export const BUTTON_FACE_DP = 36;
 
 /** A column of buttons that floats over one side of a map. */
 export function MapButtons({
@@ -45,6 +47,6 @@ const styles = StyleSheet.create({
   column: { position: 'absolute', top: 0 },
   left: { left: 0 },
   right: { right: 0 },
-  target: { width: size.target, height: size.target, padding: space.md / 2 },
+  target: { width: size.target, height: size.target, padding: (size.target - BUTTON_FACE_DP) / 2 },
   face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
 });

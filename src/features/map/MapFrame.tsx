@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { Point } from '../../telemetry/geo';
+import { size } from '../../theme/tokens';
 import { useSize, type Size } from '../charts/useSize';
-import { MapButton, MapButtons } from './MapButtons';
+import { BUTTON_FACE_DP, MapButton, MapButtons } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
 import { moveGesture, tapGesture, type OnMapTap } from './mapGestures';
 import type { Camera, Canvas } from './projection';
 import { useMapCamera, type Framing } from './useMapCamera';
 
 const ZOOM_STEP = 2;
+const ZOOM_BUTTONS = { width: BUTTON_FACE_DP, height: size.target + BUTTON_FACE_DP };
+const NO_BUTTONS = { width: 0, height: 0 };
 
 interface Props extends Framing {
   label: string;
@@ -46,7 +49,11 @@ function MeasuredMap({
   view,
   ...framing
 }: Props & { view: Size }): ReactElement {
-  const camera = useMapCamera(view, framing, follow !== undefined);
+  const camera = useMapCamera(view, {
+    ...framing,
+    isFollowing: follow !== undefined,
+    buttons: zoomButtons ? ZOOM_BUTTONS : NO_BUTTONS,
+  });
   const { live, canvas, isMoved, zoomBy, fit } = camera;
   const shown = useDerivedValue(() => ({ ...live.get(), ...follow?.get() }));
   const gesture = Gesture.Race(

@@ -50,6 +50,15 @@ export function cameraFitting({ x, y, widthM, heightM }: Area, size: Size, margi
   return { x, y, dpPerM: Math.min(inside(size.width) / widthM, inside(size.height) / heightM) };
 }
 
+/** Fits an area beside or below the buttons in a view's top left, whichever shows it larger. */
+export function cameraClearOf(buttons: Size, area: Area, view: Size, margin: number): Camera {
+  const beside = cameraFitting(area, { ...view, width: view.width - buttons.width }, margin);
+  const below = cameraFitting(area, { ...view, height: view.height - buttons.height }, margin);
+  return beside.dpPerM > below.dpPerM
+    ? { ...beside, x: area.x - buttons.width / 2 / beside.dpPerM }
+    : { ...below, y: area.y + buttons.height / 2 / below.dpPerM };
+}
+
 /** Where a point of the ground lies on the canvas, whose `y` runs down. */
 export function onCanvas(canvas: Canvas, { x, y }: Point): Point {
   return {

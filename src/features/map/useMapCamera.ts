@@ -2,8 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { clamp, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import type { Size } from '../charts/useSize';
-import { canvasFor, wholeCanvasDpPerM } from './canvas';
-import { cameraFitting, type Area, type Camera, type Canvas } from './projection';
+import { canvasFor, canvasSideDp, wholeCanvasDpPerM } from './canvas';
+import { cameraClearOf, type Area, type Camera, type Canvas } from './projection';
 
 /** Keeps the corner numbers of a fitted map in view. */
 const FIT_MARGIN_DP = 30;
@@ -16,6 +16,12 @@ export interface Framing {
   area: Area;
   /** The part to show, until the user moves the map. */
   focus?: Area;
+}
+
+interface Options extends Framing {
+  isFollowing: boolean;
+  /** What buttons cover in the top left, and a fitted map keeps clear of. */
+  buttons: Size;
 }
 
 export interface MapCamera {
@@ -33,24 +39,21 @@ export interface MapCamera {
 
 export function useMapCamera(
   view: Size,
-  { area, focus = area }: Framing,
-  isFollowing: boolean,
+  { area, focus = area, isFollowing, buttons }: Options,
 ): MapCamera {
-  const leastDpPerM = cameraFitting(area, view, FIT_MARGIN_DP).dpPerM;
+  const leastDpPerM = cameraClearOf(buttons, area, view, FIT_MARGIN_DP).dpPerM;
   // Following slides one canvas under the marker, so all of the map has to be on it.
   const closestDpPerM = isFollowing ? wholeCanvasDpPerM(area, PixelRatio.get()) : Infinity;
   const mostDpPerM = Math.max(leastDpPerM, Math.min(closestDpPerM, CLOSEST_DP_PER_M));
 
   const home = useMemo(() => {
-    const fitted = cameraFitting(focus, view, FIT_MARGIN_DP);
+    const fitted = cameraClearOf(buttons, focus, view, FIT_MARGIN_DP);
     return { ...fitted, dpPerM: isFollowing ? mostDpPerM : Math.min(fitted.dpPerM, mostDpPerM) };
-  }, [focus, view, isFollowing, mostDpPerM]);
+  }, [buttons, focus, view, isFollowing, mostDpPerM]);
   const [move, setMove] = useState({ from: home, to: home });
   const settled = move.from === home ? move.to : home;
-  const canvas = useMemo(
-    () => canvasFor(settled, area, view, PixelRatio.get()),
-    [settled, area, view],
-  );
+  const sideDp = canvasSideDp(view, PixelRatio.get(), isFollowing);
+  const canvas = useMemo(() => canvasFor(settled, area, sideDp), [settled, area, sideDp]);
 
   const live = useSharedValue(home);
   useEffect(() => glide(live, home), [live, home]);
