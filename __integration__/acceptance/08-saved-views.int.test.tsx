@@ -30,5 +30,5 @@ it('applies a saved view with speed and rpm as "Power" to another session', asyn
   expect(screen.getByRole('button', { name: 'View: Engine' })).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: 'Power chart' })).toBeOnTheScreen();
   expect(screen.getByText('Speed (km/h) on the left')).toBeOnTheScreen();
-  expect(screen.getByText('RPM on the right')).toBeOnTheScreen();
+  expect(screen.getByText('RPM on the right, shaded')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { CornerStretch } from '../../telemetry/comparison/comparison';
@@ -7,8 +7,12 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { size, space } from '../../theme/tokens';
 import type { ChartData } from './chartData';
 import type { Cursor } from './cursor';
-import { Plot, PLOT_BOTTOM, PLOT_TOP } from './Plot';
+import { LABEL_ROW_DP, Plot, STAGGER_DP } from './Plot';
 import { metreOfX, xOfMetre, type DistanceAxis } from './plotGeometry';
+
+/** A phone then has room for two charts at a time, and a tablet for three. */
+const PHONE_PLOT_DP = 104;
+const TABLET_PLOT_DP = 132;
 
 interface Props {
   chart: ChartData;
@@ -24,6 +28,11 @@ export function DistanceChart({ cursor, onTapCorner, ...plot }: Props): ReactEle
   const { colors } = useTheme();
   const { chart, axis, stretches } = plot;
   const { metre, moveTo } = cursor;
+  const window = useWindowDimensions();
+  const isTablet = Math.min(window.width, window.height) >= size.readableWidth;
+  const height =
+    (isTablet ? TABLET_PLOT_DP : PHONE_PLOT_DP) + (chart.series.length > 1 ? STAGGER_DP : 0);
+
   const atCursor = useAnimatedStyle(() => ({
     transform: [
       { translateX: Math.min(Math.max(xOfMetre(axis, metre.get()), axis.left), axis.right) },
@@ -41,8 +50,10 @@ export function DistanceChart({ cursor, onTapCorner, ...plot }: Props): ReactEle
   return (
     <GestureDetector gesture={tap}>
       <View accessible role="img" aria-label={`${chart.title} chart`} style={styles.plot}>
-        <Plot {...plot} />
-        <Animated.View style={[styles.cursor, { backgroundColor: colors.text }, atCursor]} />
+        <Plot {...plot} height={height} />
+        <Animated.View
+          style={[styles.cursor, { height, backgroundColor: colors.text }, atCursor]}
+        />
       </View>
     </GestureDetector>
   );
@@ -50,11 +61,5 @@ export function DistanceChart({ cursor, onTapCorner, ...plot }: Props): ReactEle
 
 const styles = StyleSheet.create({
   plot: { pointerEvents: 'box-only' },
-  cursor: {
-    position: 'absolute',
-    left: 0,
-    top: PLOT_TOP,
-    height: PLOT_BOTTOM - PLOT_TOP,
-    width: size.hairline,
-  },
+  cursor: { position: 'absolute', left: 0, top: LABEL_ROW_DP, width: size.hairline },
 });

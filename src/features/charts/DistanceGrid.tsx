@@ -5,25 +5,11 @@ import type { CornerStretch } from '../../telemetry/comparison/comparison';
 import { useTheme } from '../../theme/ThemeProvider';
 import { space } from '../../theme/tokens';
 import { AxisLabel } from './AxisLabel';
+import { cornerTicks } from './cornerTicks';
 import { xOfMetre, type DistanceAxis } from './plotGeometry';
 
 const TICK_SPACING_DP = 80;
-const CORNER_LABEL_DP = 16;
 const HALF_TICK_LABEL_DP = 22;
-
-/** The corners in view, without those whose number would touch the one before. */
-function labelledCorners(
-  stretches: CornerStretch[],
-  axis: DistanceAxis,
-): { n: number; x: number }[] {
-  const labels: { n: number; x: number }[] = [];
-  for (const { n, pointM } of stretches) {
-    const x = xOfMetre(axis, pointM);
-    const hasRoom = x - (labels.at(-1)?.x ?? -Infinity) >= CORNER_LABEL_DP;
-    if (hasRoom && x >= axis.left && x <= axis.right) labels.push({ n, x });
-  }
-  return labels;
-}
 
 interface Props {
   axis: DistanceAxis;
@@ -60,7 +46,7 @@ export function DistanceGrid({ axis, stretches, top, bottom }: Props): ReactElem
           )
         );
       })}
-      {labelledCorners(stretches, axis).map(({ n, x }) => (
+      {cornerTicks(stretches, axis).map(({ n, x }) => (
         <AxisLabel key={n} x={x} y={top - space.sm} color="text">
           {n}
         </AxisLabel>

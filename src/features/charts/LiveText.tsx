@@ -7,6 +7,9 @@ import { fonts, typeScale } from '../../theme/tokens';
 /** The width of one of Inter's tabular digits, as a share of the font size. */
 const DIGIT_WIDTH = 0.65;
 
+/** iOS ends a text that only just fills its input with an ellipsis. */
+const SLACK_DP = 2;
+
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
 
 interface Props {
@@ -22,7 +25,10 @@ export function LiveText({ label, text, characters }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   // `text` is the native prop. React Native fills it from `defaultValue` when React renders again.
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
-  const width = Math.ceil(characters * DIGIT_WIDTH * typeScale.label.fontSize * fontScale);
+  const { fontSize, lineHeight } = typeScale.label;
+  // With both sides fixed, a phone needn't measure the text in every frame.
+  const width = Math.ceil(characters * DIGIT_WIDTH * fontSize * fontScale) + SLACK_DP;
+  const height = Math.ceil(lineHeight * fontScale);
 
   return (
     <View style={styles.untouchable}>
@@ -30,7 +36,7 @@ export function LiveText({ label, text, characters }: Props): ReactElement {
         aria-label={label}
         readOnly
         animatedProps={animatedProps}
-        style={[styles.text, { width, color: colors.text }]}
+        style={[styles.text, { width, height, color: colors.text }]}
       />
     </View>
   );
@@ -40,6 +46,7 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   text: {
     padding: 0,
+    includeFontPadding: false,
     fontFamily: fonts.medium,
     fontSize: typeScale.label.fontSize,
     fontVariant: ['tabular-nums'],

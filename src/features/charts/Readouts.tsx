@@ -15,12 +15,12 @@ interface Props {
   cursorM: DerivedValue<number>;
 }
 
-function captionOf({ title, series }: ChartData, { name, unit }: Series, side: string): string {
+function captionOf({ title, series }: ChartData, { name, unit }: Series, place: string): string {
   const isPaired = series.length > 1;
   const words = [
     (isPaired || name !== title) && name,
     unit !== '' && unit !== name.toLowerCase() && `(${unit})`,
-    isPaired && `on the ${side}`,
+    isPaired && place,
   ];
   return words.filter(Boolean).join(' ');
 }
@@ -38,20 +38,24 @@ export const Readouts = memo(function Readouts({ chart, cursorM }: Props): React
     <View style={styles.block}>
       {!sharesRow && title}
       {chart.series.map((series, index) => {
-        const { side, ...look } = SERIES_LOOKS[index];
+        const { place, thickness } = SERIES_LOOKS[index];
         const style = readingStyleOf(series, chart.isDelta);
         return (
-          <View key={side} style={styles.row}>
+          <View key={series.key} style={styles.row}>
             <View style={styles.caption}>
               {sharesRow && title}
               <Text variant="caption" color="soft" style={styles.shrinks}>
-                {captionOf(chart, series, side)}
+                {captionOf(chart, series, place)}
               </Text>
             </View>
             <View style={[styles.row, styles.shrinks]}>
               {series.lines.map((line) => (
                 <View key={line.trace.id} style={styles.reading}>
-                  <LineSample color={line.trace.color} dash={line.trace.dash} {...look} />
+                  <LineSample
+                    color={line.trace.color}
+                    dash={line.trace.dash}
+                    thickness={thickness}
+                  />
                   <Text variant="caption" color="soft" aria-hidden>
                     {line.trace.shortName}
                   </Text>
@@ -96,7 +100,7 @@ function Reading({
 
 const styles = StyleSheet.create({
   block: { gap: space.xs, paddingHorizontal: space.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   caption: {
     flexGrow: 1,
     flexShrink: 1,

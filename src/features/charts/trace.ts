@@ -7,7 +7,6 @@ export interface Trace {
   name: string;
   /** "L3" or "Ref". */
   shortName: string;
-
   color: string;
   /** The lengths of dashes and gaps. Undefined for a solid line. */
   dash: number[] | undefined;
