@@ -3,7 +3,7 @@ import { Notice } from '../../components/ui';
 import type { Analysis } from '../../services/analysis/analyseLaps';
 import { channelsOf } from '../charts/channelNames';
 import { ViewPicker } from '../views/ViewPicker';
-import { CornerTable } from './corners/CornerTable';
+import { CornerTable, CornerTableHeading } from './corners/CornerTable';
 import { LapCharts } from './LapCharts';
 import { LapMap, type MapOptions } from './lapMap/LapMap';
 import { LapCards } from './LapCards';
@@ -46,6 +46,7 @@ export function Workbench({
       viewPicker={<ViewPicker channels={channelsOf(bench.traces)} />}
       charts={<LapCharts bench={bench} />}
       map={<LapMap bench={bench} options={mapOptions} onChange={setMapOptions} />}
+      cornersHeading={<CornerTableHeading bench={bench} />}
       corners={<CornerTable bench={bench} />}
       replay={<LapReplay bench={bench} />}
       zoom={<ZoomBar bench={bench} />}

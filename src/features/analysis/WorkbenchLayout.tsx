@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Segments, type Option } from '../../components/ui';
 import { useTheme } from '../../theme/ThemeProvider';
 import { size, space } from '../../theme/tokens';
 import { Pane } from './Pane';
+import { Strip } from './Strip';
 
 /** Holds the map's three buttons and its legend. */
 const LEAST_MAP_HEIGHT = 172;
@@ -13,14 +14,17 @@ const UPRIGHT_MAP_SHARE = 0.27;
 const SIDEWAYS_MAP_SHARE = 0.55;
 
 /** In a lower window the laps and the map scroll away, or they would leave no room for the rest. */
-const LEAST_HEIGHT_TO_PIN = 600;
+const LEAST_HEIGHT_TO_PIN = 700;
 
 const TABS: Option<'charts' | 'corners'>[] = [
   { value: 'charts', label: 'Charts' },
   { value: 'corners', label: 'Corners' },
 ];
 
-type Parts = Record<'laps' | 'notices' | 'viewPicker' | 'charts' | 'map' | 'corners', ReactNode>;
+type Parts = Record<
+  'laps' | 'notices' | 'viewPicker' | 'charts' | 'map' | 'cornersHeading' | 'corners',
+  ReactNode
+>;
 
 interface Props extends Parts {
   isMapEnlarged: boolean;
@@ -50,28 +54,38 @@ export function WorkbenchLayout({ isMapEnlarged, replay, zoom, ...parts }: Props
   );
 }
 
-function Stacked({ laps, notices, viewPicker, charts, map, corners }: Parts): ReactElement {
+function Stacked(parts: Parts): ReactElement {
   const { height } = useWindowDimensions();
   const [tab, setTab] = useState(TABS[0].value);
+  const isMapPinned = height >= LEAST_HEIGHT_TO_PIN;
+  const mapHeight = Math.max(LEAST_MAP_HEIGHT, height * UPRIGHT_MAP_SHARE);
+  const map = <View style={{ height: mapHeight }}>{parts.map}</View>;
+  const above = (
+    <>
+      {!isMapPinned && map}
+      <Strip>{parts.laps}</Strip>
+      {parts.notices}
+      <View style={styles.row}>
+        <View style={styles.grows}>
+          <Segments role="tab" label="Show" options={TABS} value={tab} onChange={setTab} />
+        </View>
+        <View style={styles.viewPicker}>{parts.viewPicker}</View>
+      </View>
+    </>
+  );
+
   return (
     <View style={styles.column}>
-      <View style={{ height: Math.max(LEAST_MAP_HEIGHT, height * UPRIGHT_MAP_SHARE) }}>{map}</View>
-      <Pane>
-        <Strip>{laps}</Strip>
-        {notices}
-        <View style={styles.row}>
-          <View style={styles.grows}>
-            <Segments role="tab" label="Show" options={TABS} value={tab} onChange={setTab} />
-          </View>
-          <View style={styles.viewPicker}>{viewPicker}</View>
-        </View>
-        {tab === 'charts' ? charts : corners}
+      {isMapPinned && map}
+      <Pane above={above} heading={tab === 'corners' && parts.cornersHeading}>
+        {parts[tab]}
       </Pane>
     </View>
   );
 }
 
-function SideBySide({ laps, notices, viewPicker, charts, map, corners }: Parts): ReactElement {
+function SideBySide(parts: Parts): ReactElement {
+  const { laps, notices, viewPicker, charts, map, cornersHeading, corners } = parts;
   const { height } = useWindowDimensions();
   const choices = (
     <>
@@ -84,15 +98,12 @@ function SideBySide({ laps, notices, viewPicker, charts, map, corners }: Parts):
   );
 
   if (height < LEAST_HEIGHT_TO_PIN) {
+    const sizedMap = <View style={{ height: height * SIDEWAYS_MAP_SHARE }}>{map}</View>;
     return (
       <View style={[styles.fill, styles.row]}>
-        <Pane>
-          {choices}
-          {charts}
-        </Pane>
+        <Pane above={choices}>{charts}</Pane>
         <View style={styles.side}>
-          <Pane reveals={false}>
-            <View style={{ height: height * SIDEWAYS_MAP_SHARE }}>{map}</View>
+          <Pane above={sizedMap} heading={cornersHeading} reveals={false}>
             {corners}
           </Pane>
         </View>
@@ -106,24 +117,10 @@ function SideBySide({ laps, notices, viewPicker, charts, map, corners }: Parts):
         <Pane>{charts}</Pane>
         <View style={styles.side}>
           <View style={styles.fill}>{map}</View>
-          <Pane>{corners}</Pane>
+          <Pane heading={cornersHeading}>{corners}</Pane>
         </View>
       </View>
     </View>
-  );
-}
-
-/** A row that scrolls sideways when it is too long. */
-function Strip({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={[styles.row, styles.grows]}
-    >
-      {children}
-    </ScrollView>
   );
 }
 
@@ -135,7 +132,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   side: { width: '42%', minWidth: 320, gap: space.sm },
   grows: { flexGrow: 1 },
-  strip: { flexGrow: 0 },
   viewPicker: { maxWidth: '50%' },
   controls: { borderTopWidth: size.hairline, paddingHorizontal: space.md, paddingBottom: space.sm },
   controlsInRow: {

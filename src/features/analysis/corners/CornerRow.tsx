@@ -31,19 +31,17 @@ interface Props {
   n: number;
   cells: Cell[];
   isZoomedTo: boolean;
-  /** Where the table begins in its pane. */
-  tableTop: number;
   onPress: () => void;
 }
 
-export function CornerRow({ n, cells, isZoomedTo, tableTop, onPress }: Props): ReactElement {
+export function CornerRow({ n, cells, isZoomedTo, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   const reveal = useContext(RevealInPane);
   const [place, setPlace] = useState<LayoutRectangle>();
 
   useEffect(() => {
-    if (isZoomedTo && place) reveal?.(tableTop + place.y, tableTop + place.y + place.height);
-  }, [isZoomedTo, place, tableTop, reveal]);
+    if (isZoomedTo && place) reveal?.(place.y, place.y + place.height);
+  }, [isZoomedTo, place, reveal]);
 
   return (
     <Touchable
