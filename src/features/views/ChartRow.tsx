@@ -7,9 +7,6 @@ import type { ChannelInfo } from '../../telemetry/channels';
 import { size, space } from '../../theme/tokens';
 import { nameOfChannels } from './chartDrafts';
 
-/** Long enough to tell a grip on the handle from a scroll that began there. */
-const GRIP_MS = 100;
-
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -48,8 +45,7 @@ export function ChartRow({
           aria-label={`Reorder ${chart.title}`}
           accessibilityActions={MOVE_ACTIONS}
           onAccessibilityAction={move}
-          delayLongPress={GRIP_MS}
-          onLongPress={drag}
+          onPressIn={drag}
           style={styles.handle}
         >
           <Icon name="reorder-three" color="soft" size={24} />
