@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launch, openTab, press } from '../test/app';
-import { startTeam } from '../test/paddock';
+import { startTeam } from '../test/startTeam';
 
 it.each(['Sessions', 'Garage', 'Circuits', 'Team', 'Settings'])(
   'leads from the %s tab back to Home in one tap',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launch, openTab, press, type } from '../../test/app';
-import { loginOf, startApi } from '../../test/paddock';
 import { createPhone } from '../../test/phone';
+import { loginOf, startApi } from '../../test/startTeam';
 import { signUp } from '../account/steps';
 
 it('gives a new account a team, with an empty Home and its creator as owner', async () => {

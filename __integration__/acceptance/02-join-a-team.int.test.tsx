@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launch, openTab, press, type } from '../../test/app';
-import { loginOf, startTeam } from '../../test/paddock';
 import { createPhone } from '../../test/phone';
+import { loginOf, startTeam } from '../../test/startTeam';
 import { signUp } from '../account/steps';
 
 it('lists a second user who enters the invite code with the role that they chose', async () => {

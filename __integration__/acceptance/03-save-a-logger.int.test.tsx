@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launch, press, type } from '../../test/app';
-import { startLogger, startTeam } from '../../test/paddock';
+import { startLogger, startTeam } from '../../test/startTeam';
 
 it('lists a logger with its serial once the wizard is complete', async () => {
   const team = await startTeam();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { choose, launch, press, type } from '../../test/app';
-import { teamWithLogger } from '../import/scene';
+import { teamWithLogger } from '../import/importScene';
 
 it('imports one of a logger’s two files as a ready session with its laps', async () => {
   const { team, driver, kart, phone } = await teamWithLogger();

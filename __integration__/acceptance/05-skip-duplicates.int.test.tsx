@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launch, press } from '../../test/app';
-import { teamWithLogger } from '../import/scene';
+import { teamWithLogger } from '../import/importScene';
 
 it('shows an imported file as already imported, and doesn’t let it be selected', async () => {
   const { phone } = await teamWithLogger({ wasUsed: true });

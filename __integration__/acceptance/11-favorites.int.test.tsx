@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launch, openTab, press } from '../../test/app';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 
 it('shows a circuit that was starred in an Italian region among Home’s favourites', async () => {
   const team = await startTeam();

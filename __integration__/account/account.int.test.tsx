@@ -4,9 +4,9 @@ import { changePassword } from '../../src/services/api/accountCalls';
 import { darkColors } from '../../src/theme/tokens';
 import { launch, openTab, press, type } from '../../test/app';
 import { aDriver } from '../../test/builders';
-import { loginOf, startTeam } from '../../test/paddock';
 import { createPhone } from '../../test/phone';
 import { client } from '../../test/server/client';
+import { loginOf, startTeam } from '../../test/startTeam';
 import { addDriver, signIn, signUp } from './steps';
 
 const OWNER = loginOf('owner');

@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { sampleFiles } from '../../dev/sampleFiles';
 import { launch, openTab, press } from '../../test/app';
 import { aDriver, aKart } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 
 const WIDTH = 354;
 

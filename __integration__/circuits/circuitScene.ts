@@ -5,7 +5,7 @@ import { writeXrk } from '../../dev/formatWriters/writeXrk';
 import { simulateRun } from '../../dev/simulator/simulateRun';
 import { launch, openTab } from '../../test/app';
 import { aCustomCircuit, aDriver, aKart } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 import { anOval, courseRound } from '../../test/tracks';
 
 /** Clockwise from halfway up its western straight, far from any listed circuit. */

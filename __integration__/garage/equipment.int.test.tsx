@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launch, openTab, press, type } from '../../test/app';
 import { someEquipment } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 import { startGarage } from './garageScene';
 
 const expectOnServer = (garage, kind, records) =>

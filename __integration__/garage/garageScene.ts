@@ -1,6 +1,6 @@
 import { launch, openTab, press } from '../../test/app';
 import { aDriver, aKart, aSession, aSetup, anEngine } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 
 /** A team with "Kart 1", its first setup, and an "X30" that read 10 hours before any run. */
 export async function startGarage() {

@@ -3,7 +3,7 @@ import { writeXrz } from '../../dev/formatWriters/writeXrz';
 import { simulateRun } from '../../dev/simulator/simulateRun';
 import { launch, openTab, press, type } from '../../test/app';
 import { aDriver, aKart } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 import { openSession } from '../session/sessionScene';
 
 const NOTE = 'Brake later for the hairpin';

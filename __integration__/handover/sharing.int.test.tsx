@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { importFile } from '../../dev/demo/importFile';
 import { SIMULATED_CIRCUIT_ID } from '../../dev/simulator/track';
-import { FAST_HEAT, pack } from '../../src/services/handover/__tests__/handingOver';
 import { launch, openTab, press } from '../../test/app';
 import { aDriver, aKart } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { pack } from '../../test/paddock/handovers';
+import { FAST_HEAT } from '../../test/paddock/recordings';
+import { startTeam } from '../../test/startTeam';
 import { openSession, setOwnerPreferences, teamWithSession } from '../session/sessionScene';
 
 /** A member's running app, and a hand-over of a run that the server doesn't have. */

@@ -5,7 +5,7 @@ import { simulatedLoop } from '../../dev/simulator/track';
 import { MAX_FILE_BYTES } from '../../domain/files';
 import { choose, launch, press, type } from '../../test/app';
 import { aDriver, aKart, aSetup } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 
 const aRun = (options) => simulateRun({ lapTimesMs: [53_000, 52_310], ...options });
 const asFile = (recording) => ({ name: 'heat.csv', bytes: writePlainCsv(recording) });

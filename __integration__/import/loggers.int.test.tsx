@@ -4,7 +4,7 @@ import { SIMULATED_CIRCUIT_ID } from '../../dev/simulator/track';
 import { bundledCircuit } from '../../src/circuits/bundledCircuits';
 import { choose, launch, press, type } from '../../test/app';
 import { aKart } from '../../test/builders';
-import { teamWithLogger } from './scene';
+import { teamWithLogger } from './importScene';
 
 const UNREACHABLE = 'Logger not reachable, check you are on its Wi-Fi';
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { changeMember, listTeams } from '../../src/services/api/teamCalls';
 import { choose, launch, openTab, press } from '../../test/app';
 import { aCustomCircuit, aDriver, aKart, aLap, aSession, aSetup } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 
 const junior = aDriver();
 const senior = aDriver({ name: 'Senior driver' });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createAccount } from '../../src/services/account/account';
 import { openTab, press, type } from '../../test/app';
 import { aDriver, aKart, aLap, aSession, aSetup } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 import { openSession } from './sessionScene';
 
 /** Opens a session that was handed over to this member, and that the server doesn't have. */

@@ -2,7 +2,7 @@ import { writeXrz } from '../../dev/formatWriters/writeXrz';
 import { simulateRun } from '../../dev/simulator/simulateRun';
 import { launch, openTab, press } from '../../test/app';
 import { aDriver, aKart, aSetup } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 
 /** A team with one driver and kart. `drive` takes the simulator's options and gives the session. */
 export async function teamAtTheTrack(kartFields = {}) {

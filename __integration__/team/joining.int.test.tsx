@@ -6,8 +6,8 @@ import {
   setInviteRoles,
 } from '../../src/services/api/teamCalls';
 import { launch, openTab, press, type } from '../../test/app';
-import { loginOf, startTeam } from '../../test/paddock';
 import { createPhone } from '../../test/phone';
+import { loginOf, startTeam } from '../../test/startTeam';
 import { findHome, signIn, signUp } from '../account/steps';
 import { memberOnServer, teamOnServer } from './serverState';
 

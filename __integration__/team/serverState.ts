@@ -1,5 +1,5 @@
 import { listTeams } from '../../src/services/api/teamCalls';
-import { loginOf } from '../../test/paddock';
+import { loginOf } from '../../test/startTeam';
 
 export async function teamOnServer(team) {
   return (await listTeams(team.owner.api)).find(({ id }) => id === team.id);

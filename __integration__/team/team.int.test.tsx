@@ -3,7 +3,7 @@ import { sampleFiles } from '../../dev/sampleFiles';
 import { removeMember, transferOwnership } from '../../src/services/api/teamCalls';
 import { choose, launch, openTab, press, type } from '../../test/app';
 import { aDriver, aKart } from '../../test/builders';
-import { startTeam } from '../../test/paddock';
+import { startTeam } from '../../test/startTeam';
 import { addDriver } from '../account/steps';
 import { memberOnServer, teamOnServer } from './serverState';
 

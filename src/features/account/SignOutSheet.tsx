@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Confirmation } from '../../components/ui';
 import { useSignOut } from '../../hooks/account/useAccountActions';
 import { useUnsavedImportCount } from '../../hooks/imports/useUnsavedImportCount';
-import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
+import { useSyncStatus } from '../../hooks/sync/useSync';
 import { unsentWorkWarning } from './signOutWording';
 
 const NOTHING_IS_LOST =

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '../../components/ui';
-import { useNewId } from '../../hooks/records/useNewId';
+import { useNewId } from '../../hooks/records/useIds';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 
 export function AddCircuitButton({ inTitleBar }: { inTitleBar?: boolean }): ReactElement | null {

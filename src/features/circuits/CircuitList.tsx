@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Circuit } from '../../circuits/circuit';
 import { Card, ListBody, Prompt } from '../../components/ui';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/sync/useSync';
 import { AddCircuitButton } from './AddCircuitButton';
 import { CircuitRow } from './CircuitRow';
 import { MapCredit } from './MapCredit';

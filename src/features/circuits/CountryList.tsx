@@ -4,7 +4,7 @@ import { circuitsByCountry } from '../../circuits/browse';
 import { LIST_NOTICE } from '../../circuits/credits';
 import { ListBody, Text } from '../../components/ui';
 import { useAllCircuits } from '../../hooks/circuits/useCircuits';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/sync/useSync';
 import { CircuitShortcuts } from './CircuitShortcuts';
 import { MapCredit } from './MapCredit';
 import { PlaceCard } from './PlaceCard';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, LoadingBlocks, Prompt } from '../../components/ui';
-import { useLocateAgain } from '../../hooks/circuits/useLocateAgain';
-import { usePhonePosition } from '../../hooks/location/usePhonePosition';
+import { useLocateAgain, usePhonePosition } from '../../hooks/location/usePhonePosition';
 
 /** Why the phone's position isn't known, and the step that changes that. */
 export function NoPosition(): ReactElement {

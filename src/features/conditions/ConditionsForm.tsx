@@ -5,11 +5,11 @@ import { NumberField, useSchemaForm } from '../../components/form';
 import { Card } from '../../components/ui';
 import { useSaveRecords } from '../../hooks/records/useEdits';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
-import { sessionByline } from '../session/sessionWording';
+import { sessionByline } from '../sessionDetail/sessionWording';
 import { PressureField } from '../setups/PressureField';
 import { FormScreen } from '../shell/FormScreen';
-import { SegmentsField } from './SegmentsField';
 import { PURPOSE_OPTIONS, SURFACE_OPTIONS } from './conditionsWording';
+import { SegmentsField } from './SegmentsField';
 
 export function ConditionsForm({ detail }: { detail: SessionDetail }): ReactElement {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { NumberField, returnKey, TextField, useSchemaForm } from '../../componen
 import { Card } from '../../components/ui';
 import type { DriverEntry } from '../../hooks/drivers/useDrivers';
 import { useSaveRecords } from '../../hooks/records/useEdits';
-import { useRecordId } from '../../hooks/records/useRecordId';
+import { useRecordId } from '../../hooks/records/useIds';
 import { FormScreen } from '../shell/FormScreen';
 import { DeleteDriverButton } from './DeleteDriverButton';
 

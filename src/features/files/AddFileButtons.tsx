@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_FILE_BYTES } from '../../../domain/files';
 import { Button, FailureNotice, Notice } from '../../components/ui';
-import { usePickAttachments, type FileSource } from '../../hooks/files/useAttachments';
+import { usePickAttachments, type FileSource } from '../../hooks/garage/useAttachments';
 import type { OutsideFile } from '../../services/services';
 import { space } from '../../theme/tokens';
 import { tooLargeMessage } from './fileWording';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CappedRows, EmptyRow, FailureNotice, QueryView } from '../../components/ui';
-import { useAttachFiles, useAttachments } from '../../hooks/files/useAttachments';
+import { useAttachFiles, useAttachments } from '../../hooks/garage/useAttachments';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { FileOwner } from '../../services/garage/attachments';
 import { AddFileButtons } from './AddFileButtons';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FileAsset } from '../../../domain/records/fileAsset';
 import { Button, FailureNotice } from '../../components/ui';
-import { useShareAttachment, useViewAttachment } from '../../hooks/files/useAttachments';
+import { useShareAttachment, useViewAttachment } from '../../hooks/garage/useAttachments';
 
 export function OpenFileButtons({ asset }: { asset: FileAsset }): ReactElement {
   const viewing = useViewAttachment();

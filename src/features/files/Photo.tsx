@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 import type { FileAsset } from '../../../domain/records/fileAsset';
 import { FailureNotice, LoadingBlocks } from '../../components/ui';
-import { usePhotoUri } from '../../hooks/files/useAttachments';
+import { usePhotoUri } from '../../hooks/garage/useAttachments';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius } from '../../theme/tokens';
 

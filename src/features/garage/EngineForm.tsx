@@ -4,7 +4,7 @@ import { engineSchema } from '../../../domain/records/garage';
 import { NumberField, returnKey, TextField, useSchemaForm } from '../../components/form';
 import { Card } from '../../components/ui';
 import { useSaveEngine } from '../../hooks/garage/useSaveEngine';
-import { useRecordId } from '../../hooks/records/useRecordId';
+import { useRecordId } from '../../hooks/records/useIds';
 import type { EngineLog } from '../../services/garage/engines';
 import { FormScreen } from '../shell/FormScreen';
 

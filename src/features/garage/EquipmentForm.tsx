@@ -5,7 +5,7 @@ import { equipmentSchema, type Equipment } from '../../../domain/records/garage'
 import { returnKey, TextField, useSchemaForm } from '../../components/form';
 import { Card, Suggestions } from '../../components/ui';
 import { useSaveRecords } from '../../hooks/records/useEdits';
-import { useRecordId } from '../../hooks/records/useRecordId';
+import { useRecordId } from '../../hooks/records/useIds';
 import { FormScreen } from '../shell/FormScreen';
 
 const schema = equipmentSchema.omit({ id: true });

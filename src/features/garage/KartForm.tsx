@@ -10,7 +10,7 @@ import {
 } from '../../components/form';
 import { Card } from '../../components/ui';
 import { useSaveRecords } from '../../hooks/records/useEdits';
-import { useRecordId } from '../../hooks/records/useRecordId';
+import { useRecordId } from '../../hooks/records/useIds';
 import { FormScreen } from '../shell/FormScreen';
 
 const schema = vehicleSchema.omit({ id: true, retired: true });

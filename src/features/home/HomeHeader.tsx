@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui';
-import { useLatestRun } from '../../hooks/home/useHome';
+import { useLatestRun } from '../../hooks/sessions/useLatestSessions';
 import { useLinkedDriver } from '../../hooks/sessions/useLinkedDriver';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import { space } from '../../theme/tokens';

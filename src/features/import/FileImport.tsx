@@ -3,15 +3,15 @@ import { Prompt } from '../../components/ui';
 import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices';
 import { useAnswerJobs } from '../../hooks/imports/useImportActions';
 import { useJobsOfVisit } from '../../hooks/imports/useImportJobs';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/sync/useSync';
 import type { ImportJob } from '../../services/imports/importJob';
 import { usualAssignment } from './assignment/assignmentForm';
 import { FileChoices } from './files/FileChoices';
+import { offerPickedFile } from './files/offeredFiles';
+import { useFileSelection } from './files/useFileSelection';
 import { ImportFrame } from './ImportFrame';
 import { JobList } from './jobs/JobList';
-import { offerPickedFile } from './files/offeredFiles';
 import { PickFilesButton } from './PickFilesButton';
-import { useFileSelection } from './files/useFileSelection';
 
 function awaitsAssignment({ stage, assignment, failure }: ImportJob): boolean {
   return stage === 'read' && assignment === null && failure === null;

@@ -4,11 +4,11 @@ import { noteSchema, type Note } from '../../../domain/records/session';
 import { ChoiceField, TextField, useSchemaForm } from '../../components/form';
 import { Card, type Option } from '../../components/ui';
 import { formatLapTime, joinFacts } from '../../helpers/format';
-import { useSaveNote } from '../../hooks/notes/useNotes';
+import { useSaveNote } from '../../hooks/sessionDetail/useNotes';
 import type { LapLine } from '../../services/sessionDetail/lapLines';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
-import { lapRemark } from '../session/lapWording';
-import { sessionByline } from '../session/sessionWording';
+import { lapRemark } from '../sessionDetail/lapWording';
+import { sessionByline } from '../sessionDetail/sessionWording';
 import { FormScreen } from '../shell/FormScreen';
 
 const contentSchema = noteSchema.pick({ text: true, lapId: true });

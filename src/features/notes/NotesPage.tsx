@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, ListBody, Prompt, QueryView } from '../../components/ui';
-import { useNotes } from '../../hooks/notes/useNotes';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { useNotes } from '../../hooks/sessionDetail/useNotes';
+import { usePullToRefresh } from '../../hooks/sync/useSync';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import { NoteCard } from './NoteCard';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Text } from '../../components/ui';
-import { useSetupTerms } from '../../hooks/setups/useSetups';
+import { useSetupTerms } from '../../hooks/garage/useSetups';
 import type { Trend } from '../../services/sessions/trends';
 import { trendWording } from './progressWording';
 import { SessionStepper } from './SessionStepper';

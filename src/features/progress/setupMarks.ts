@@ -1,5 +1,5 @@
 import { formatDay, joinFacts } from '../../helpers/format';
-import type { SetupTerms } from '../../hooks/setups/useSetups';
+import type { SetupTerms } from '../../hooks/garage/useSetups';
 import type { SetupChange, TrendPoint } from '../../services/sessions/trends';
 import { setupChanges, versionName } from '../setups/setupWording';
 

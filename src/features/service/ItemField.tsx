@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { SchemaForm } from '../../components/form';
 import { Input, Labelled, Suggestions } from '../../components/ui';
-import { useKnownItems } from '../../hooks/service/useService';
+import { useKnownItems } from '../../hooks/garage/useServiceLog';
 import type { Machine } from '../../services/garage/serviceItems';
 import type { ServiceFields } from './serviceFields';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { EmptyRow, QueryView, Section } from '../../components/ui';
-import { useUpcomingService } from '../../hooks/service/useService';
+import { useUpcomingService } from '../../hooks/garage/useServiceLog';
 import type { ServiceItem } from '../../services/garage/serviceItems';
 import { ServiceItems } from './ServiceItems';
 import { amountLeft } from './serviceWording';

@@ -10,7 +10,7 @@ import {
   Row,
   Section,
 } from '../../components/ui';
-import { useServiceLog, type ServiceEntry } from '../../hooks/service/useService';
+import { useServiceLog, type ServiceEntry } from '../../hooks/garage/useServiceLog';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { Machine } from '../../services/garage/serviceItems';
 import { SyncedBody } from '../shell/SyncedBody';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Fact, NotesFact, RowGroup, Section } from '../../components/ui';
 import { formatDayAndClock } from '../../helpers/format';
-import { useMachineName, type ServiceEntry } from '../../hooks/service/useService';
+import { useMachineName, type ServiceEntry } from '../../hooks/garage/useServiceLog';
 import { Attachments } from '../files/Attachments';
 import { DeleteButton } from '../shell/DeleteButton';
 import { SyncedBody } from '../shell/SyncedBody';

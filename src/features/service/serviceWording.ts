@@ -1,7 +1,7 @@
 import type { ServiceRecord } from '../../../domain/records/garage';
 import type { Tone } from '../../components/ui';
 import { formatCount, formatDayAndClock, joinFacts } from '../../helpers/format';
-import type { ServiceEntry } from '../../hooks/service/useService';
+import type { ServiceEntry } from '../../hooks/garage/useServiceLog';
 import type { ServiceStatus, Urgency } from '../../services/garage/serviceStatus';
 import { formatRunningTime } from '../garage/timeWording';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListBody, Prompt } from '../../components/ui';
 import { useFilteredSessions, type TeamSessions } from '../../hooks/sessions/useSessionList';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/sync/useSync';
 import { UnfinishedImports } from '../import/UnfinishedImports';
 import { FilterBar } from './FilterBar';
 import { FilterSummary } from './FilterSummary';

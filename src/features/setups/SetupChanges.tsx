@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui';
-import { useSetupTerms } from '../../hooks/setups/useSetups';
+import { useSetupTerms } from '../../hooks/garage/useSetups';
 import type { SetupVersion } from '../../services/garage/setupHistory';
 import { space } from '../../theme/tokens';
 import { setupChanges } from './setupWording';

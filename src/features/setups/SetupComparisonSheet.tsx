@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Fact, Notice, QueryView, RowGroup, Section, Sheet, Text } from '../../components/ui';
-import { useSessionSetups, useSetupTerms, type SessionSetup } from '../../hooks/setups/useSetups';
+import { useSessionSetups, useSetupTerms, type SessionSetup } from '../../hooks/garage/useSetups';
 import { DifferenceTable } from './DifferenceTable';
 import { columnsBySession, compareSetups, type Column } from './setupComparison';
 import { versionName } from './setupWording';

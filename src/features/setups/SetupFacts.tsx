@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Setup } from '../../../domain/records/setup';
 import { Fact, NotesFact, Notice, RowGroup } from '../../components/ui';
-import { useSetupTerms } from '../../hooks/setups/useSetups';
+import { useSetupTerms } from '../../hooks/garage/useSetups';
 import { setupFacts } from './setupWording';
 
 /** A card with every setting that this version has. */

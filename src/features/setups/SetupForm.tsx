@@ -6,7 +6,7 @@ import { Card, ScrollBody } from '../../components/ui';
 import { joinFacts } from '../../helpers/format';
 import { useUser } from '../../hooks/account/useAccount';
 import { useSaveRecords } from '../../hooks/records/useEdits';
-import { useRecordId } from '../../hooks/records/useRecordId';
+import { useRecordId } from '../../hooks/records/useIds';
 import { DiscardGuard } from '../shell/DiscardGuard';
 import { Screen } from '../shell/Screen';
 import { MoreSettings } from './MoreSettings';

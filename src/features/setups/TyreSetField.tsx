@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ChoiceField, type SchemaForm } from '../../components/form';
 import { formatCount } from '../../helpers/format';
 import { useAllEquipment } from '../../hooks/garage/useGarage';
-import { useNewId } from '../../hooks/records/useNewId';
+import { useNewId } from '../../hooks/records/useIds';
 import type { SetupSheet } from './setupFields';
 
 export function TyreSetField({

@@ -1,5 +1,5 @@
 import { groups } from 'd3-array';
-import type { SessionSetup, SetupTerms } from '../../hooks/setups/useSetups';
+import type { SessionSetup, SetupTerms } from '../../hooks/garage/useSetups';
 import { CONDITIONS_FIELDS } from '../conditions/conditionsWording';
 import { SETUP_FIELDS } from './setupFields';
 import { fieldDiffers, fieldText } from './setupWording';

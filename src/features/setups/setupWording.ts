@@ -1,7 +1,7 @@
 import type { Setup } from '../../../domain/records/setup';
 import { formatDayAndClock, joinFacts } from '../../helpers/format';
 import { formatPressure } from '../../helpers/units';
-import type { SetupTerms } from '../../hooks/setups/useSetups';
+import type { SetupTerms } from '../../hooks/garage/useSetups';
 import { SETUP_FIELDS, type SetupField } from './setupFields';
 import { formatRatio, teethOf } from './sprockets';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, FailureNotice, Sheet, Text } from '../../components/ui';
-import { usePickHandover } from '../../hooks/handover/useOpenHandover';
+import { usePickHandover } from '../../hooks/sharing/useOpenHandover';
 import { NumberedSteps } from '../loggers/NumberedSteps';
 
 const STEPS = [

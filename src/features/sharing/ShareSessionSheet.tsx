@@ -9,9 +9,8 @@ import {
   Sheet,
   Text,
 } from '../../components/ui';
-import { useExportSession } from '../../hooks/export/useExportSession';
-import { useHandOver } from '../../hooks/handover/useHandOver';
-import { useSessionDetail } from '../../hooks/session/useSessionDetail';
+import { useSessionDetail } from '../../hooks/sessionDetail/useSessionDetail';
+import { useExportSession, useHandOver } from '../../hooks/sharing/useShareSession';
 import type { ExportKind } from '../../services/export/exportSession';
 import { exportOffers } from './exportOffers';
 

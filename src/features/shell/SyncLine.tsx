@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Notice, Text } from '../../components/ui';
-import { useSyncNotices } from '../../hooks/sync/useSyncNotices';
-import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
+import { useSyncNotices, useSyncStatus } from '../../hooks/sync/useSync';
 import { space } from '../../theme/tokens';
 import { syncWording } from './syncWording';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { savedViewSchema, type SavedView } from '../../../domain/records/personal';
 import { useSchemaForm, type SchemaForm } from '../../components/form';
-import { useNewId } from '../../hooks/records/useNewId';
+import { useNewId } from '../../hooks/records/useIds';
 import { useSaveView } from '../../hooks/views/useViews';
 import { CHANNELS } from '../../telemetry/channels';
 import { newChart } from './chartDrafts';

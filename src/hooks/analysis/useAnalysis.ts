@@ -3,7 +3,7 @@ import { queryKeys } from '../../lib/queryKeys';
 import { analyseLaps, type AnalysisOutcome } from '../../services/analysis/analyseLaps';
 import type { Selection } from '../../services/analysis/selection';
 import { pauseForScreen } from '../../services/pauseForScreen';
-import { useReadLapSamples } from '../laps/useLapSamples';
+import { useReadLapSamples } from './useReadLapSamples';
 
 /** The last outcome stays while another reference is worked out, so zoom and cursor stay too. */
 export function useAnalysis(selection: Selection): UseQueryResult<AnalysisOutcome> {

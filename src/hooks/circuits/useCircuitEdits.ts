@@ -4,7 +4,7 @@ import { storedIdsOf } from '../../services/circuits/layouts';
 import { sketchIdOf } from '../../services/circuits/sketchId';
 import type { Action } from '../core/action';
 import { useTeamData } from '../core/useTeamData';
-import { useRecordId } from '../records/useRecordId';
+import { useRecordId } from '../records/useIds';
 import { useTeamRecords } from '../records/useRecords';
 import { useMayWrite } from '../teams/useTeam';
 

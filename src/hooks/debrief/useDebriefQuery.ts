@@ -6,8 +6,8 @@ import type { DebriefLaps } from '../../services/debrief/debriefPlan';
 import { sessionDebrief, type SessionDebrief } from '../../services/debrief/sessionDebrief';
 import { pauseForScreen } from '../../services/pauseForScreen';
 import type { Pause } from '../../telemetry/pause';
-import { useReadLapSamples } from '../laps/useLapSamples';
-import { useSyncStatus } from '../sync/useSyncStatus';
+import { useReadLapSamples } from '../analysis/useReadLapSamples';
+import { useSyncStatus } from '../sync/useSync';
 
 /** Leaves out the layout's long path, which only changes together with its start line. */
 function inputsOf({ layout, laps, reference }: DebriefLaps): object {

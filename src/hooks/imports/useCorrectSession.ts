@@ -5,7 +5,7 @@ import { correctSession } from '../../services/imports/correctSession';
 import type { Assignment } from '../../services/imports/importJob';
 import type { Action } from '../core/action';
 import { useTeamRecords } from '../records/useRecords';
-import { useTeamContext } from './useTeamContext';
+import { useTeamContext } from '../teams/useTeamContext';
 
 export interface SessionToCorrect {
   session: Session;

@@ -7,7 +7,7 @@ import type { OutsideFile } from '../../services/services';
 import type { Action } from '../core/action';
 import { useServices } from '../core/useServices';
 import { useTeamData } from '../core/useTeamData';
-import { useOpenHandover } from '../handover/useOpenHandover';
+import { useOpenHandover } from '../sharing/useOpenHandover';
 import { useMayWrite } from '../teams/useTeam';
 
 const NOT_ALLOWED_MESSAGE =

@@ -1,9 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { Position } from '../../../domain/records/circuit';
 import { queryKeys } from '../../lib/queryKeys';
 import type { LocationPermission } from '../../services/services';
-import { useServices } from '../core/useServices';
+import type { Action } from '../core/action';
 import { useOnReturn } from '../core/useOnReturn';
+import { useServices } from '../core/useServices';
 
 interface PhonePosition {
   /** Undefined for the moment that the system takes to say. */
@@ -44,4 +45,11 @@ export function usePhonePosition(): PhonePosition {
     ask: () => asking.mutate(),
     openSettings: () => opening.mutate(),
   };
+}
+
+export function useLocateAgain(): Action {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => queryClient.refetchQueries({ queryKey: queryKeys.phonePosition() }),
+  });
 }

@@ -11,8 +11,8 @@ import type { Records } from '../../services/records/records';
 import { useOnReturn } from '../core/useOnReturn';
 import { useTeamData } from '../core/useTeamData';
 import { useWorkspace } from '../core/useWorkspace';
-import { useTeamContext } from '../imports/useTeamContext';
 import { useTeamRecords } from '../records/useRecords';
+import { useTeamContext } from '../teams/useTeamContext';
 
 export interface ListedFile {
   file: LoggerFile;

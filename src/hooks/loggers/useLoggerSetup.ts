@@ -4,7 +4,7 @@ import { addLogger, type FoundLogger } from '../../services/imports/savedLoggers
 import type { Action } from '../core/action';
 import { useServices } from '../core/useServices';
 import { useWorkspace } from '../core/useWorkspace';
-import { useTeamContext } from '../imports/useTeamContext';
+import { useTeamContext } from '../teams/useTeamContext';
 
 export function useUsualAddress(kind: LoggerKind): string {
   return useServices().loggers.defaultAddresses[kind];

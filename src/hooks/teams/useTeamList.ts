@@ -2,8 +2,7 @@ import type { Team } from '../../../domain/teams';
 import type { QueryState } from '../../components/ui';
 import { Failure } from '../../lib/errors';
 import type { SyncStatus } from '../../services/sync/sync';
-import { usePullToRefresh } from '../sync/usePullToRefresh';
-import { useSyncStatus } from '../sync/useSyncStatus';
+import { usePullToRefresh, useSyncStatus } from '../sync/useSync';
 import { useTeams } from './useTeam';
 
 function failureOfSync({ syncing, offline, problem }: SyncStatus): Failure | null {

@@ -5,7 +5,7 @@ import { ListBody, Prompt } from '../../components/ui';
 import { PlaceCard } from '../../features/circuits/PlaceCard';
 import { Screen } from '../../features/shell/Screen';
 import { useAllCircuits } from '../../hooks/circuits/useCircuits';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/sync/useSync';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function CountryScreen({ route, navigation }: ScreenProps<'Country'>): ReactElement {

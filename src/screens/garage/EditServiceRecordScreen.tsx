@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ServiceForm } from '../../features/service/ServiceForm';
 import { RecordScreen } from '../../features/shell/RecordScreen';
-import { useServiceEntry } from '../../hooks/service/useService';
+import { useServiceEntry } from '../../hooks/garage/useServiceLog';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function EditServiceRecordScreen({ route }: ScreenProps<'EditServiceRecord'>): ReactElement {

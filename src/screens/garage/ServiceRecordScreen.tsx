@@ -3,7 +3,7 @@ import { ServiceRecordDetails } from '../../features/service/ServiceRecordDetail
 import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
-import { useServiceEntry } from '../../hooks/service/useService';
+import { useServiceEntry } from '../../hooks/garage/useServiceLog';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ServiceRecordScreen({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SetupForm } from '../../features/setups/SetupForm';
 import { RecordScreen } from '../../features/shell/RecordScreen';
-import { useSetupToCopy } from '../../hooks/setups/useSetups';
+import { useSetupToCopy } from '../../hooks/garage/useSetups';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SetupFormScreen({ navigation, route }: ScreenProps<'SetupForm'>): ReactElement {

@@ -4,7 +4,7 @@ import { VersionDetails } from '../../features/setups/VersionDetails';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
 import { joinFacts } from '../../helpers/format';
-import { useSetupVersion } from '../../hooks/setups/useSetups';
+import { useSetupVersion } from '../../hooks/garage/useSetups';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SetupScreen({ route }: ScreenProps<'Setup'>): ReactElement {

@@ -4,7 +4,7 @@ import { PickFilesButton } from '../../features/import/PickFilesButton';
 import { LoggerCard } from '../../features/loggers/LoggerCard';
 import { Screen } from '../../features/shell/Screen';
 import { useLoggers } from '../../hooks/loggers/useLoggers';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/sync/useSync';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 

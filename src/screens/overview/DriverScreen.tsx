@@ -4,7 +4,7 @@ import { DriverPage } from '../../features/progress/DriverPage';
 import { EditButton } from '../../features/shell/EditButton';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { Screen } from '../../features/shell/Screen';
-import { useDriverProgress } from '../../hooks/progress/useDriverProgress';
+import { useDriverProgress } from '../../hooks/sessions/useDriverProgress';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function DriverScreen({ route, navigation }: ScreenProps<'Driver'>): ReactElement {

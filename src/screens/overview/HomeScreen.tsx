@@ -7,9 +7,9 @@ import { RecentSessions } from '../../features/home/RecentSessions';
 import { UnfinishedImports } from '../../features/import/UnfinishedImports';
 import { ServiceDue } from '../../features/service/ServiceDue';
 import { NavyScreen } from '../../features/shell/NavyScreen';
-import { useRecentSessions } from '../../hooks/home/useHome';
+import { useRecentSessions } from '../../hooks/sessions/useLatestSessions';
 import { useToday } from '../../hooks/sessions/useToday';
-import { usePullToRefresh } from '../../hooks/sync/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/sync/useSync';
 
 export function HomeScreen(): ReactElement {
   const recent = useRecentSessions();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ConditionsForm } from '../../features/conditions/ConditionsForm';
 import { RecordScreen } from '../../features/shell/RecordScreen';
-import { useSessionDetail } from '../../hooks/session/useSessionDetail';
+import { useSessionDetail } from '../../hooks/sessionDetail/useSessionDetail';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ConditionsFormScreen({ route }: ScreenProps<'ConditionsForm'>): ReactElement {

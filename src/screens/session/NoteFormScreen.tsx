@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { NoteForm } from '../../features/notes/NoteForm';
 import { RecordScreen } from '../../features/shell/RecordScreen';
-import { useSessionDetail } from '../../hooks/session/useSessionDetail';
+import { useSessionDetail } from '../../hooks/sessionDetail/useSessionDetail';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function NoteFormScreen({ route }: ScreenProps<'NoteForm'>): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { SessionPages } from '../../features/session/SessionPages';
+import { SessionPages } from '../../features/sessionDetail/SessionPages';
 import { RecordScreen } from '../../features/shell/RecordScreen';
-import { useSessionDetail } from '../../hooks/session/useSessionDetail';
+import { useSessionDetail } from '../../hooks/sessionDetail/useSessionDetail';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function SessionScreen({ route }: ScreenProps<'Session'>): ReactElement {

@@ -1,8 +1,8 @@
 import type { SpeedUnit } from '../../../domain/records/personal';
 import { Failure } from '../../lib/errors';
 import { stageOf, type Pause } from '../../telemetry/pause';
-import type { TeamContext } from '../imports/importContext';
 import type { OutgoingFile } from '../services';
+import type { TeamContext } from '../teamContext';
 import { withSamples } from './exportedLaps';
 import { lapTableCsv } from './lapTableCsv';
 import { samplesCsv } from './samplesCsv';

@@ -1,6 +1,6 @@
 import type { Team } from '../../../domain/teams';
 import type { Pause } from '../../telemetry/pause';
-import type { TeamContext } from '../imports/importContext';
+import type { TeamContext } from '../teamContext';
 import { decodeHandover } from './handoverFile';
 import { receiveParcel } from './receiveParcel';
 import { deletedOnThisPhone, otherTeamsHandover } from './refusals';

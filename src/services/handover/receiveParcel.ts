@@ -1,9 +1,9 @@
 import type { TaggedRecord } from '../../../domain/records/kinds';
 import { storageKeyOf } from '../../../domain/references';
 import type { Pause } from '../../telemetry/pause';
-import type { TeamContext } from '../imports/importContext';
 import { storageKeysOf } from '../records/keys';
 import type { Records } from '../records/records';
+import type { TeamContext } from '../teamContext';
 import type { Parcel } from './parcel';
 import type { Members } from './sealedZip';
 

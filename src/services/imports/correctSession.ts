@@ -7,7 +7,7 @@ import { decodeLapSamples } from '../../telemetry/laps/lapFile';
 import { courseOfRun, LAPS_TO_LEARN_FROM } from '../../telemetry/layouts/courseOfRun';
 import { findCircuit } from '../circuits/teamCircuits';
 import { pauseForScreen } from '../pauseForScreen';
-import type { TeamContext } from './importContext';
+import type { TeamContext } from '../teamContext';
 import type { Assignment } from './importJob';
 import { circuitExists } from './runCircuit';
 import { ensureLayout, ensureSetup } from './sessionParts';

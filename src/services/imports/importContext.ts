@@ -1,22 +1,8 @@
-import type { User } from '../../../domain/accounts';
 import type { WithLock } from '../../lib/concurrency';
 import { Failure } from '../../lib/errors';
-import type { RecordFiles } from '../files/recordFiles';
-import type { RecordBook } from '../records/recordBook';
-import type { Services } from '../services';
+import type { TeamContext } from '../teamContext';
 import type { JobStore } from './jobStore';
 import type { TimedRun } from './waitingRuns';
-
-/** What saving a session to a team takes. */
-export interface TeamContext {
-  teamId: string;
-  user: User;
-  services: Services;
-  book: RecordBook;
-  files: RecordFiles;
-  closed: AbortSignal;
-  nowMs: () => number;
-}
 
 export interface ImportContext extends TeamContext {
   jobs: JobStore;

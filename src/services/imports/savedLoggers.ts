@@ -2,8 +2,8 @@ import { loggerIdOf } from '../../../domain/ids';
 import type { Logger } from '../../../domain/records/logger';
 import { isFailure } from '../../lib/errors';
 import type { LoggerFile } from '../loggers/loggerClient';
+import type { TeamContext } from '../teamContext';
 import { connectLogger, savedLogger } from './connectLogger';
-import type { TeamContext } from './importContext';
 import type { Assignment } from './importJob';
 
 /** Refreshing a logger's list again and again shouldn't queue an edit each time. */

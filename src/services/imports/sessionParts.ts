@@ -2,7 +2,7 @@ import { derivedId } from '../../../domain/ids';
 import type { Course } from '../../../domain/records/circuit';
 import { layoutForCourse } from '../circuits/layouts';
 import { setupInForce } from '../garage/setupVersions';
-import type { TeamContext } from './importContext';
+import type { TeamContext } from '../teamContext';
 import type { Assignment } from './importJob';
 
 /** The chosen setup if it is this kart's, else the one in force, else a new, empty one. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { vehicleSchema, type Vehicle } from '../../../../domain/records/garage';
 import { ChoiceField, type SchemaForm } from '../../../components/form';
 import { useSaveRecords } from '../../../hooks/records/useEdits';
-import { useNewId } from '../../../hooks/records/useNewId';
+import { useNewId } from '../../../hooks/records/useIds';
 import type { Assignment } from '../../../services/imports/importJob';
 import { NameSheet } from '../NameSheet';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useNewId } from '../../../hooks/records/useNewId';
+import { useNewId } from '../../../hooks/records/useIds';
 import type { RunPreview } from '../runPreview';
 
 /** Opens the form for a circuit where this run was driven, and gives the id that it will have once saved. */

@@ -1,17 +1,17 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { aDriver } from '../../../../test/builders';
-import { loseRequest, openPaddock, PASSWORD } from '../../../services/__tests__/paddock';
+import { openPaddock, PASSWORD } from '../../../../test/paddock/openPaddock';
+import { loseRequest } from '../../../../test/paddock/requests';
+import { eventually, renderData } from '../../../../test/renderData';
 import { useAccount, useUser } from '../../account/useAccount';
 import { useSignOut, useSignUp } from '../../account/useAccountActions';
 import { useSaveRecords } from '../../records/useEdits';
 import { usePersonalRecords, useTeamRecords } from '../../records/useRecords';
 import { usePreferences, useSetPreferences } from '../../settings/usePreferences';
-import { usePullToRefresh } from '../../sync/usePullToRefresh';
-import { useSyncStatus } from '../../sync/useSyncStatus';
+import { usePullToRefresh, useSyncStatus } from '../../sync/useSync';
 import { useMayWrite, useTeam } from '../../teams/useTeam';
 import { useCreateTeam } from '../../teams/useTeamActions';
-import { eventually, renderData } from './renderData';
 
 let paddock, owner;
 beforeEach(async () => {

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { aDriver, someEquipment } from '../../../../test/builders';
-import { openPaddock } from '../../../services/__tests__/paddock';
-import { eventually, renderData } from '../../core/__tests__/renderData';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { eventually, renderData } from '../../../../test/renderData';
 import { useSaveRecords } from '../useEdits';
 import { useTeamRecords, useTeamRecordsOfKinds } from '../useRecords';
 

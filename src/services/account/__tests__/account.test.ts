@@ -1,12 +1,8 @@
 import { aDriver } from '../../../../test/builders';
-import {
-  importHeat,
-  loseReply,
-  MINUTE_MS,
-  openPaddock,
-  PASSWORD,
-  until,
-} from '../../__tests__/paddock';
+import { importHeat } from '../../../../test/paddock/heats';
+import { MINUTE_MS, openPaddock, PASSWORD } from '../../../../test/paddock/openPaddock';
+import { loseReply } from '../../../../test/paddock/requests';
+import { until } from '../../../../test/until';
 import { confirmReset, requestReset } from '../../api/accountCalls';
 import { createTransport } from '../../api/transport';
 

@@ -1,5 +1,6 @@
 import { aDriver } from '../../../../test/builders';
-import { importHeat, openPaddock } from '../../__tests__/paddock';
+import { importHeat } from '../../../../test/paddock/heats';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { createTeam, removeMember } from '../../api/teamCalls';
 
 it('drops the team, with its records and files, from a removed member’s phone', async () => {

@@ -1,5 +1,6 @@
 import { aLap, aSession } from '../../../../test/builders';
-import { full, recordsWith } from '../../circuits/__tests__/teamRecords';
+import { full } from '../../../../test/layouts';
+import { recordsWith } from '../../../../test/recordsWith';
 import { referenceOffers, sessionOffers } from '../referenceOffers';
 import { selectionOf } from '../selection';
 

@@ -1,6 +1,7 @@
 import { aCustomCircuit, aDriver, aLap, aSession } from '../../../../test/builders';
+import { full, fullFromOtherPhone, short } from '../../../../test/layouts';
+import { recordsWith } from '../../../../test/recordsWith';
 import { circuitDetail } from '../circuitDetail';
-import { full, fullFromOtherPhone, recordsWith, short } from './teamRecords';
 
 const club = aCustomCircuit();
 const junior = aDriver({ name: 'Junior driver' });

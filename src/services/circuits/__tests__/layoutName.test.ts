@@ -1,7 +1,8 @@
 import { aLayout } from '../../../../test/builders';
+import { full, reversed } from '../../../../test/layouts';
+import { recordsWith } from '../../../../test/recordsWith';
 import { anOval, courseRound, shifted } from '../../../../test/tracks';
 import { layoutName } from '../layoutName';
-import { full, recordsWith, reversed } from './teamRecords';
 
 const namesOf = (...layouts) =>
   layouts.map((layout) => layoutName(recordsWith({ layout: layouts }), layout));

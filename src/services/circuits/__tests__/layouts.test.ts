@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { aSession } from '../../../../test/builders';
+import { full, fullFromOtherPhone, reversed, short } from '../../../../test/layouts';
+import { recordsWith } from '../../../../test/recordsWith';
 import { anOval, courseRound } from '../../../../test/tracks';
 import { layoutForCourse, layoutOfSession, layoutsAt, sessionsOnLayout } from '../layouts';
-import { full, fullFromOtherPhone, recordsWith, reversed, short } from './teamRecords';
 
 const { circuitId } = full;
 const layouts = [short, fullFromOtherPhone, reversed, full];

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { aLap, aSession } from '../../../../test/builders';
+import { full, fullFromOtherPhone, reversed } from '../../../../test/layouts';
+import { recordsWith } from '../../../../test/recordsWith';
 import { comparableLaps, referenceCandidates, referenceLap } from '../referenceLap';
-import { full, fullFromOtherPhone, recordsWith, reversed } from './teamRecords';
 
 const driverId = randomUUID();
 const today = aSession({ driverId, layoutId: full.id });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { aLayout } from '../../../../test/builders';
+import { recordsWith } from '../../../../test/recordsWith';
 import { anOval, at, courseRound, placeOf, shifted } from '../../../../test/tracks';
 import { addCorner, reverseCourse } from '../../../telemetry/layouts/editCourse';
 import { layoutForCourse, layoutsAt, storedIdsOf } from '../layouts';
 import { sketchIdOf } from '../sketchId';
-import { recordsWith } from './teamRecords';
 
 const circuitId = 'osm-way-1';
 const sketch = aLayout({

@@ -1,4 +1,6 @@
 import { aCustomCircuit, aSession } from '../../../../test/builders';
+import { full, short } from '../../../../test/layouts';
+import { recordsWith } from '../../../../test/recordsWith';
 import { at } from '../../../../test/tracks';
 import { bundledCircuits } from '../../../circuits/bundledCircuits';
 import { nearestCircuit } from '../../../circuits/nearby';
@@ -10,7 +12,6 @@ import {
   ownCircuits,
   teamCircuits,
 } from '../teamCircuits';
-import { full, recordsWith, short } from './teamRecords';
 
 const club = aCustomCircuit({ name: 'Club track' });
 const records = recordsWith({

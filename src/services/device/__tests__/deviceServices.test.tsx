@@ -1,6 +1,6 @@
 import { NativeModules } from 'react-native';
 import { startMyChron } from '../../../../dev/standIns/loggers/myChron';
-import { copyOf, hashOf, RUN } from '../../loggers/__tests__/downloads';
+import { copyOf, hashOf, RUN } from '../../../../test/loggerDownloads';
 import { deviceServices } from '../deviceServices';
 import { TcpSockets, UdpSockets } from './nativeSockets';
 

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import { aNote } from '../../../../test/builders';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { FAST_HEAT, importRun } from '../../../../test/paddock/recordings';
 import { neverPause } from '../../../telemetry/pause';
-import { openPaddock } from '../../__tests__/paddock';
 import { bestLapOf } from '../../circuits/referenceLap';
-import { FAST_HEAT, importRun } from '../../handover/__tests__/handingOver';
 import { exportSession } from '../exportSession';
 
 let paddock, owner, session;

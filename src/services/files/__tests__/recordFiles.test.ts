@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES } from '../../../../domain/files';
-import { importHeat, openPaddock, RAW_BYTES } from '../../__tests__/paddock';
+import { importHeat, RAW_BYTES } from '../../../../test/paddock/heats';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 
 let paddock, owner, coach, session;
 beforeEach(async () => {

@@ -1,11 +1,7 @@
 import { aDriver, aFileAsset, aNote } from '../../../../test/builders';
-import {
-  answerWith,
-  importHeat,
-  loseRequest,
-  openPaddock,
-  RAW_BYTES,
-} from '../../__tests__/paddock';
+import { importHeat, RAW_BYTES } from '../../../../test/paddock/heats';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { answerWith, loseRequest } from '../../../../test/paddock/requests';
 
 let paddock, owner;
 beforeEach(async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_FILE_BYTES } from '../../../../domain/files';
 import { aServiceRecord } from '../../../../test/builders';
-import { openPaddock } from '../../__tests__/paddock';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { attachFiles, attachmentsOf } from '../attachments';
 
 const BYTES = new Uint8Array([1, 2, 3]);

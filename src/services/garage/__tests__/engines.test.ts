@@ -1,6 +1,7 @@
 import { aRun, anEngine } from '../../../../test/builders';
-import { importHeat, openPaddock } from '../../__tests__/paddock';
-import { recordsWith } from '../../circuits/__tests__/teamRecords';
+import { importHeat } from '../../../../test/paddock/heats';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { recordsWith } from '../../../../test/recordsWith';
 import { engineHours, engineLog, readingOf } from '../engines';
 import { at, minutes } from './times';
 

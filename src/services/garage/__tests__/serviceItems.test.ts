@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { aKart, aRun, aServiceRecord, anEngine } from '../../../../test/builders';
-import { recordsWith } from '../../circuits/__tests__/teamRecords';
+import { recordsWith } from '../../../../test/recordsWith';
 import { repeatOf, serviceItems, upcomingService } from '../serviceItems';
 import { at, minutes } from './times';
 

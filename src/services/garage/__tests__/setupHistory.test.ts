@@ -1,5 +1,5 @@
 import { aKart, aSession, aSetup, someEquipment } from '../../../../test/builders';
-import { recordsWith } from '../../circuits/__tests__/teamRecords';
+import { recordsWith } from '../../../../test/recordsWith';
 import { setupHistory, setupToCopy } from '../setupHistory';
 import { setupInForce } from '../setupVersions';
 import { at } from './times';

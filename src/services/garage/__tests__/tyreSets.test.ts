@@ -1,5 +1,5 @@
 import { aLap, aSession, aSetup, someEquipment } from '../../../../test/builders';
-import { recordsWith } from '../../circuits/__tests__/teamRecords';
+import { recordsWith } from '../../../../test/recordsWith';
 import { tyreUse } from '../tyreSets';
 
 it('counts the full laps of every session whose setup names the set', () => {

@@ -1,10 +1,11 @@
 import { unzipSync } from 'fflate';
 import { aNote } from '../../../../test/builders';
-import { openPaddock } from '../../__tests__/paddock';
+import { allStoredOn, open, pack } from '../../../../test/paddock/handovers';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { FAST_HEAT, importRun, SLOW_HEAT } from '../../../../test/paddock/recordings';
 import { referenceLap } from '../../circuits/referenceLap';
 import { sessionDetail } from '../../sessionDetail/sessionDetail';
 import { isHandover } from '../handoverFile';
-import { allStoredOn, FAST_HEAT, importRun, open, pack, SLOW_HEAT } from './handingOver';
 
 let paddock, mechanic, coach, session, file;
 beforeEach(async () => {

@@ -1,7 +1,9 @@
 import { aCustomCircuit, aDriver, aKart, aSetup } from '../../../../test/builders';
-import { importHeat, openPaddock, RAW_BYTES } from '../../__tests__/paddock';
+import { altered, open, pack, recordIn } from '../../../../test/paddock/handovers';
+import { importHeat, RAW_BYTES } from '../../../../test/paddock/heats';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { FAST_HEAT, importRun, SLOW_HEAT } from '../../../../test/paddock/recordings';
 import { questionOf } from '../../imports/questions';
-import { altered, FAST_HEAT, importRun, open, pack, recordIn, SLOW_HEAT } from './handingOver';
 
 let paddock, sender, mechanic;
 beforeEach(async () => {

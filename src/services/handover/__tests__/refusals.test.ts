@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'd3-array';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { aDriver, aNote, aSession } from '../../../../test/builders';
+import { allStoredOn, altered, open, pack, recordIn } from '../../../../test/paddock/handovers';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { FAST_HEAT, importRun } from '../../../../test/paddock/recordings';
 import { neverPause } from '../../../telemetry/pause';
-import { openPaddock } from '../../__tests__/paddock';
 import { createTeam } from '../../api/teamCalls';
 import { isHandover } from '../handoverFile';
 import { zipAndSeal } from '../sealedZip';
-import { allStoredOn, altered, FAST_HEAT, importRun, open, pack, recordIn } from './handingOver';
 
 const DAMAGED = /^This hand-over is damaged/;
 

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { open } from '../../../../test/paddock/handovers';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { decodeLapSamples } from '../../../telemetry/laps/lapFile';
-import { openPaddock } from '../../__tests__/paddock';
 import { debriefPlan } from '../../debrief/debriefPlan';
 import { sessionDetail } from '../../sessionDetail/sessionDetail';
-import { open } from './handingOver';
 
 const VERSION_1 = new Uint8Array(readFileSync(join(__dirname, 'version1.kerbline')));
 const ITS_TEAM_ID = '0a0128f4-0947-44a9-886e-a5bfdc360c88';

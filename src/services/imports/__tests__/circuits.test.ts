@@ -1,10 +1,10 @@
 import { SIMULATED_CIRCUIT_ID } from '../../../../dev/simulator/track';
 import { aCustomCircuit } from '../../../../test/builders';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { bundledCircuits } from '../../../circuits/bundledCircuits';
 import { distanceBetweenM } from '../../../telemetry/geo';
 import { decodeLapSamples } from '../../../telemetry/laps/lapFile';
 import { moveStartLine } from '../../../telemetry/layouts/editCourse';
-import { openPaddock } from '../../__tests__/paddock';
 import { aRecording, asCsv, asXrz, HEAT, importer, NEXT_HEAT, UNLISTED_LOOP } from './importing';
 
 const ELSEWHERE = bundledCircuits().find(({ name }) => name === 'Forest Edge Kart Club');

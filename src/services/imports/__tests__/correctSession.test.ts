@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SIMULATED_CIRCUIT_ID } from '../../../../dev/simulator/track';
 import { aCustomCircuit, aKart, anEngine, aSetup } from '../../../../test/builders';
-import { openPaddock } from '../../__tests__/paddock';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { correctSession } from '../correctSession';
 import { HEAT, importer, NEXT_HEAT } from './importing';
 

@@ -1,7 +1,8 @@
 import { nodeSockets } from '../../../../dev/standIns/loggers/nodeSockets';
 import { MAX_FILE_BYTES } from '../../../../domain/files';
 import { anEngine } from '../../../../test/builders';
-import { openPaddock, until } from '../../__tests__/paddock';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { until } from '../../../../test/until';
 import { httpLoggerClient } from '../../loggers/httpLoggerClient';
 import { myChronClient } from '../../loggers/myChron/myChronClient';
 import { HEAT, importer, NEXT_HEAT } from './importing';

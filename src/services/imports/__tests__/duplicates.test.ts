@@ -1,6 +1,7 @@
 import { sessionIdOf } from '../../../../domain/ids';
 import { aDriver, aKart, anEngine, aNote } from '../../../../test/builders';
-import { handOver, MINUTE_MS, openPaddock } from '../../__tests__/paddock';
+import { handOver } from '../../../../test/paddock/heats';
+import { MINUTE_MS, openPaddock } from '../../../../test/paddock/openPaddock';
 import { engineHours, NO_READING } from '../../garage/engines';
 import { isAlreadyImported } from '../alreadyImported';
 import { aRecording, asCsv, HEAT, importer, NEXT_HEAT } from './importing';

@@ -1,5 +1,5 @@
 import { aDriver, aNote } from '../../../../test/builders';
-import { MINUTE_MS, openPaddock } from '../../__tests__/paddock';
+import { MINUTE_MS, openPaddock } from '../../../../test/paddock/openPaddock';
 import { HEAT, importer } from './importing';
 
 const LETTER = { ...HEAT, name: 'letter.csv', bytes: Buffer.from('See you at the track.') };

@@ -1,5 +1,5 @@
 import { aKart } from '../../../../test/builders';
-import { openPaddock } from '../../__tests__/paddock';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { HEAT, importer } from './importing';
 
 const PHONE_FULL = 'The phone couldn’t save this. Free up some space and try again.';

@@ -1,5 +1,5 @@
 import { aKart, aSetup } from '../../../../test/builders';
-import { openPaddock } from '../../__tests__/paddock';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { aRecording, asCsv, HEAT, importer, STARTED_AT } from './importing';
 
 const UNDATED = asCsv({ ...aRecording(), startedAt: null });

@@ -1,5 +1,5 @@
 import { aDriver, aKart } from '../../../../test/builders';
-import { openPaddock } from '../../__tests__/paddock';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { aRecording, asCsv, HEAT, importer, STARTED_AT } from './importing';
 import stored from './queue-v1.json';
 

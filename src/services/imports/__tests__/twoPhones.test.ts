@@ -2,7 +2,7 @@ import { importFile } from '../../../../dev/demo/importFile';
 import { SIMULATED_CIRCUIT_ID } from '../../../../dev/simulator/track';
 import { lapIdOf } from '../../../../domain/ids';
 import { aDriver, aKart, aNote } from '../../../../test/builders';
-import { startTeam } from '../../../../test/paddock';
+import { startTeam } from '../../../../test/startTeam';
 import { createAccount } from '../../account/account';
 import { HEAT } from './importing';
 

@@ -1,6 +1,6 @@
 import { startHttpLogger } from '../../../../dev/standIns/loggers/httpLogger';
+import { copyOf, hashOf, RUN } from '../../../../test/loggerDownloads';
 import { httpLoggerClient } from '../httpLoggerClient';
-import { copyOf, hashOf, RUN } from './downloads';
 
 function clientAnswered(body, init) {
   return httpLoggerClient('logger.example.com', async () => new Response(body, init));

@@ -1,10 +1,10 @@
 import { startHttpLogger } from '../../../../dev/standIns/loggers/httpLogger';
 import { startMyChron } from '../../../../dev/standIns/loggers/myChron';
 import { nodeSockets } from '../../../../dev/standIns/loggers/nodeSockets';
+import { copyOf, hashOf, listed, RUN } from '../../../../test/loggerDownloads';
 import { Failure } from '../../../lib/errors';
 import { httpLoggerClient } from '../httpLoggerClient';
 import { myChronClient } from '../myChron/myChronClient';
-import { copyOf, hashOf, listed, RUN } from './downloads';
 
 const UNREACHABLE = { kind: 'logger', message: 'Logger not reachable, check you are on its Wi-Fi' };
 const IMPATIENT_MS = 150;

@@ -1,5 +1,7 @@
 import { anEngine, aSetup } from '../../../../test/builders';
-import { importHeat, loseReply, MINUTE_MS, openPaddock } from '../../__tests__/paddock';
+import { importHeat } from '../../../../test/paddock/heats';
+import { MINUTE_MS, openPaddock } from '../../../../test/paddock/openPaddock';
+import { loseReply } from '../../../../test/paddock/requests';
 
 let paddock, owner, mechanic, kart;
 beforeEach(async () => {

@@ -1,5 +1,7 @@
 import { aDriver, aKart, aNote } from '../../../../test/builders';
-import { answerWith, importHeat, loseRequest, openPaddock } from '../../__tests__/paddock';
+import { importHeat } from '../../../../test/paddock/heats';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
+import { answerWith, loseRequest } from '../../../../test/paddock/requests';
 
 let paddock, owner, mechanic;
 beforeEach(async () => {

@@ -1,5 +1,6 @@
 import { aDriver } from '../../../../test/builders';
-import { loseRequest, openPaddock, PASSWORD } from '../../__tests__/paddock';
+import { openPaddock, PASSWORD } from '../../../../test/paddock/openPaddock';
+import { loseRequest } from '../../../../test/paddock/requests';
 
 describe('a first sync that broke off after one page', () => {
   let owner;

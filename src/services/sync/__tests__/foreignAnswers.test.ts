@@ -1,5 +1,6 @@
 import { aDriver } from '../../../../test/builders';
-import { importHeat, openPaddock } from '../../__tests__/paddock';
+import { importHeat } from '../../../../test/paddock/heats';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 
 let paddock, owner;
 beforeEach(async () => {

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { aDriver, aKart, aNote, aSetup, someEquipment } from '../../../../test/builders';
-import { importHeat, loseReply, loseRequest, MINUTE_MS } from '../../__tests__/paddock';
+import { importHeat } from '../../../../test/paddock/heats';
+import { MINUTE_MS } from '../../../../test/paddock/openPaddock';
+import { loseReply, loseRequest } from '../../../../test/paddock/requests';
 
 // Few enough that two phones often import the same run, or a deleted one again.
 const RUN_IDS = [1, 2, 3].map((n) => `00000000-0000-4000-8000-00000000000${n}`);

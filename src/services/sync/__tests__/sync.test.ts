@@ -1,5 +1,7 @@
 import { aDriver } from '../../../../test/builders';
-import { importHeat, MINUTE_MS, openPaddock, until } from '../../__tests__/paddock';
+import { importHeat } from '../../../../test/paddock/heats';
+import { MINUTE_MS, openPaddock } from '../../../../test/paddock/openPaddock';
+import { until } from '../../../../test/until';
 
 const SYNCED_AT = '2026-06-14T12:01:00.000Z';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { TEAM_KINDS } from '../../../../domain/records/kinds';
 import { someEquipment } from '../../../../test/builders';
-import { openPaddock } from '../../__tests__/paddock';
+import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { playRaceDay, raceDays } from './raceDay';
 
 const SEED_COUNT = Number(process.env.SYNC_SEEDS ?? 10);

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { startMyChron } from '../../../../../dev/standIns/loggers/myChron';
 import { nodeSockets } from '../../../../../dev/standIns/loggers/nodeSockets';
-import { copyOf, hashOf, listed, RUN } from '../../__tests__/downloads';
+import { copyOf, hashOf, listed, RUN } from '../../../../../test/loggerDownloads';
 import { loggerAccess } from '../../loggerAccess';
 import { myChronClient } from '../myChronClient';
 

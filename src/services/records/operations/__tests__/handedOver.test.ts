@@ -1,11 +1,6 @@
 import { aNote } from '../../../../../test/builders';
-import {
-  handOver,
-  importHeat,
-  MINUTE_MS,
-  openPaddock,
-  SAMPLE_BYTES,
-} from '../../../__tests__/paddock';
+import { handOver, importHeat, SAMPLE_BYTES } from '../../../../../test/paddock/heats';
+import { MINUTE_MS, openPaddock } from '../../../../../test/paddock/openPaddock';
 
 let paddock, mechanic, coach, session, laps;
 beforeEach(async () => {

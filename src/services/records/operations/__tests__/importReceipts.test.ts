@@ -1,5 +1,6 @@
 import { aKart, aNote } from '../../../../../test/builders';
-import { importHeat, openPaddock, RAW_BYTES } from '../../../__tests__/paddock';
+import { importHeat, RAW_BYTES } from '../../../../../test/paddock/heats';
+import { openPaddock } from '../../../../../test/paddock/openPaddock';
 
 let paddock, owner, mechanic;
 beforeEach(async () => {

@@ -1,5 +1,7 @@
 import { aCustomCircuit, aDriver, anEngine, aNote, aSetup } from '../../../../../test/builders';
-import { importHeat, loseReply, openPaddock } from '../../../__tests__/paddock';
+import { importHeat } from '../../../../../test/paddock/heats';
+import { openPaddock } from '../../../../../test/paddock/openPaddock';
+import { loseReply } from '../../../../../test/paddock/requests';
 
 let paddock, owner;
 beforeEach(async () => {
