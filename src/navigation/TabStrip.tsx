@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import { useTheme } from '../theme/ThemeProvider';
-import { size, space } from '../theme/tokens';
+import { mostTextScale, size, space } from '../theme/tokens';
 
 const TABS = [
   { name: 'Sessions', icon: 'stopwatch' },
@@ -12,9 +12,6 @@ const TABS = [
   { name: 'Team', icon: 'people' },
   { name: 'Settings', icon: 'settings' },
 ] as const;
-
-// Any larger, and five labels don't fit across a small phone.
-const MAX_LABEL_SCALE = 1.3;
 
 export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
@@ -47,7 +44,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
                 variant="caption"
                 color={color}
                 medium={isOpen}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                maxFontSizeMultiplier={mostTextScale.tight}
               >
                 {name}
               </Text>

@@ -52,6 +52,15 @@ export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16, fontFamily: fonts.regular },
 };
 
+/** How far the phone's text size setting may enlarge text. */
+export const mostTextScale = {
+  reading: 2,
+  /** Headline figures and live readings, which must stay on one line. */
+  figure: 1.3,
+  /** Bars that never scroll away, and labels that share one row of a small phone. */
+  tight: 1.15,
+};
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
 
 export const radius = { control: 8, card: 12, sheet: 16, header: 24, round: 999 };

@@ -1,7 +1,7 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { fonts, radius, size, space, typeScale } from '../../theme/tokens';
+import { fonts, mostTextScale, radius, size, space, typeScale } from '../../theme/tokens';
 import { SheetTextInput } from './SheetTextInput';
 
 /** A sheet moves clear of the keyboard only for its own kind of text input. */
@@ -41,6 +41,7 @@ export function Input({
         ref={inputRef}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
+        maxFontSizeMultiplier={mostTextScale.reading}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.soft}
         cursorColor={colors.accent}

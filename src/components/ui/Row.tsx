@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, size, space, type ColorName } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Holds a long word at the usual text size. With less left, what trails goes under the words. */
+const LEAST_WORDS_WIDTH = 104;
 
 export interface RowProps {
   title: string;
@@ -31,6 +34,7 @@ export function Row({
   onPress,
 }: RowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {leading}
@@ -39,15 +43,17 @@ export function Row({
           <Icon name={icon} color={iconColor} size={20} />
         </View>
       )}
-      <View style={styles.lines}>
-        <Text medium>{title}</Text>
-        {Boolean(subtitle) && (
-          <Text variant="label" color="soft">
-            {subtitle}
-          </Text>
-        )}
+      <View style={styles.body}>
+        <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
+          <Text medium>{title}</Text>
+          {Boolean(subtitle) && (
+            <Text variant="label" color="soft">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {onPress && !trailing && !control && <Icon name="chevron-forward" color="soft" size={18} />}
     </>
   );
@@ -84,6 +90,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  lines: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
   control: { paddingRight: space.sm, paddingVertical: space.xs },
 });

@@ -42,10 +42,11 @@ export function Section({ title, action, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   head: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   action: {
     minHeight: size.target,
     minWidth: size.target,
+    maxWidth: '50%',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

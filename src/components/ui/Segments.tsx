@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radius, size, space } from '../../theme/tokens';
+import { mostTextScale, radius, size, space } from '../../theme/tokens';
 import type { Option } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -43,7 +43,12 @@ export function Segments<Value>({
               chosen && { backgroundColor: colors.card, borderColor: colors.accent },
             ]}
           >
-            <Text variant="label" color={chosen ? 'accent' : 'soft'} medium>
+            <Text
+              variant="label"
+              color={chosen ? 'accent' : 'soft'}
+              medium
+              maxFontSizeMultiplier={role === 'tab' ? mostTextScale.tight : mostTextScale.reading}
+            >
               {option.label}
             </Text>
           </Touchable>

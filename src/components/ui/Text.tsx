@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { fonts, typeScale, type ColorName } from '../../theme/tokens';
+import { fonts, mostTextScale, typeScale, type ColorName } from '../../theme/tokens';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -22,6 +22,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? mostTextScale.figure : mostTextScale.reading}
       {...props}
       // React Native reads `aria-live` only on a View.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}

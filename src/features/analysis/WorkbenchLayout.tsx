@@ -55,9 +55,9 @@ export function WorkbenchLayout({ isMapEnlarged, replay, zoom, ...parts }: Props
 }
 
 function Stacked(parts: Parts): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [tab, setTab] = useState(TABS[0].value);
-  const isMapPinned = height >= LEAST_HEIGHT_TO_PIN;
+  const isMapPinned = height >= LEAST_HEIGHT_TO_PIN * fontScale;
   const mapHeight = Math.max(LEAST_MAP_HEIGHT, height * UPRIGHT_MAP_SHARE);
   const map = <View style={{ height: mapHeight }}>{parts.map}</View>;
   const above = (
@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   side: { width: '42%', minWidth: 320, gap: space.sm },
   grows: { flexGrow: 1 },
-  viewPicker: { maxWidth: '50%' },
+  viewPicker: { flexShrink: 1, maxWidth: '50%' },
   controls: { borderTopWidth: size.hairline, paddingHorizontal: space.md, paddingBottom: space.sm },
   controlsInRow: {
     flexDirection: 'row-reverse',

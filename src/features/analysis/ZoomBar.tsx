@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../components/ui';
 import { formatDelta } from '../../helpers/format';
+import { mostTextScale } from '../../theme/tokens';
 import { toneOfDelta } from '../charts/readings';
 import { SHORTEST_SPAN_M, spanAround, widthOf } from '../charts/spans';
 import type { Bench } from './useWorkbench';
 import type { Zoom } from './useZoom';
 
 const ZOOM_STEP = 2;
-
-/** The label has only the room that five buttons leave. */
-const MOST_TEXT_SCALE = 1.2;
 
 function nameOf({ corner, isWholeLap, span }: Zoom): string {
   if (corner) return `Turn ${corner.n}`;
@@ -45,7 +43,7 @@ export function ZoomBar({ bench }: { bench: Bench }): ReactElement {
         onPress={() => step(-1)}
       />
       <View accessible aria-live="polite" style={styles.name}>
-        <Text variant="label" medium numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+        <Text variant="label" medium numberOfLines={1} maxFontSizeMultiplier={mostTextScale.tight}>
           {nameOf(zoom)}
         </Text>
         {rival && !isWholeLap && (
@@ -53,7 +51,7 @@ export function ZoomBar({ bench }: { bench: Bench }): ReactElement {
             variant="caption"
             color={toneOfDelta(deltaMs)}
             tabular
-            maxFontSizeMultiplier={MOST_TEXT_SCALE}
+            maxFontSizeMultiplier={mostTextScale.tight}
           >
             {formatDelta(deltaMs)} s
           </Text>

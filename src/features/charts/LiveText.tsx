@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { useTheme } from '../../theme/ThemeProvider';
-import { fonts, typeScale } from '../../theme/tokens';
+import { fonts, mostTextScale, typeScale } from '../../theme/tokens';
 
 /** The width of one of Inter's tabular digits, as a share of the font size. */
 const DIGIT_WIDTH = 0.65;
@@ -22,7 +22,7 @@ interface Props {
 /** Text that the UI thread rewrites. Only an input has its text in a prop, so it is a locked one. */
 export function LiveText({ label, text, characters }: Props): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, mostTextScale.figure);
   // `text` is the native prop. React Native fills it from `defaultValue` when React renders again.
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
   const { fontSize, lineHeight } = typeScale.label;
@@ -35,6 +35,7 @@ export function LiveText({ label, text, characters }: Props): ReactElement {
       <AnimatedInput
         aria-label={label}
         readOnly
+        maxFontSizeMultiplier={mostTextScale.figure}
         animatedProps={animatedProps}
         style={[styles.text, { width, height, color: colors.text }]}
       />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard, Text } from '../../components/ui';
 import { useAccount } from '../../hooks/account/useAccount';
-import { size, space } from '../../theme/tokens';
+import { mostTextScale, size, space } from '../../theme/tokens';
 import { ScreenFooter } from './ScreenFooter';
 import { SyncLine } from './SyncLine';
 import { BackButton, HomeButton } from './WayBackButtons';
@@ -45,11 +45,21 @@ export function Screen({ title, subtitle, actions, footer, wide, children }: Pro
         <View style={styles.titleBar}>
           {isTab ? <HomeButton /> : <BackButton />}
           <View style={styles.fill}>
-            <Text variant="title" role="heading" numberOfLines={2}>
+            <Text
+              variant="title"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={mostTextScale.tight}
+            >
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant="label" color="soft" numberOfLines={wide ? 1 : 2}>
+              <Text
+                variant="label"
+                color="soft"
+                numberOfLines={wide ? 1 : 2}
+                maxFontSizeMultiplier={mostTextScale.tight}
+              >
                 {subtitle}
               </Text>
             )}

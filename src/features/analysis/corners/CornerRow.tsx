@@ -2,15 +2,12 @@ import { useContext, useEffect, useState, type ComponentProps, type ReactElement
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { size, space } from '../../../theme/tokens';
+import { mostTextScale, size, space } from '../../../theme/tokens';
 import { RevealInPane } from '../Pane';
 import { CORNER_COLUMNS, spokenCorner, type Cell } from './cornerCells';
 
 /** Each column's share of the width. */
 const SHARES = [1.7, 1, 1, 1, 1.25];
-
-/** Any larger, and six columns don't fit across a small phone. */
-const MOST_TEXT_SCALE = 1.15;
 
 export function CornerHeadings(): ReactElement {
   return (
@@ -75,7 +72,12 @@ export function CornerRow({ n, cells, isZoomedTo, onPress }: Props): ReactElemen
 
 function CellText({ style, ...props }: ComponentProps<typeof Text>): ReactElement {
   return (
-    <Text {...props} tabular maxFontSizeMultiplier={MOST_TEXT_SCALE} style={[styles.cell, style]} />
+    <Text
+      {...props}
+      tabular
+      maxFontSizeMultiplier={mostTextScale.tight}
+      style={[styles.cell, style]}
+    />
   );
 }
 

@@ -4,15 +4,12 @@ import { Text } from '../../../components/ui';
 import { formatSpeed, speedIn } from '../../../helpers/units';
 import { usePreferences } from '../../../hooks/settings/usePreferences';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { space } from '../../../theme/tokens';
+import { mostTextScale, space } from '../../../theme/tokens';
 import { LineSample } from '../../charts/LineSample';
 import type { Trace } from '../../charts/trace';
 import type { Bench } from '../useWorkbench';
 import { speedRangeKmh, speedShades, timeShades, type Colouring } from './colouring';
 import { BRAKING_OPACITY } from './LapLines';
-
-/** A taller legend would squeeze out the map. */
-const MOST_TEXT_SCALE = 1.2;
 
 export function MapLegend({
   bench,
@@ -81,7 +78,7 @@ function Entry({ label, children }: { label: string; children?: ReactNode }): Re
   return (
     <View style={styles.entry}>
       {children}
-      <Text variant="caption" color="soft" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+      <Text variant="caption" color="soft" maxFontSizeMultiplier={mostTextScale.tight}>
         {label}
       </Text>
     </View>

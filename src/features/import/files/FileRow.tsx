@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CheckRow, Icon, Pill, Row, Text } from '../../../components/ui';
 import type { OfferedFile } from './offeredFiles';
 
@@ -19,7 +19,7 @@ function UnselectableRow({ file: { name, subtitle, flag } }: Pick<Props, 'file'>
         subtitle={subtitle}
         leading={<Icon name={icon} color={flag.tone} size={24} />}
         trailing={
-          <Text variant="caption" medium color={flag.tone} style={styles.reason}>
+          <Text variant="caption" medium color={flag.tone}>
             {flag.label}
           </Text>
         }
@@ -41,5 +41,3 @@ export function FileRow({ file, isSelected, onPress }: Props): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ reason: { maxWidth: '26%', textAlign: 'right' } });
