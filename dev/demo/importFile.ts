@@ -1,5 +1,5 @@
+import type { Workspace } from '../../src/services/account/workspace';
 import { isUnsaved, type Assignment } from '../../src/services/imports/importJob';
-import type { Workspace } from '../../src/services/workspace';
 import type { RecordingFile } from '../../src/telemetry/recording';
 
 /** Imports a recording through the app's own queue, without the screens. Gives the session's id. */

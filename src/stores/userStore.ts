@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Team } from '../../domain/teams';
 import type { Account, AccountStatus } from '../services/account/account';
-import type { TeamData } from '../services/account/teamData';
-import type { Workspace } from '../services/workspace';
+import type { Workspace } from '../services/account/workspace';
+import type { TeamData } from '../services/teams/teamData';
 
 /** Who is signed in, and which team they are looking at. */
 export interface UserState {

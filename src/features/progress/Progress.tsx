@@ -3,7 +3,7 @@ import { ChoiceSheet, Section, Segments, Select } from '../../components/ui';
 import { joinFacts } from '../../helpers/format';
 import type { CourseProgress } from '../../services/sessions/driverProgress';
 import type { Surface } from '../../services/sessions/surface';
-import { SURFACE_OPTIONS } from '../conditions/conditionsWording';
+import { SURFACE_OPTIONS } from '../sessions/conditionsWording';
 import { TrendView } from './TrendView';
 
 function courseName({ circuitName, layoutName }: CourseProgress): string {

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Button, Section } from '../../components/ui';
 import { useMayWrite } from '../../hooks/teams/useTeam';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
-import { ConditionsSection } from '../conditions/ConditionsSection';
 import { Attachments } from '../files/Attachments';
 import { SyncedBody } from '../shell/SyncedBody';
+import { ConditionsSection } from './conditions/ConditionsSection';
 import { DeleteSession } from './DeleteSession';
 import { SessionLinks } from './SessionLinks';
 

@@ -4,11 +4,11 @@ import { formatDayAndClock, joinFacts } from '../../helpers/format';
 import { useDebrief } from '../../hooks/debrief/useDebrief';
 import { useLapSelection } from '../../hooks/sessionDetail/useLapSelection';
 import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
-import { NotesPage } from '../notes/NotesPage';
 import { ShareSessionButton } from '../sharing/ShareSessionButton';
 import { Screen } from '../shell/Screen';
 import { DetailsPage } from './DetailsPage';
 import { LapsPage } from './LapsPage';
+import { NotesPage } from './notes/NotesPage';
 import { PacePage } from './PacePage';
 import { SelectionBar } from './SelectionBar';
 

@@ -1,6 +1,6 @@
 import { formatClock, formatDayAndClock, joinFacts } from '../../helpers/format';
 import type { SessionSummary } from '../../services/sessions/sessionSummary';
-import { conditionsSummary } from '../conditions/conditionsWording';
+import { conditionsSummary } from './conditionsWording';
 
 /** What the page or heading above a row has said already. */
 export type RowContext = 'trackDay' | 'driver' | 'circuit';

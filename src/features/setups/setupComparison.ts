@@ -1,6 +1,6 @@
 import { groups } from 'd3-array';
 import type { SessionSetup, SetupTerms } from '../../hooks/garage/useSetups';
-import { CONDITIONS_FIELDS } from '../conditions/conditionsWording';
+import { CONDITIONS_FIELDS } from '../sessions/conditionsWording';
 import { SETUP_FIELDS } from './setupFields';
 import { fieldDiffers, fieldText } from './setupWording';
 

@@ -1,9 +1,9 @@
 import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { Failure } from '../../lib/errors';
 import { queryKeys } from '../../lib/queryKeys';
+import type { Workspace } from '../../services/account/workspace';
 import type { RecordBook } from '../../services/records/recordBook';
 import type { CrashReporter } from '../../services/services';
-import type { Workspace } from '../../services/workspace';
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   function onError(error: unknown): void {

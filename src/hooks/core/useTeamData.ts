@@ -1,4 +1,4 @@
-import type { TeamData } from '../../services/account/teamData';
+import type { TeamData } from '../../services/teams/teamData';
 import { useUserState } from './dataContext';
 
 /** The current team's records and files, for hooks that only screens inside a team use. */

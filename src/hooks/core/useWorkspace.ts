@@ -1,4 +1,4 @@
-import type { Workspace } from '../../services/workspace';
+import type { Workspace } from '../../services/account/workspace';
 import { useUserState } from './dataContext';
 
 /** For hooks that only signed-in screens use. */

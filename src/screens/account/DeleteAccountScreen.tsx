@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { QueryView } from '../../components/ui';
 import { AccountDeletion } from '../../features/account/AccountDeletion';
-import { OwnedTeams } from '../../features/account/OwnedTeams';
 import { Screen } from '../../features/shell/Screen';
 import { SyncedBody } from '../../features/shell/SyncedBody';
+import { OwnedTeams } from '../../features/team/OwnedTeams';
 import { useTeamList } from '../../hooks/teams/useTeamList';
 
 export function DeleteAccountScreen(): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { LoggerImport } from '../../features/import/LoggerImport';
 import { WithChoices } from '../../features/import/assignment/WithChoices';
+import { LoggerImport } from '../../features/loggers/LoggerImport';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { useLogger } from '../../hooks/loggers/useLoggers';
 import type { ScreenProps } from '../../navigation/routes';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ConditionsForm } from '../../features/conditions/ConditionsForm';
+import { ConditionsForm } from '../../features/sessionDetail/conditions/ConditionsForm';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { useSessionDetail } from '../../hooks/sessionDetail/useSessionDetail';
 import type { ScreenProps } from '../../navigation/routes';

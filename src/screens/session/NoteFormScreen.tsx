@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { NoteForm } from '../../features/notes/NoteForm';
+import { NoteForm } from '../../features/sessionDetail/notes/NoteForm';
 import { RecordScreen } from '../../features/shell/RecordScreen';
 import { useSessionDetail } from '../../hooks/sessionDetail/useSessionDetail';
 import type { ScreenProps } from '../../navigation/routes';

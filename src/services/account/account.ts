@@ -10,9 +10,9 @@ import { createLock } from '../../lib/concurrency';
 import * as calls from '../api/accountCalls';
 import { createTransport } from '../api/transport';
 import type { Services } from '../services';
-import type { Workspace } from '../workspace';
 import { openSignIn, type OpenSignIn } from './openSignIn';
 import { forgetSignIn, readSignIn, storeSignIn } from './storedSignIn';
+import type { Workspace } from './workspace';
 
 /** `ended` is signed out by the server, not by the user. */
 export type AccountStatus = 'restoring' | 'signedOut' | 'ended' | 'signedIn';

@@ -4,8 +4,8 @@ import { createApiClient } from '../api/client';
 import { createTransport } from '../api/transport';
 import type { Services } from '../services';
 import { writeToPhone } from '../storage/jsonStore';
-import { openWorkspace, type Workspace } from '../workspace';
 import { storeTokens } from './storedSignIn';
+import { openWorkspace, type Workspace } from './workspace';
 
 /** A workspace with the tokens that it talks to the server with. */
 export interface OpenSignIn {

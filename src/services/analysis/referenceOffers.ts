@@ -2,8 +2,8 @@ import { sort } from 'd3-array';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { Conditions, Session } from '../../../domain/records/session';
 import { layoutOfSession, sessionsOnLayout } from '../circuits/layouts';
-import { comparableLaps, referenceCandidates } from '../circuits/referenceLap';
 import type { Records } from '../records/records';
+import { comparableLaps, referenceCandidates } from '../sessions/referenceLap';
 import {
   chosenLap,
   drivenLap,

@@ -2,10 +2,10 @@ import { sort } from 'd3-array';
 import type { Layout } from '../../../domain/records/circuit';
 import type { Session } from '../../../domain/records/session';
 import { layoutOfSession } from '../circuits/layouts';
-import { referenceLap } from '../circuits/referenceLap';
-import { isValidLap } from '../records/lapValidity';
+import type { SessionLap } from '../laps/bestLap';
+import { isValidLap } from '../laps/lapValidity';
 import type { Records } from '../records/records';
-import type { SessionLap } from '../sessions/bestLap';
+import { referenceLap } from '../sessions/referenceLap';
 
 export interface DrivenLap extends SessionLap {
   driverName: string;

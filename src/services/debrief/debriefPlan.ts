@@ -1,10 +1,10 @@
 import type { Layout } from '../../../domain/records/circuit';
 import type { Lap, Session } from '../../../domain/records/session';
 import { layoutOfSession } from '../circuits/layouts';
-import { comparableLaps, referenceLap } from '../circuits/referenceLap';
-import { isValidLap } from '../records/lapValidity';
+import type { SessionLap } from '../laps/bestLap';
+import { isValidLap } from '../laps/lapValidity';
 import type { Records } from '../records/records';
-import type { SessionLap } from '../sessions/bestLap';
+import { comparableLaps, referenceLap } from '../sessions/referenceLap';
 
 /** Why a session has no debrief. */
 export type Obstacle = 'noLaps' | 'noGps' | 'noReference' | 'noValidLap';

@@ -3,10 +3,10 @@ import { coalesce } from '../../lib/concurrency';
 import { isFailure } from '../../lib/errors';
 import { latestFirst } from '../../lib/order';
 import type { Pause } from '../../telemetry/pause';
-import { bestLapOf } from '../circuits/referenceLap';
 import { pauseForScreen } from '../pauseForScreen';
 import type { RecordBook } from '../records/recordBook';
 import type { Records } from '../records/records';
+import { bestLapOf } from '../sessions/referenceLap';
 import { surfaceOf } from '../sessions/surface';
 import type { RecordFiles } from './recordFiles';
 

@@ -1,9 +1,9 @@
 import { ascending, descending } from 'd3-array';
 import type { FileAsset } from '../../../domain/records/fileAsset';
-import type { TeamData } from '../account/teamData';
 import { validated, type Draft } from '../records/drafts';
 import type { Records } from '../records/records';
 import type { OutsideFile } from '../services';
+import type { TeamData } from '../teams/teamData';
 
 export type FileOwner = Pick<FileAsset, 'ownerType' | 'ownerId'>;
 

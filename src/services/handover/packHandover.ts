@@ -1,9 +1,9 @@
 import { stageOf, type Pause } from '../../telemetry/pause';
-import { referenceLap } from '../circuits/referenceLap';
 import { fileTitle, sessionToShare } from '../export/sessionToShare';
 import type { RecordFiles } from '../files/recordFiles';
 import { storageKeysOf } from '../records/keys';
 import type { OutgoingFile } from '../services';
+import { referenceLap } from '../sessions/referenceLap';
 import type { TeamContext } from '../teamContext';
 import { encodeHandover, HANDOVER_EXTENSION } from './handoverFile';
 import { parcelOf, type Parcel } from './parcel';

@@ -1,9 +1,9 @@
 import { sort } from 'd3-array';
 import type { Lap, Session } from '../../../domain/records/session';
-import { comparableLaps } from '../circuits/referenceLap';
-import { isValidLap } from '../records/lapValidity';
+import { bestLap } from '../laps/bestLap';
+import { isValidLap } from '../laps/lapValidity';
 import type { Records } from '../records/records';
-import { bestLap } from '../sessions/bestLap';
+import { comparableLaps } from '../sessions/referenceLap';
 
 /** One line of a session's lap table. */
 export interface LapLine {

@@ -6,8 +6,8 @@ import { latestFirst } from '../../lib/order';
 import { layoutName } from '../circuits/layoutName';
 import { layoutOfSession, layoutsAt } from '../circuits/layouts';
 import { circuitName } from '../circuits/teamCircuits';
+import { fastestFirst, withBestLaps, type SessionLap } from '../laps/bestLap';
 import type { Records } from '../records/records';
-import { fastestFirst, withBestLaps, type SessionLap } from './bestLap';
 import { trendsOf, type Trend } from './trends';
 
 /** A driver's record on one layout, or at one circuit where no GPS shows the layout. */

@@ -3,8 +3,8 @@ import type { Layout } from '../../../domain/records/circuit';
 import type { Session } from '../../../domain/records/session';
 import { latestFirst } from '../../lib/order';
 import { layoutOfSession, sessionsOnLayout } from '../circuits/layouts';
+import { withBestLaps, type SessionLap } from '../laps/bestLap';
 import type { Records } from '../records/records';
-import { withBestLaps, type SessionLap } from './bestLap';
 import { sessionSummary, type SessionSummary } from './sessionSummary';
 import { surfaceOf, type Surface } from './surface';
 

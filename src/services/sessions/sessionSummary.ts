@@ -2,8 +2,8 @@ import type { Driver } from '../../../domain/records/driver';
 import type { Vehicle } from '../../../domain/records/garage';
 import type { Conditions, Lap, Session } from '../../../domain/records/session';
 import { circuitName } from '../circuits/teamCircuits';
+import { bestLap } from '../laps/bestLap';
 import type { Records } from '../records/records';
-import { bestLap } from './bestLap';
 
 /** What a list says about a session. Halfway through a sync, its driver or kart can be missing. */
 export interface SessionSummary {

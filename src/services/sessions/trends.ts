@@ -1,8 +1,8 @@
 import type { Vehicle } from '../../../domain/records/garage';
 import type { Session } from '../../../domain/records/session';
 import type { Setup } from '../../../domain/records/setup';
+import type { SessionLap } from '../laps/bestLap';
 import type { Records } from '../records/records';
-import type { SessionLap } from './bestLap';
 import { surfaceOf, type Surface } from './surface';
 
 const DRIEST_FIRST: Surface[] = ['dry', 'damp', 'wet'];

@@ -1,7 +1,7 @@
 import { isFailure } from '../../lib/errors';
 import { needsUpload } from '../records/queuedEdit';
+import type { SyncedBook } from '../records/syncedBook';
 import { sendQueue } from './sendQueue';
-import type { SyncedBook } from './syncedBook';
 
 /** Resolves with whether anything was new. */
 async function pullChanges({ book, calls }: SyncedBook): Promise<boolean> {

@@ -5,9 +5,9 @@ import { recordsIn, recordsNamedBy, storageKeysOf } from '../records/keys';
 import { needsUpload, type QueuedEdit } from '../records/queuedEdit';
 import type { RecordBook } from '../records/recordBook';
 import type { Records } from '../records/records';
+import type { SyncedBook } from '../records/syncedBook';
 import { HeldEdits } from './heldEdits';
 import { withoutMissingLaps } from './missingLaps';
-import type { SyncedBook } from './syncedBook';
 
 const FILE_FIELDS = ['rawKey', 'sampleKey', 'storageKey'];
 // A server that keeps losing a file must not use up the phone's data plan.

@@ -1,13 +1,13 @@
 import { sum } from 'd3-array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Failure, isFailure, messageOf } from '../../lib/errors';
-import type { Teams } from '../account/teams';
-import type { UserContext } from '../account/userContext';
 import { needsUpload } from '../records/queuedEdit';
 import type { RecordBook } from '../records/recordBook';
+import type { SyncedBook } from '../records/syncedBook';
+import type { Teams } from '../teams/teams';
+import type { UserContext } from '../teams/userContext';
+import { createJob } from './backgroundTask';
 import { exchange } from './exchange';
-import { createJob } from './job';
-import type { SyncedBook } from './syncedBook';
 
 // Often enough that a note reaches the next phone in the tent before anyone thinks to refresh.
 const REPEAT_MS = 30_000;

@@ -3,7 +3,7 @@ import { aNote } from '../../../../test/builders';
 import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { FAST_HEAT, importRun } from '../../../../test/paddock/recordings';
 import { neverPause } from '../../../telemetry/pause';
-import { bestLapOf } from '../../circuits/referenceLap';
+import { bestLapOf } from '../../sessions/referenceLap';
 import { exportSession } from '../exportSession';
 
 let paddock, owner, session;

@@ -3,8 +3,8 @@ import { aNote } from '../../../../test/builders';
 import { allStoredOn, open, pack } from '../../../../test/paddock/handovers';
 import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { FAST_HEAT, importRun, SLOW_HEAT } from '../../../../test/paddock/recordings';
-import { referenceLap } from '../../circuits/referenceLap';
 import { sessionDetail } from '../../sessionDetail/sessionDetail';
+import { referenceLap } from '../../sessions/referenceLap';
 import { isHandover } from '../handoverFile';
 
 let paddock, mechanic, coach, session, file;

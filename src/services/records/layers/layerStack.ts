@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TaggedRecord } from '../../../../domain/records/kinds';
 import type { Write } from '../../../../domain/sync';
 import { createLock } from '../../../lib/concurrency';
-import type { RecordFiles } from '../../files/recordFiles';
 import type { JsonStore } from '../../storage/jsonStore';
 import { recordsIn, storageKeysOf } from '../keys';
 import { importedSessionOf, type QueuedEdit } from '../queuedEdit';
@@ -26,7 +25,10 @@ export interface BookState {
 
 export interface BookOptions {
   jsonStore: JsonStore;
-  files: Pick<RecordFiles, 'sizeOf' | 'remove'>;
+  files: {
+    sizeOf(storageKey: string): Promise<number | null>;
+    remove(storageKeys: readonly string[]): Promise<void>;
+  };
   newId: () => string;
   nowMs: () => number;
   /** Called with a sentence about an edit that didn't take effect. */

@@ -1,6 +1,6 @@
 import { aLap } from '../../../../test/builders';
+import { recordsOf } from '../../records/snapshot';
 import { isValidLap } from '../lapValidity';
-import { recordsOf } from '../snapshot';
 
 it.each([true, false])('keeps the import’s verdict of %s when nobody has given one', (valid) => {
   expect(isValidLap(recordsOf([]), aLap({ valid }))).toBe(valid);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import type { FieldProps } from '../../components/form';
-import { Labelled, Segments, type Option } from '../../components/ui';
+import type { FieldProps } from '../../../components/form';
+import { Labelled, Segments, type Option } from '../../../components/ui';
 
 interface Props<Values extends FieldValues> extends FieldProps<Values> {
   options: Option<string>[];

@@ -1,9 +1,9 @@
 import { least } from 'd3-array';
 import type { Lap, Session } from '../../../domain/records/session';
+import { layoutOfSession, sessionsOnLayout } from '../circuits/layouts';
+import { bestLapAmong, fastestFirst, type SessionLap } from '../laps/bestLap';
 import type { Records } from '../records/records';
-import { bestLapAmong, fastestFirst, type SessionLap } from '../sessions/bestLap';
-import { surfaceOf } from '../sessions/surface';
-import { layoutOfSession, sessionsOnLayout } from './layouts';
+import { surfaceOf } from './surface';
 
 export interface ReferenceOptions {
   /** Leaves out sessions on another surface, so that a wet run isn't held against a dry one. */

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Fact, PendingPill, Row, RowGroup, Section } from '../../components/ui';
-import { usePreferences } from '../../hooks/settings/usePreferences';
-import { useMayWrite } from '../../hooks/teams/useTeam';
-import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
-import { conditionsFacts } from './conditionsWording';
+import { Fact, PendingPill, Row, RowGroup, Section } from '../../../components/ui';
+import { usePreferences } from '../../../hooks/settings/usePreferences';
+import { useMayWrite } from '../../../hooks/teams/useTeam';
+import type { SessionDetail } from '../../../services/sessionDetail/sessionDetail';
+import { conditionsFacts } from '../../sessions/conditionsWording';
 
 export function ConditionsSection({ detail }: { detail: SessionDetail }): ReactElement {
   const navigation = useNavigation();

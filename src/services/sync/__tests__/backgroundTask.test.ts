@@ -1,4 +1,4 @@
-import { createJob } from '../job';
+import { createJob } from '../backgroundTask';
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Team } from '../../../domain/teams';
 import { Notice, Row, RowGroup } from '../../components/ui';
-import { DeleteTeamRow } from '../team/DeleteTeamRow';
-import { teamFacts } from '../team/teamWording';
-import { TransferOwnershipRow } from '../team/TransferOwnershipRow';
+import { DeleteTeamRow } from './DeleteTeamRow';
+import { teamFacts } from './teamWording';
+import { TransferOwnershipRow } from './TransferOwnershipRow';
 
 /** What an owner must do before their account can go, with the controls that do it. */
 export function OwnedTeams({ teams }: { teams: Team[] }): ReactElement {

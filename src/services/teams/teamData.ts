@@ -4,8 +4,8 @@ import { createRecordFiles, type RecordFiles } from '../files/recordFiles';
 import { createUploads, type Uploads } from '../files/uploads';
 import { openImportQueue, type ImportQueue } from '../imports/importQueue';
 import { openRecordBook } from '../records/recordBook';
+import type { SyncedBook } from '../records/syncedBook';
 import type { JsonStore } from '../storage/jsonStore';
-import type { SyncedBook } from '../sync/syncedBook';
 import type { UserContext } from './userContext';
 
 /** All that the phone keeps of one team. */

@@ -6,15 +6,15 @@ import type { AssignmentChoices } from '../../hooks/imports/useAssignmentChoices
 import { useAddLoggerFiles } from '../../hooks/imports/useImportActions';
 import { useJobsOfVisit } from '../../hooks/imports/useImportJobs';
 import { useListedFiles, useLoggerFiles } from '../../hooks/loggers/useLoggerFiles';
-import { LoggerConnection } from '../loggers/LoggerConnection';
-import { NetworkAccessHelp } from '../loggers/NetworkAccessHelp';
-import { usualAssignment } from './assignment/assignmentForm';
-import { FileChoices } from './files/FileChoices';
-import { ImportFrame } from './ImportFrame';
-import { JobList } from './jobs/JobList';
-import { offerLoggerFile } from './files/offeredFiles';
-import { PickFilesButton } from './PickFilesButton';
-import { useFileSelection } from './files/useFileSelection';
+import { usualAssignment } from '../import/assignment/assignmentForm';
+import { FileChoices } from '../import/files/FileChoices';
+import { offerLoggerFile } from '../import/files/offeredFiles';
+import { useFileSelection } from '../import/files/useFileSelection';
+import { ImportFrame } from '../import/ImportFrame';
+import { JobList } from '../import/jobs/JobList';
+import { PickFilesButton } from '../import/PickFilesButton';
+import { LoggerConnection } from './LoggerConnection';
+import { NetworkAccessHelp } from './NetworkAccessHelp';
 
 interface Props {
   logger: Logger;

@@ -1,5 +1,5 @@
 import type { RecordCalls } from '../api/recordCalls';
-import type { RecordBook } from '../records/recordBook';
+import type { RecordBook } from './recordBook';
 
 /** A record book and its counterpart on the server. */
 export interface SyncedBook {

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { noteSchema, type Note } from '../../../domain/records/session';
-import { ChoiceField, TextField, useSchemaForm } from '../../components/form';
-import { Card, type Option } from '../../components/ui';
-import { formatLapTime, joinFacts } from '../../helpers/format';
-import { useSaveNote } from '../../hooks/sessionDetail/useNotes';
-import type { LapLine } from '../../services/sessionDetail/lapLines';
-import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
-import { lapRemark } from '../sessionDetail/lapWording';
-import { sessionByline } from '../sessionDetail/sessionWording';
-import { FormScreen } from '../shell/FormScreen';
+import { noteSchema, type Note } from '../../../../domain/records/session';
+import { ChoiceField, TextField, useSchemaForm } from '../../../components/form';
+import { Card, type Option } from '../../../components/ui';
+import { formatLapTime, joinFacts } from '../../../helpers/format';
+import { useSaveNote } from '../../../hooks/sessionDetail/useNotes';
+import type { LapLine } from '../../../services/sessionDetail/lapLines';
+import type { SessionDetail } from '../../../services/sessionDetail/sessionDetail';
+import { FormScreen } from '../../shell/FormScreen';
+import { lapRemark } from '../lapWording';
+import { sessionByline } from '../sessionWording';
 
 const contentSchema = noteSchema.pick({ text: true, lapId: true });
 

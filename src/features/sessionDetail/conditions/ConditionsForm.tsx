@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { conditionsSchema } from '../../../domain/records/session';
-import { NumberField, useSchemaForm } from '../../components/form';
-import { Card } from '../../components/ui';
-import { useSaveRecords } from '../../hooks/records/useEdits';
-import type { SessionDetail } from '../../services/sessionDetail/sessionDetail';
-import { sessionByline } from '../sessionDetail/sessionWording';
-import { PressureField } from '../setups/PressureField';
-import { FormScreen } from '../shell/FormScreen';
-import { PURPOSE_OPTIONS, SURFACE_OPTIONS } from './conditionsWording';
+import { conditionsSchema } from '../../../../domain/records/session';
+import { NumberField, useSchemaForm } from '../../../components/form';
+import { Card } from '../../../components/ui';
+import { useSaveRecords } from '../../../hooks/records/useEdits';
+import type { SessionDetail } from '../../../services/sessionDetail/sessionDetail';
+import { PURPOSE_OPTIONS, SURFACE_OPTIONS } from '../../sessions/conditionsWording';
+import { PressureField } from '../../setups/PressureField';
+import { FormScreen } from '../../shell/FormScreen';
+import { sessionByline } from '../sessionWording';
 import { SegmentsField } from './SegmentsField';
 
 export function ConditionsForm({ detail }: { detail: SessionDetail }): ReactElement {

@@ -1,5 +1,5 @@
 import type { Lap } from '../../../domain/records/session';
-import type { Records } from './records';
+import type { Records } from '../records/records';
 
 /** A member's own verdict overrides the one made at import. */
 export function isValidLap(records: Records, lap: Lap): boolean {

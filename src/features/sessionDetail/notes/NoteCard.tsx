@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Note } from '../../../domain/records/session';
-import { Card, Confirmation, IconButton, PendingPill, Pill, Text } from '../../components/ui';
-import { formatDayAndClock, formatLapTime, joinFacts } from '../../helpers/format';
-import { useRemoveRecord } from '../../hooks/records/useEdits';
-import type { ShownNote } from '../../services/sessionDetail/notes';
-import { space } from '../../theme/tokens';
+import type { Note } from '../../../../domain/records/session';
+import { Card, Confirmation, IconButton, PendingPill, Pill, Text } from '../../../components/ui';
+import { formatDayAndClock, formatLapTime, joinFacts } from '../../../helpers/format';
+import { useRemoveRecord } from '../../../hooks/records/useEdits';
+import type { ShownNote } from '../../../services/sessionDetail/notes';
+import { space } from '../../../theme/tokens';
 
 function NoteActions({ note }: { note: Note }): ReactElement {
   const navigation = useNavigation();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button, ListBody, Prompt, QueryView } from '../../components/ui';
-import { useNotes } from '../../hooks/sessionDetail/useNotes';
-import { usePullToRefresh } from '../../hooks/sync/useSync';
-import { useMayWrite } from '../../hooks/teams/useTeam';
+import { Button, ListBody, Prompt, QueryView } from '../../../components/ui';
+import { useNotes } from '../../../hooks/sessionDetail/useNotes';
+import { usePullToRefresh } from '../../../hooks/sync/useSync';
+import { useMayWrite } from '../../../hooks/teams/useTeam';
 import { NoteCard } from './NoteCard';
 
 export function NotesPage({ sessionId }: { sessionId: string }): ReactElement {

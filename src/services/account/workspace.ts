@@ -1,12 +1,12 @@
-import type { User } from '../../domain/accounts';
-import { openTeams, type Teams } from './account/teams';
-import type { UserContext } from './account/userContext';
-import type { ApiClient } from './api/client';
-import { personalRecordCalls } from './api/recordCalls';
-import { openRecordBook, type RecordBook } from './records/recordBook';
-import { JsonStore } from './storage/jsonStore';
-import { openNotices, type Notices } from './sync/notices';
-import { openSync, type Sync } from './sync/sync';
+import type { User } from '../../../domain/accounts';
+import type { ApiClient } from '../api/client';
+import { personalRecordCalls } from '../api/recordCalls';
+import { openRecordBook, type RecordBook } from '../records/recordBook';
+import { JsonStore } from '../storage/jsonStore';
+import { openNotices, type Notices } from '../sync/notices';
+import { openSync, type Sync } from '../sync/sync';
+import { openTeams, type Teams } from '../teams/teams';
+import type { UserContext } from '../teams/userContext';
 
 /** All that the phone keeps and does for one signed-in user. */
 export interface Workspace {

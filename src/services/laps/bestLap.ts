@@ -1,7 +1,7 @@
 import { ascending } from 'd3-array';
 import type { Lap, Session } from '../../../domain/records/session';
-import { isValidLap } from '../records/lapValidity';
 import type { Records } from '../records/records';
+import { isValidLap } from './lapValidity';
 
 export interface SessionLap {
   session: Session;
