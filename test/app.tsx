@@ -10,7 +10,7 @@ export async function launch(phone) {
   await screen.findAllByRole('button');
 }
 
-export function quit() {
+function quit() {
   if (!screen.isDetached && screen.toJSON() !== null) screen.unmount();
 }
 
@@ -39,4 +39,16 @@ export async function choose(label, option) {
 
 export function openTab(name) {
   return press(name, 'tab');
+}
+
+/** Starts the app, goes to a tab, and gives the phone back. */
+export async function launchOnTab(phone, tab) {
+  await launch(phone);
+  await openTab(tab);
+  return phone;
+}
+
+/** Jest lays nothing out, and charts and maps wait to learn their size. */
+export async function giveSize(testId, layout) {
+  fireEvent(await screen.findByTestId(testId), 'layout', { nativeEvent: { layout } });
 }

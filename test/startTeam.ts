@@ -7,6 +7,7 @@ import { nodeSockets } from '../dev/standIns/loggers/nodeSockets';
 import { createAccount } from '../src/services/account/account';
 import { createTeam, joinTeam } from '../src/services/api/teamCalls';
 import { loggerAccess } from '../src/services/loggers/loggerAccess';
+import { aDriver, aKart } from './builders';
 import { createPhone } from './phone';
 
 const running = [];
@@ -82,4 +83,14 @@ export async function startTeam() {
       return phone;
     },
   };
+}
+
+/** The team with one driver and one kart, whose runs `importRun` imports unless told otherwise. */
+export async function startTeamWithKart(kartFields = {}) {
+  const team = await startTeam();
+  const driver = await team.add('driver', aDriver());
+  const kart = await team.add('vehicle', aKart(kartFields));
+  const importRun = (file, assignment) =>
+    team.importRun(file, { driverId: driver.id, vehicleId: kart.id, ...assignment });
+  return { ...team, driver, kart, importRun };
 }

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { sampleFiles } from '../../dev/sampleFiles';
-import { launch, openTab, press } from '../../test/app';
-import { aDriver, aKart } from '../../test/builders';
-import { startTeam } from '../../test/startTeam';
+import { giveSize, launchOnTab, press } from '../../test/app';
+import { startTeamWithKart } from '../../test/startTeam';
 
 const WIDTH = 354;
 
@@ -12,26 +11,17 @@ export const [firstRun, secondRun] = sampleFiles(new Date('2026-06-15T12:00:00Z'
 
 /** A team whose one driver has driven these runs. */
 export async function teamWithRuns(...files) {
-  const team = await startTeam();
-  const { id: driverId } = await team.add('driver', aDriver());
-  const { id: vehicleId } = await team.add('vehicle', aKart());
+  const team = await startTeamWithKart();
   const sessions = [];
-  for (const file of files) sessions.push(await team.importRun(file, { driverId, vehicleId }));
-  return { ...team, vehicleId, sessions };
+  for (const file of files) sessions.push(await team.importRun(file));
+  return { ...team, sessions };
 }
 
 export async function openSessions(team, role = 'coach') {
-  const phone = await team.phoneOf(role);
-  await launch(phone);
-  await openTab('Sessions');
-  return phone;
+  return launchOnTab(await team.phoneOf(role), 'Sessions');
 }
 
-/** Jest lays nothing out, and charts and maps wait to learn their size. */
-export async function layOut(testId) {
-  const layout = { width: WIDTH, height: 240 };
-  fireEvent(await screen.findByTestId(testId), 'layout', { nativeEvent: { layout } });
-}
+export const layOut = (testId) => giveSize(testId, { width: WIDTH, height: 240 });
 
 /** Goes from a session's laps to Analysis, with the charts and the map drawn. */
 export async function analyse(...lapNumbers) {

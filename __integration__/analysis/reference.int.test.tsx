@@ -13,7 +13,7 @@ import {
 it('compares with any lap of a team-mate', async () => {
   const team = await teamWithRuns(firstRun);
   const senior = await team.add('driver', aDriver({ name: 'Senior driver' }));
-  await team.importRun(secondRun, { driverId: senior.id, vehicleId: team.vehicleId });
+  await team.importRun(secondRun, { driverId: senior.id });
   await openSessions(team);
   await press(/52\.310/);
   await analyse(3);

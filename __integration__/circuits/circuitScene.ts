@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { writeXrk } from '../../dev/formatWriters/writeXrk';
 import { simulateRun } from '../../dev/simulator/simulateRun';
-import { launch, openTab } from '../../test/app';
-import { aCustomCircuit, aDriver, aKart } from '../../test/builders';
-import { startTeam } from '../../test/startTeam';
+import { giveSize, launchOnTab } from '../../test/app';
+import { aCustomCircuit } from '../../test/builders';
+import { startTeamWithKart } from '../../test/startTeam';
 import { anOval, courseRound } from '../../test/tracks';
 
 /** Clockwise from halfway up its western straight, far from any listed circuit. */
@@ -18,15 +18,12 @@ export function anOvalRun(options = {}) {
 
 /** A team with one driver and one kart. */
 export async function startScene() {
-  const team = await startTeam();
-  const driver = await team.add('driver', aDriver());
-  const kart = await team.add('vehicle', aKart());
+  const team = await startTeamWithKart();
 
   return {
     ...team,
     addClubTrack: () => team.add('circuit', aCustomCircuit()),
-    drive: (circuitId, file) =>
-      team.importRun(file, { driverId: driver.id, vehicleId: kart.id, circuitId }),
+    drive: (circuitId, file) => team.importRun(file, { circuitId }),
 
     /** Waits until the server's records of this kind look like `expected`, and gives them. */
     expectOnServer: (kind, expected) =>
@@ -38,18 +35,14 @@ export async function startScene() {
 
     /** Starts the app on a phone of this role, goes to Circuits, and gives the phone. */
     async openAs(role, phoneState = {}) {
-      const phone = Object.assign(await team.phoneOf(role), phoneState);
-      await launch(phone);
-      await openTab('Circuits');
-      return phone;
+      return launchOnTab(Object.assign(await team.phoneOf(role), phoneState), 'Circuits');
     },
   };
 }
 
 /** Taps a map that is 300 dp square. */
 export async function tapMap(x, y) {
-  const layout = { width: 300, height: 300 };
-  fireEvent(await screen.findByTestId('map'), 'layout', { nativeEvent: { layout } });
+  await giveSize('map', { width: 300, height: 300 });
   await screen.findByRole('img');
   fireGestureHandler(getByGestureTestId('map-tap'), [{ state: State.ACTIVE, x, y }]);
 }

@@ -1,20 +1,17 @@
-import { launch, openTab, press } from '../../test/app';
-import { aDriver, aKart, aSession, aSetup, anEngine } from '../../test/builders';
-import { startTeam } from '../../test/startTeam';
+import { launchOnTab, openTab, press } from '../../test/app';
+import { aSession, aSetup, anEngine } from '../../test/builders';
+import { startTeamWithKart } from '../../test/startTeam';
 
 /** A team with "Kart 1", its first setup, and an "X30" that read 10 hours before any run. */
 export async function startGarage() {
-  const team = await startTeam();
-  const driver = await team.add('driver', aDriver());
-  const kart = await team.add('vehicle', aKart());
+  const team = await startTeamWithKart();
+  const { driver, kart } = team;
   const engine = await team.add('engine', anEngine({ hours: 10 }));
   const settings = { tyrePressureFrontBar: 0.7, tyrePressureRearBar: 0.72, gearing: '11/80' };
   const setup = await team.add('setup', aSetup({ vehicleId: kart.id, ...settings }));
 
   return {
     ...team,
-    driver,
-    kart,
     engine,
     setup,
 
@@ -40,10 +37,7 @@ export async function startGarage() {
 
     /** Starts the app on a phone of this role, goes to the Garage, and gives the phone. */
     async openAs(role) {
-      const phone = await team.phoneOf(role);
-      await launch(phone);
-      await openTab('Garage');
-      return phone;
+      return launchOnTab(await team.phoneOf(role), 'Garage');
     },
   };
 }

@@ -2,8 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { writeXrz } from '../../dev/formatWriters/writeXrz';
 import { simulateRun } from '../../dev/simulator/simulateRun';
 import { launch, openTab, press, type } from '../../test/app';
-import { aDriver, aKart } from '../../test/builders';
-import { startTeam } from '../../test/startTeam';
+import { startTeamWithKart } from '../../test/startTeam';
 import { openSession } from '../session/sessionScene';
 
 const NOTE = 'Brake later for the hairpin';
@@ -48,9 +47,7 @@ async function goOnlineAndHearFromServer(phone) {
 }
 
 it('takes a run from the mechanic to the coach with no server, and loses no note', async () => {
-  const team = await startTeam();
-  await team.add('driver', aDriver());
-  await team.add('vehicle', aKart());
+  const team = await startTeamWithKart();
   const [mechanic, coach] = [await team.phoneOf('mechanic'), await team.phoneOf('coach')];
   mechanic.setOnline(false);
   coach.setOnline(false);

@@ -2,17 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { importFile } from '../../dev/demo/importFile';
 import { SIMULATED_CIRCUIT_ID } from '../../dev/simulator/track';
 import { launch, openTab, press } from '../../test/app';
-import { aDriver, aKart } from '../../test/builders';
 import { pack } from '../../test/paddock/handovers';
 import { FAST_HEAT } from '../../test/paddock/recordings';
-import { startTeam } from '../../test/startTeam';
+import { startTeamWithKart } from '../../test/startTeam';
 import { openSession, setOwnerPreferences, teamWithSession } from '../session/sessionScene';
 
 /** A member's running app, and a hand-over of a run that the server doesn't have. */
 async function phoneAndFile(role) {
-  const team = await startTeam();
-  const driver = await team.add('driver', aDriver());
-  const kart = await team.add('vehicle', aKart());
+  const team = await startTeamWithKart();
+  const { driver, kart } = team;
   const phone = await team.phoneOf(role);
   const assignment = { driverId: driver.id, vehicleId: kart.id, circuitId: SIMULATED_CIRCUIT_ID };
   const id = await importFile(team.owner, team.id, FAST_HEAT, assignment);

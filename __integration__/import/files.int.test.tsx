@@ -4,8 +4,8 @@ import { simulateRun } from '../../dev/simulator/simulateRun';
 import { simulatedLoop } from '../../dev/simulator/track';
 import { MAX_FILE_BYTES } from '../../domain/files';
 import { choose, launch, press, type } from '../../test/app';
-import { aDriver, aKart, aSetup } from '../../test/builders';
-import { startTeam } from '../../test/startTeam';
+import { aKart, aSetup } from '../../test/builders';
+import { startTeam, startTeamWithKart } from '../../test/startTeam';
 
 const aRun = (options) => simulateRun({ lapTimesMs: [53_000, 52_310], ...options });
 const asFile = (recording) => ({ name: 'heat.csv', bytes: writePlainCsv(recording) });
@@ -39,9 +39,8 @@ it('lets a new team add its driver and kart on the spot', async () => {
 describe('in a team with one driver and one kart', () => {
   let team, driver, kart, phone;
   beforeEach(async () => {
-    team = await startTeam();
-    driver = await team.add('driver', aDriver());
-    kart = await team.add('vehicle', aKart());
+    team = await startTeamWithKart();
+    ({ driver, kart } = team);
     phone = await team.phoneOf('mechanic');
   });
 

@@ -1,12 +1,11 @@
 import { loggerIdOf } from '../../domain/ids';
 import { aDriver, aKart, aLogger } from '../../test/builders';
-import { startLogger, startTeam } from '../../test/startTeam';
+import { startLogger, startTeamWithKart } from '../../test/startTeam';
 
 /** A team with two drivers and two karts, and a phone within reach of its saved logger. */
 export async function teamWithLogger({ role = 'mechanic', wasUsed = false } = {}) {
-  const team = await startTeam();
-  const driver = await team.add('driver', aDriver());
-  const kart = await team.add('vehicle', aKart());
+  const team = await startTeamWithKart();
+  const { driver, kart } = team;
   await team.add('driver', aDriver({ name: 'Senior driver' }));
   await team.add('vehicle', aKart({ name: 'Kart 2' }));
 

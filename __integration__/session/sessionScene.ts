@@ -1,21 +1,15 @@
 import { writeXrz } from '../../dev/formatWriters/writeXrz';
 import { simulateRun } from '../../dev/simulator/simulateRun';
-import { launch, openTab, press } from '../../test/app';
-import { aDriver, aKart, aSetup } from '../../test/builders';
-import { startTeam } from '../../test/startTeam';
+import { launchOnTab, press } from '../../test/app';
+import { aSetup } from '../../test/builders';
+import { startTeamWithKart } from '../../test/startTeam';
 
 /** A team with one driver and kart. `drive` takes the simulator's options and gives the session. */
 export async function teamAtTheTrack(kartFields = {}) {
-  const team = await startTeam();
-  const driver = await team.add('driver', aDriver());
-  const kart = await team.add('vehicle', aKart(kartFields));
-  await team.add('setup', aSetup({ vehicleId: kart.id, gearing: '11/82' }));
+  const team = await startTeamWithKart(kartFields);
+  await team.add('setup', aSetup({ vehicleId: team.kart.id, gearing: '11/82' }));
 
-  const drive = (run) =>
-    team.importRun(
-      { name: 'run.xrz', bytes: writeXrz(simulateRun(run)) },
-      { driverId: driver.id, vehicleId: kart.id },
-    );
+  const drive = (run) => team.importRun({ name: 'run.xrz', bytes: writeXrz(simulateRun(run)) });
   return { ...team, drive };
 }
 
@@ -28,8 +22,7 @@ export async function teamWithSession(kartFields = {}) {
 
 /** Starts the app, and opens the session with this best lap. */
 export async function openSession(phone, bestLap = /52\.310/) {
-  await launch(phone);
-  await openTab('Sessions');
+  await launchOnTab(phone, 'Sessions');
   await press(bestLap);
   return phone;
 }
