@@ -61,3 +61,8 @@ export function isFailure(error: unknown, ...kinds: FailureKind[]): error is Fai
 export function messageOf(error: unknown): string {
   return error instanceof Failure ? error.message : 'Something went wrong. Try again.';
 }
+
+/** A `Failure` is the user's to read, and no fault in the app. */
+export function reportUnexpected(reporter: { report(error: unknown): void }, error: unknown): void {
+  if (!(error instanceof Failure)) reporter.report(error);
+}

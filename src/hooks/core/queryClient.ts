@@ -1,14 +1,12 @@
 import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
-import { Failure } from '../../lib/errors';
+import { reportUnexpected } from '../../lib/errors';
 import { queryKeys } from '../../lib/queryKeys';
 import type { Workspace } from '../../services/account/workspace';
 import type { RecordBook } from '../../services/records/recordBook';
 import type { CrashReporter } from '../../services/services';
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
-  function onError(error: unknown): void {
-    if (!(error instanceof Failure)) crashReporter.report(error);
-  }
+  const onError = (error: unknown): void => reportUnexpected(crashReporter, error);
 
   return new QueryClient({
     queryCache: new QueryCache({ onError }),

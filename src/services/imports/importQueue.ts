@@ -1,5 +1,5 @@
 import { coalesce, createLock } from '../../lib/concurrency';
-import { Failure } from '../../lib/errors';
+import { reportUnexpected } from '../../lib/errors';
 import type { RecordingFile } from '../../telemetry/recording';
 import type { JsonStore } from '../storage/jsonStore';
 import type { TeamContext } from '../teamContext';
@@ -28,10 +28,6 @@ export interface ImportQueue extends Pick<JobStore, 'state' | 'progress'> {
   idle(): Promise<void>;
 }
 
-function reportUnexpected({ services }: TeamContext, error: unknown): void {
-  if (!(error instanceof Failure)) services.crashReporter.report(error);
-}
-
 /** Takes the jobs that are due through one step, one at a time. A failure stops only its own job. */
 function worker(
   context: ImportContext,
@@ -48,7 +44,7 @@ function worker(
       try {
         await step(job);
       } catch (error) {
-        reportUnexpected(context, error);
+        reportUnexpected(context.services.crashReporter, error);
         await jobs.fail(job.id, error);
       }
       jobs.showProgress(job.id, undefined);
@@ -63,7 +59,7 @@ export async function openImportQueue(
   const jobs = await JobStore.open(jsonStore);
   const withLock = createLock();
   const context = { ...team, jobs, withLock, waitingRuns: waitingRunsOf(jobs) };
-  const report = (error: unknown): void => reportUnexpected(team, error);
+  const report = (error: unknown): void => reportUnexpected(team.services.crashReporter, error);
   let afterDownload = (): void => undefined;
 
   const follow = coalesce(() => followSessions(context).catch(report));

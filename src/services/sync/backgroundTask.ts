@@ -3,8 +3,8 @@ import { coalesce } from '../../lib/concurrency';
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
 
-/** Background work that, once started, comes back by itself after a failure. */
-interface Job {
+/** Work that, once started, comes back by itself after a failure. */
+interface BackgroundTask {
   /** Runs it now, or right after the run under way. */
   run(): Promise<void>;
   /** `run` for callers that don't wait. Does nothing before `start`. */
@@ -12,7 +12,7 @@ interface Job {
   start(): void;
 }
 
-interface JobOptions {
+interface TaskOptions {
   work: () => Promise<void>;
   onError: (error: unknown) => void;
   closed: AbortSignal;
@@ -26,7 +26,12 @@ function retryDelayMs(failureCount: number): number {
   return longestMs * (0.75 + Math.random() / 4);
 }
 
-export function createJob({ work, onError, closed, repeatMs }: JobOptions): Job {
+export function createBackgroundTask({
+  work,
+  onError,
+  closed,
+  repeatMs,
+}: TaskOptions): BackgroundTask {
   let isStarted = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;

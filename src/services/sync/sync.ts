@@ -1,13 +1,11 @@
-import { sum } from 'd3-array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Failure, isFailure, messageOf } from '../../lib/errors';
-import { needsUpload } from '../records/queuedEdit';
-import type { RecordBook } from '../records/recordBook';
+import { isFailure, messageOf, reportUnexpected } from '../../lib/errors';
 import type { SyncedBook } from '../records/syncedBook';
 import type { Teams } from '../teams/teams';
 import type { UserContext } from '../teams/userContext';
-import { createJob } from './backgroundTask';
+import { createBackgroundTask } from './backgroundTask';
 import { exchange } from './exchange';
+import { watchQueues } from './watchQueues';
 
 // Often enough that a note reaches the next phone in the tent before anyone thinks to refresh.
 const REPEAT_MS = 30_000;
@@ -64,18 +62,14 @@ export async function openSync(
     problem: null,
   }));
   let uploadProblem: string | null = null;
-  const books = (): SyncedBook[] => [...teams.allData(), personal];
-
-  function onError(error: unknown): void {
-    if (!(error instanceof Failure)) services.crashReporter.report(error);
-  }
+  const onError = (error: unknown): void => reportUnexpected(services.crashReporter, error);
 
   async function syncRecords(): Promise<void> {
     status.setState({ syncing: true });
     try {
       await teams.refresh();
       status.setState({ offline: false });
-      await inSequence(books().map((synced) => () => exchange(synced)));
+      await inSequence([...teams.allData(), personal].map((synced) => () => exchange(synced)));
       const lastSyncAt = new Date(nowMs()).toISOString();
       await jsonStore.write({ lastSyncAt });
       status.setState({ syncing: false, problem: uploadProblem, lastSyncAt });
@@ -84,7 +78,7 @@ export async function openSync(
       status.setState({ syncing: false, offline, problem: problemOf(error) });
       throw error;
     } finally {
-      if (!status.getState().offline) for (const job of [uploads, downloads]) job.request();
+      if (!status.getState().offline) for (const task of [uploads, downloads]) task.request();
     }
   }
 
@@ -99,33 +93,20 @@ export async function openSync(
     }
   }
 
-  const fetchFiles = (): Promise<void> => inSequence(teams.allData().map((t) => t.fetchAhead));
-  const records = createJob({ work: syncRecords, repeatMs: REPEAT_MS, onError, closed });
-  const uploads = createJob({ work: sendFiles, onError, closed });
-  const downloads = createJob({ work: fetchFiles, onError, closed });
-
-  function countWaiting(): void {
-    const waitingCount = sum(books(), ({ book }) => book.queue().length);
-    if (waitingCount !== status.getState().waitingCount) status.setState({ waitingCount });
+  function fetchFiles(): Promise<void> {
+    return inSequence(teams.allData().map((team) => team.fetchAhead));
   }
 
-  function watch(book: RecordBook): void {
-    book.state.subscribe(({ queue }, before) => {
-      countWaiting();
-      const isEditAdded = queue.length > before.queue.length;
-      const isUploadDone =
-        queue.filter(needsUpload).length < before.queue.filter(needsUpload).length;
-      if (isEditAdded || isUploadDone) records.request();
-    });
-  }
+  const records = createBackgroundTask({ work: syncRecords, repeatMs: REPEAT_MS, onError, closed });
+  const uploads = createBackgroundTask({ work: sendFiles, onError, closed });
+  const downloads = createBackgroundTask({ work: fetchFiles, onError, closed });
 
-  watch(personal.book);
-  teams.onEachData(({ book }) => watch(book));
-  teams.state.subscribe(({ list }, before) => {
-    countWaiting();
-    if (list && before.list && list.length > before.list.length) records.request();
+  watchQueues(personal.book, teams, {
+    onWorkToSync: records.request,
+    onWaitingCount(waitingCount) {
+      if (waitingCount !== status.getState().waitingCount) status.setState({ waitingCount });
+    },
   });
-  countWaiting();
 
   return {
     status,
@@ -133,7 +114,7 @@ export async function openSync(
     refresh: records.run,
 
     start() {
-      for (const job of [records, uploads, downloads]) job.start();
+      for (const task of [records, uploads, downloads]) task.start();
       records.request();
       const unsubscribe = services.network.subscribe((isConnected) => {
         if (isConnected) records.request();

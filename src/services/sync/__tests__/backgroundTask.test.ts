@@ -1,23 +1,28 @@
-import { createJob } from '../backgroundTask';
+import { createBackgroundTask } from '../backgroundTask';
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
 
-function startJob(outcome) {
+function startTask(outcome) {
   const lifetime = new AbortController();
   const runTimesMs = [];
   const work = () => {
     runTimesMs.push(Date.now());
     return outcome();
   };
-  const job = createJob({ work, repeatMs: 30_000, onError: () => {}, closed: lifetime.signal });
-  job.start();
-  job.request();
+  const task = createBackgroundTask({
+    work,
+    repeatMs: 30_000,
+    onError: () => {},
+    closed: lifetime.signal,
+  });
+  task.start();
+  task.request();
   return { runTimesMs, close: () => lifetime.abort() };
 }
 
 it('repeats regularly while all goes well', async () => {
-  const { runTimesMs } = startJob(async () => {});
+  const { runTimesMs } = startTask(async () => {});
 
   await jest.advanceTimersByTimeAsync(60_000);
 
@@ -25,7 +30,7 @@ it('repeats regularly while all goes well', async () => {
 });
 
 it('retries soon after a failure, then ever later, but at least once a minute', async () => {
-  const { runTimesMs } = startJob(() => Promise.reject(new Error('Down')));
+  const { runTimesMs } = startTask(() => Promise.reject(new Error('Down')));
 
   await jest.advanceTimersByTimeAsync(600_000);
 
@@ -36,7 +41,7 @@ it('retries soon after a failure, then ever later, but at least once a minute', 
 });
 
 it('leaves no timer behind when it is closed', async () => {
-  const { close } = startJob(async () => {});
+  const { close } = startTask(async () => {});
   await jest.advanceTimersByTimeAsync(0);
 
   close();
