@@ -38,7 +38,7 @@ export type TeamKind = (typeof TEAM_KINDS)[number];
 
 /** Synced only to the user who made them. */
 export const PERSONAL_KINDS = ['preferences', 'favorite', 'savedView'] as const;
-export type PersonalKind = (typeof PERSONAL_KINDS)[number];
+type PersonalKind = (typeof PERSONAL_KINDS)[number];
 
 export const RECORD_KINDS = [...TEAM_KINDS, ...PERSONAL_KINDS] as const;
 export type RecordKind = TeamKind | PersonalKind;

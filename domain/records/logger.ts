@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { idSchema, optional, requiredText, text, timestampSchema } from '../fields';
 
-export const loggerKindSchema = z.enum(['http', 'mychron']);
+const loggerKindSchema = z.enum(['http', 'mychron']);
 export type LoggerKind = z.infer<typeof loggerKindSchema>;
 
-export const loggerAddressSchema = text(100).regex(
+const loggerAddressSchema = text(100).regex(
   /^[a-z0-9.-]+(:\d{1,5})?$/i,
   'Enter an address such as 192.168.4.1',
 );

@@ -15,7 +15,6 @@ export type SpeedUnit = Preferences['speedUnit'];
 export type PressureUnit = Preferences['pressureUnit'];
 
 export const favoriteSchema = z.object({ id: idSchema, circuitId: circuitIdSchema });
-export type Favorite = z.infer<typeof favoriteSchema>;
 
 const chartSchema = z.object({
   title: requiredText(60, 'Give the chart a title'),

@@ -3,7 +3,7 @@ import type { RecordFiles } from './files/recordFiles';
 import type { RecordBook } from './records/recordBook';
 import type { Services } from './services';
 
-/** What saving a session to a team takes. */
+/** What importing, correcting and sharing one of a team's sessions take. */
 export interface TeamContext {
   teamId: string;
   user: User;

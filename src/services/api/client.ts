@@ -9,7 +9,7 @@ export interface ApiClient {
   download(path: string): Promise<Uint8Array>;
 }
 
-interface SignIn {
+interface HeldSignIn {
   credentials: Credentials;
   renew(refreshToken: string): Promise<Credentials>;
   /** The server no longer knows this sign-in. */
@@ -20,7 +20,7 @@ function isUnauthorized(error: unknown): boolean {
   return isFailure(error, 'refused') && error.status === 401;
 }
 
-export function createApiClient(transport: Transport, signIn: SignIn): ApiClient {
+export function createApiClient(transport: Transport, signIn: HeldSignIn): ApiClient {
   let { credentials } = signIn;
   let renewal: Promise<void> | null = null;
 

@@ -9,7 +9,10 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 const FORMULA_START = /^\s*[=+\-@]/;
 
-/** A spreadsheet that expects semicolons ignores the quotes, and starts a cell at each one or line. */
+/**
+ * A spreadsheet that splits at semicolons ignores our quotes, so the text after a semicolon or a
+ * line break would start a cell, and could run as a formula.
+ */
 function asOneCell(text: string): string {
   return text.replaceAll(';', '; ').replace(/\s+/g, ' ');
 }

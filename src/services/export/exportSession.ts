@@ -10,13 +10,13 @@ import { fileTitle, sessionToShare } from './sessionToShare';
 
 const CSV_MIME = 'text/csv';
 
-interface Order extends Pick<TeamContext, 'book' | 'files'> {
+interface ExportRequest extends Pick<TeamContext, 'book' | 'files'> {
   sessionId: string;
   speedUnit: SpeedUnit;
 }
 
-async function exportLapTable(order: Order, pause: Pause): Promise<OutgoingFile> {
-  const { book, files, sessionId, speedUnit } = order;
+async function exportLapTable(request: ExportRequest, pause: Pause): Promise<OutgoingFile> {
+  const { book, files, sessionId, speedUnit } = request;
   const detail = sessionToShare(book.records(), sessionId);
   const notes = book.records().where('note', 'sessionId', sessionId);
   // The times are worth having without the speeds, where the samples can't be had.
@@ -30,8 +30,8 @@ async function exportLapTable(order: Order, pause: Pause): Promise<OutgoingFile>
   return { name: `${fileTitle(detail)} laps.csv`, mime: CSV_MIME, bytes };
 }
 
-async function exportSamples(order: Order, pause: Pause): Promise<OutgoingFile> {
-  const { book, files, sessionId, speedUnit } = order;
+async function exportSamples(request: ExportRequest, pause: Pause): Promise<OutgoingFile> {
+  const { book, files, sessionId, speedUnit } = request;
   const detail = sessionToShare(book.records(), sessionId);
   const { startedAt } = detail.session;
   const laps = await withSamples(detail.laps, files, stageOf(pause, 0, 0.1));
@@ -39,7 +39,7 @@ async function exportSamples(order: Order, pause: Pause): Promise<OutgoingFile> 
   return { name: `${fileTitle(detail)} samples.csv`, mime: CSV_MIME, bytes };
 }
 
-async function exportOriginal({ book, files, sessionId }: Order): Promise<OutgoingFile> {
+async function exportOriginal({ book, files, sessionId }: ExportRequest): Promise<OutgoingFile> {
   const { fileName, rawKey } = sessionToShare(book.records(), sessionId).session;
   return { name: fileName, mime: 'application/octet-stream', bytes: await files.read(rawKey) };
 }
@@ -47,6 +47,10 @@ async function exportOriginal({ book, files, sessionId }: Order): Promise<Outgoi
 const EXPORTS = { lapTable: exportLapTable, samples: exportSamples, original: exportOriginal };
 export type ExportKind = keyof typeof EXPORTS;
 
-export function exportSession(kind: ExportKind, order: Order, pause: Pause): Promise<OutgoingFile> {
-  return EXPORTS[kind](order, pause);
+export function exportSession(
+  kind: ExportKind,
+  request: ExportRequest,
+  pause: Pause,
+): Promise<OutgoingFile> {
+  return EXPORTS[kind](request, pause);
 }

@@ -6,7 +6,7 @@ import type { Pause } from '../../telemetry/pause';
 import { pauseForScreen } from '../pauseForScreen';
 import type { RecordBook } from '../records/recordBook';
 import type { Records } from '../records/records';
-import { bestLapOf } from '../sessions/referenceLap';
+import { bestComparableLap } from '../sessions/referenceLap';
 import { surfaceOf } from '../sessions/surface';
 import type { RecordFiles } from './recordFiles';
 
@@ -25,7 +25,7 @@ async function referenceLaps(records: Records, pause: Pause): Promise<Lap[]> {
   for (const session of records.list('session')) {
     const { driverId, circuitId, layoutId } = session;
     const key = [driverId, circuitId, layoutId, surfaceOf(records, session)].join('/');
-    const lap = bestLapOf(records, session);
+    const lap = bestComparableLap(records, session);
     if (lap && lap.timeMs < (bestLaps.get(key)?.timeMs ?? Infinity)) bestLaps.set(key, lap);
     await pause(0);
   }

@@ -9,10 +9,10 @@ import { encodeHandover, HANDOVER_EXTENSION } from './handoverFile';
 import { parcelOf, type Parcel } from './parcel';
 import type { Members } from './sealedZip';
 
-/** A chat renames a file that is shared as the zip that it is. */
+/** Not `application/zip`, for which a chat app changes the file's ending to .zip. */
 const MIME = 'application/octet-stream';
 
-/** Reading the files is this much of the work. */
+/** The share of the progress bar that reading the files takes. The rest is zipping them. */
 const READING_SHARE = 0.2;
 
 function sampleKeysOf(parcel: Parcel | null): string[] {
@@ -45,7 +45,7 @@ export async function packHandover(
   const best = referenceLap(records, detail.session)?.session;
   const reference = best && best.id !== sessionId ? parcelOf(records, best) : null;
 
-  // Only the session's own laps are worth waiting for the server for.
+  // The session's own laps are fetched if need be. The rest goes along only if it is here.
   const extras = await thoseOnPhone(files, [main.session.rawKey, ...sampleKeysOf(reference)]);
   const storageKeys = [...sampleKeysOf(main), ...extras];
   const members = await readAll(files, storageKeys, stageOf(pause, 0, READING_SHARE));

@@ -87,6 +87,7 @@ export function receiveParcel(
   members: Members,
   pause: Pause,
 ): Promise<void> {
-  const isKnown = context.book.records().get('session', parcel.session.id) !== undefined;
-  return (isKnown ? addMissingFiles : addCopy)(context, parcel, members, pause);
+  return context.book.records().get('session', parcel.session.id)
+    ? addMissingFiles(context, parcel, members, pause)
+    : addCopy(context, parcel, members, pause);
 }

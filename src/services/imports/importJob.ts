@@ -1,7 +1,7 @@
 import type { Course, Position } from '../../../domain/records/circuit';
 import type { LoggerFile } from '../loggers/loggerClient';
 
-/** The longest that a session takes. */
+/** The longest file name that a session's schema accepts. */
 const MAX_NAME_LENGTH = 255;
 
 /** Whom and what a run belongs to. */

@@ -22,7 +22,7 @@ const MAX_UNFINISHED_READS = 3;
 const KEEPS_STOPPING_MESSAGE =
   'Kerbline keeps being closed while it reads this file. Close other apps, then retry.';
 
-/** Of the whole step. The rest goes into the laps. */
+/** The share of the progress bar that reading the file takes. The rest is timing its laps. */
 const READING_SHARE = 0.6;
 
 export function awaitsReading(records: Records, job: ImportJob): boolean {

@@ -1,7 +1,7 @@
 import type { Position } from '../../../domain/records/circuit';
 import type { LoggerKind } from '../../../domain/records/logger';
 
-export interface LoggerInfo {
+interface LoggerInfo {
   serial: string;
   /** Null when the logger doesn't report it. */
   firmware: string | null;

@@ -29,13 +29,13 @@ function canBeCompared(lap: Lap): boolean {
 }
 
 /** The session's fastest valid lap with samples. */
-export function bestLapOf(records: Records, session: Session): Lap | undefined {
+export function bestComparableLap(records: Records, session: Session): Lap | undefined {
   return bestLapAmong(records, records.where('lap', 'sessionId', session.id).filter(canBeCompared));
 }
 
 function bestOfEach(records: Records, sessions: Session[]): SessionLap[] {
   return sessions.flatMap((session) => {
-    const lap = bestLapOf(records, session);
+    const lap = bestComparableLap(records, session);
     return lap ? { session, lap } : [];
   });
 }

@@ -3,7 +3,7 @@ import { aNote } from '../../../../test/builders';
 import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { FAST_HEAT, importRun } from '../../../../test/paddock/recordings';
 import { neverPause } from '../../../telemetry/pause';
-import { bestLapOf } from '../../sessions/referenceLap';
+import { bestComparableLap } from '../../sessions/referenceLap';
 import { exportSession } from '../exportSession';
 
 let paddock, owner, session;
@@ -43,7 +43,7 @@ it('gives the lap table’s speeds in the user’s unit', async () => {
 });
 
 it('keeps a name or note that starts with "=" as text', async () => {
-  const lapId = bestLapOf(owner.records, session).id;
+  const lapId = bestComparableLap(owner.records, session).id;
   await owner.save('driver', { ...paddock.driver, name: '=1+1' });
   await owner.save('note', aNote({ sessionId: session.id, lapId, text: '=A1, "late"' }));
   await owner.save('note', aNote({ sessionId: session.id, text: '-2 teeth' }));

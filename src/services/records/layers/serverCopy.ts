@@ -14,7 +14,7 @@ import {
 import { StoragePages } from './storagePages';
 
 /** Written after the pages that it counts, so it never claims more than the phone has. */
-interface Position {
+interface FeedPosition {
   cursor: number;
   pageCount: number;
   isPartial?: boolean;
@@ -32,7 +32,7 @@ export class ServerCopy {
 
   /** A copy with a damaged or missing page opens empty, and the next sync fills it again. */
   static async open(jsonStore: JsonStore): Promise<ServerCopy> {
-    const position = await jsonStore.read<Position>('position');
+    const position = await jsonStore.read<FeedPosition>('position');
     const stored = await jsonStore.within('pages').entries<Row[]>();
     const readable = stored.flatMap(([name, rows]) => {
       const [kind, number] = name.split('/');
@@ -68,7 +68,9 @@ export class ServerCopy {
     const pageCount = sum(RECORD_KINDS, (kind) => this.pagesOf(kind).count);
     const isPartial = this.isPartial && hasMore;
     await this.jsonStore.within('pages').write(changedPages);
-    await this.jsonStore.write({ position: { cursor, pageCount, isPartial } satisfies Position });
+    await this.jsonStore.write({
+      position: { cursor, pageCount, isPartial } satisfies FeedPosition,
+    });
     this.tables = tables;
     this.cursor = cursor;
     this.isPartial = isPartial;
