@@ -55,8 +55,8 @@ export const typeScale = {
 /** How far the phone's text size setting may enlarge text. */
 export const mostTextScale = {
   reading: 2,
-  /** Headline figures and live readings, which must stay on one line. */
-  figure: 1.3,
+  /** Screen titles, big figures and live readings, which are prominent already. */
+  headline: 1.3,
   /** Bars that never scroll away, and labels that share one row of a small phone. */
   tight: 1.15,
 };

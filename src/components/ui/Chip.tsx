@@ -31,6 +31,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[
         styles.chip,
+        icon && styles.withIcon,
         { backgroundColor: colors.card, borderColor: selected ? colors.accent : colors.hairline },
       ]}
     >
@@ -53,5 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: size.hairline,
   },
+  withIcon: { paddingRight: space.sm },
   label: { flexShrink: 1 },
 });

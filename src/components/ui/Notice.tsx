@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { radius, space } from '../../theme/tokens';
 import { Button } from './Button';
@@ -17,6 +17,9 @@ const ICONS: Record<NoticeTone, IconName> = {
   loss: 'alert-circle-outline',
 };
 
+/** At the usual text size. With less left for the message, the action goes under it. */
+const LEAST_MESSAGE_WIDTH = 200;
+
 interface Props {
   message: string;
   tone?: NoticeTone;
@@ -26,19 +29,22 @@ interface Props {
 /** A sentence about what just happened, or about why something is missing. */
 export function Notice({ message, tone = 'soft', action }: Props): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(tone === 'loss' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors.field }]}>
-      <Icon name={ICONS[tone]} color={tone} size={20} />
-      <Text
-        variant="label"
-        color={tone}
-        role={tone === 'loss' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.message}
-      >
-        {message}
-      </Text>
+      <View style={[styles.words, { flexBasis: LEAST_MESSAGE_WIDTH * fontScale }]}>
+        <Icon name={ICONS[tone]} color={tone} size={20} />
+        <Text
+          variant="label"
+          color={tone}
+          role={tone === 'loss' ? 'alert' : undefined}
+          aria-live="polite"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </View>
       {action && <Button variant="plain" {...action} />}
     </View>
   );
@@ -47,9 +53,12 @@ export function Notice({ message, tone = 'soft', action }: Props): ReactElement 
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: space.md,
     borderRadius: radius.control,
   },
+  words: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   message: { flex: 1, padding: space.md },
 });

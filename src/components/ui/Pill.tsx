@@ -18,5 +18,5 @@ export function Pill({ label, tone = 'soft' }: { label: string; tone?: Tone }): 
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: radius.round, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  pill: { borderRadius: radius.sheet, paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

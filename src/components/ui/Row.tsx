@@ -35,6 +35,7 @@ export function Row({
 }: RowProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const contentStyle = [styles.content, Boolean(control) && styles.besideControl];
   const content = (
     <>
       {leading}
@@ -61,11 +62,11 @@ export function Row({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable onPress={() => onPress()} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {Boolean(control) && <View style={styles.control}>{control}</View>}
     </View>
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  besideControl: { paddingRight: space.xs },
   badge: {
     width: 36,
     height: 36,

@@ -22,7 +22,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? mostTextScale.figure : mostTextScale.reading}
+      maxFontSizeMultiplier={variant === 'display' ? mostTextScale.headline : mostTextScale.reading}
       {...props}
       // React Native reads `aria-live` only on a View.
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}

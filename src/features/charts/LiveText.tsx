@@ -22,7 +22,7 @@ interface Props {
 /** Text that the UI thread rewrites. Only an input has its text in a prop, so it is a locked one. */
 export function LiveText({ label, text, characters }: Props): ReactElement {
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, mostTextScale.figure);
+  const fontScale = Math.min(useWindowDimensions().fontScale, mostTextScale.headline);
   // `text` is the native prop. React Native fills it from `defaultValue` when React renders again.
   const animatedProps = useAnimatedProps(() => ({ text: text.get(), defaultValue: text.get() }));
   const { fontSize, lineHeight } = typeScale.label;
@@ -35,7 +35,7 @@ export function LiveText({ label, text, characters }: Props): ReactElement {
       <AnimatedInput
         aria-label={label}
         readOnly
-        maxFontSizeMultiplier={mostTextScale.figure}
+        maxFontSizeMultiplier={mostTextScale.headline}
         animatedProps={animatedProps}
         style={[styles.text, { width, height, color: colors.text }]}
       />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Card, PendingPill, Prompt, QueryView, Row, RowGroup, Section } from '../../components/ui';
+import { EmptyRow, PendingPill, QueryView, Row, RowGroup, Section } from '../../components/ui';
 import { formatCount, joinFacts } from '../../helpers/format';
 import { useDrivers, type DriverEntry } from '../../hooks/drivers/useDrivers';
 import { useMayWrite } from '../../hooks/teams/useTeam';
@@ -32,17 +32,15 @@ export function Drivers(): ReactElement {
 
 function NoDrivers({ mayAdd }: { mayAdd: boolean }): ReactElement {
   return (
-    <Card flush>
-      <Prompt
-        icon="speedometer-outline"
-        title="No drivers yet"
-        message={
-          mayAdd
-            ? 'Add everyone who races for the team. They don’t need an account.'
-            : 'The team’s owner adds the drivers.'
-        }
-      />
-    </Card>
+    <EmptyRow
+      icon="speedometer-outline"
+      title="No drivers yet"
+      subtitle={
+        mayAdd
+          ? 'Add everyone who races for the team. They don’t need an account.'
+          : 'The team’s owner adds the drivers.'
+      }
+    />
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../components/ui';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radius, space } from '../../theme/tokens';
+import { mostTextScale, radius, space } from '../../theme/tokens';
 
 /** A driver's race number, as on the nose of the kart. */
 export function NumberPlate({ number }: { number: number | null }): ReactElement {
@@ -12,7 +12,13 @@ export function NumberPlate({ number }: { number: number | null }): ReactElement
       {number === null ? (
         <Icon name="person-outline" color="accent" size={20} />
       ) : (
-        <Text color="accent" medium tabular aria-label={`Number ${number}`}>
+        <Text
+          color="accent"
+          medium
+          tabular
+          maxFontSizeMultiplier={mostTextScale.tight}
+          aria-label={`Number ${number}`}
+        >
           {number}
         </Text>
       )}

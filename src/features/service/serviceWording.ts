@@ -43,7 +43,7 @@ export function intervalText({ dueEveryHours, dueEverySessions }: ServiceRecord)
 export function entrySummary({ record, fileCount }: ServiceEntry): string {
   return joinFacts(
     formatDayAndClock(record.doneAt),
-    record.notes !== '' && 'Notes',
+    record.notes !== '' && 'Has notes',
     fileCount > 0 && formatCount(fileCount, 'file'),
   );
 }

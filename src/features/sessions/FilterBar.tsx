@@ -46,5 +46,5 @@ export function FilterBar({ choices, filter, onChange }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { width: '100%', maxWidth: size.readableWidth, alignSelf: 'center' },
-  chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  chips: { gap: space.xs, paddingHorizontal: space.gutter, paddingVertical: space.xs },
 });

@@ -44,12 +44,12 @@ export function Screen({ title, subtitle, actions, footer, wide, children }: Pro
       <View style={!wide && styles.readable}>
         <View style={styles.titleBar}>
           {isTab ? <HomeButton /> : <BackButton />}
-          <View style={styles.fill}>
+          <View style={styles.titles}>
             <Text
               variant="title"
               role="heading"
               numberOfLines={2}
-              maxFontSizeMultiplier={mostTextScale.tight}
+              maxFontSizeMultiplier={mostTextScale.headline}
             >
               {title}
             </Text>
@@ -83,6 +83,7 @@ export function Screen({ title, subtitle, actions, footer, wide, children }: Pro
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   readable: { width: '100%', maxWidth: size.readableWidth, alignSelf: 'center' },
+  titles: { flex: 1, paddingRight: space.md },
   titleBar: {
     minHeight: size.row,
     flexDirection: 'row',
