@@ -63,3 +63,7 @@ export function storageKeyOf({ kind, record }: TaggedRecord): string | null {
   if (kind === 'fileAsset') return record.storageKey;
   return null;
 }
+
+export function storageKeysOf(records: readonly TaggedRecord[]): string[] {
+  return records.map(storageKeyOf).filter((storageKey) => storageKey !== null);
+}

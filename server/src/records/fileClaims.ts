@@ -1,5 +1,5 @@
 import type { RecordKind, TaggedRecord } from '../../../domain/records/kinds';
-import { storageKeyOf } from '../../../domain/references';
+import { storageKeyOf, storageKeysOf } from '../../../domain/references';
 import type { Stores } from '../dependencies';
 import type { FileLocation } from '../files/fileStores';
 import { Refusal } from '../http/refusal';
@@ -10,10 +10,6 @@ const KEY_FIELDS = new Map<RecordKind, string>([
   ['lap', 'sampleKey'],
   ['fileAsset', 'storageKey'],
 ]);
-
-function storageKeysOf(records: TaggedRecord[]): string[] {
-  return records.flatMap((tagged) => storageKeyOf(tagged) ?? []);
-}
 
 /** Follows the stored files that one edit's records take hold of and let go. */
 export class FileClaims {

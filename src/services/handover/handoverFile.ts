@@ -1,10 +1,10 @@
 import { strFromU8 } from 'fflate';
 import { MAX_FILE_BYTES } from '../../../domain/files';
 import { sessionIdOf } from '../../../domain/ids';
+import { storageKeysOf } from '../../../domain/references';
 import { Failure } from '../../lib/errors';
 import { decodeLapSamples } from '../../telemetry/laps/lapFile';
 import type { Pause } from '../../telemetry/pause';
-import { storageKeysOf } from '../records/keys';
 import type { Cryptography } from '../services';
 import { decodeManifest, encodeManifest, type Manifest } from './manifest';
 import type { Parcel } from './parcel';

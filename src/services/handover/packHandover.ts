@@ -1,7 +1,7 @@
+import { storageKeysOf } from '../../../domain/references';
 import { stageOf, type Pause } from '../../telemetry/pause';
 import { fileTitle, sessionToShare } from '../export/sessionToShare';
 import type { RecordFiles } from '../files/recordFiles';
-import { storageKeysOf } from '../records/keys';
 import type { OutgoingFile } from '../services';
 import { referenceLap } from '../sessions/referenceLap';
 import type { TeamContext } from '../teamContext';

@@ -1,7 +1,6 @@
 import type { TaggedRecord } from '../../../domain/records/kinds';
-import { storageKeyOf } from '../../../domain/references';
+import { storageKeyOf, storageKeysOf } from '../../../domain/references';
 import type { Pause } from '../../telemetry/pause';
-import { storageKeysOf } from '../records/keys';
 import type { Records } from '../records/records';
 import type { TeamContext } from '../teamContext';
 import type { Parcel } from './parcel';

@@ -1,5 +1,5 @@
 import type { RecordKey, TaggedRecord } from '../../../domain/records/kinds';
-import { linksOf, storageKeyOf } from '../../../domain/references';
+import { linksOf } from '../../../domain/references';
 import type { Write } from '../../../domain/sync';
 
 export function targetOf(item: RecordKey | TaggedRecord): RecordKey {
@@ -20,8 +20,4 @@ export function recordsIn(writes: readonly Write[]): TaggedRecord[] {
 export function recordsNamedBy(write: Write): RecordKey[] {
   const links = write.action === 'remove' ? [] : linksOf(write);
   return [targetOf(write), ...links.map(({ target }) => target)];
-}
-
-export function storageKeysOf(records: readonly TaggedRecord[]): string[] {
-  return records.map(storageKeyOf).filter((storageKey) => storageKey !== null);
 }

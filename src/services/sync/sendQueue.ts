@@ -1,7 +1,8 @@
 import type { RecordKey } from '../../../domain/records/kinds';
+import { storageKeysOf } from '../../../domain/references';
 import type { EditReply } from '../../../domain/sync';
 import { Failure, isFailure } from '../../lib/errors';
-import { recordsIn, recordsNamedBy, storageKeysOf } from '../records/keys';
+import { recordsIn, recordsNamedBy } from '../records/keys';
 import { needsUpload, type QueuedEdit } from '../records/queuedEdit';
 import type { RecordBook } from '../records/recordBook';
 import type { Records } from '../records/records';

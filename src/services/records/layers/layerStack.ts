@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TaggedRecord } from '../../../../domain/records/kinds';
+import { storageKeysOf } from '../../../../domain/references';
 import type { Write } from '../../../../domain/sync';
 import { createLock } from '../../../lib/concurrency';
 import type { JsonStore } from '../../storage/jsonStore';
-import { recordsIn, storageKeysOf } from '../keys';
+import { recordsIn } from '../keys';
 import { importedSessionOf, type QueuedEdit } from '../queuedEdit';
 import type { Records } from '../records';
 import {

@@ -1,8 +1,9 @@
 import type { TaggedRecord } from '../../../../domain/records/kinds';
+import { storageKeysOf } from '../../../../domain/references';
 import type { Write } from '../../../../domain/sync';
 import type { JsonStore } from '../../storage/jsonStore';
 import { StoredList } from '../../storage/storedList';
-import { keyOf, recordsIn, storageKeysOf, targetOf } from '../keys';
+import { keyOf, recordsIn, targetOf } from '../keys';
 import type { QueuedEdit } from '../queuedEdit';
 import type { Records } from '../records';
 import { snapshotOf } from '../snapshot';

@@ -1,7 +1,8 @@
 import type { RecordKey, TaggedRecord } from '../../../../domain/records/kinds';
+import { storageKeysOf } from '../../../../domain/references';
 import { Failure } from '../../../lib/errors';
 import { writesFor, type Draft } from '../drafts';
-import { recordsIn, storageKeysOf } from '../keys';
+import { recordsIn } from '../keys';
 import type { LayerStack } from '../layers/layerStack';
 import { copiesNeededBy } from '../layers/localCopies';
 import { removalFrom, versionsIn } from '../tables/tables';
