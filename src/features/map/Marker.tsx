@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   type DerivedValue,
@@ -7,11 +7,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Text } from '../../components/ui';
 import { useTheme } from '../../theme/ThemeProvider';
-import { radius } from '../../theme/tokens';
+import { radius, size, space } from '../../theme/tokens';
 import type { Camera } from './projection';
 import { usePlaceOn, type Journey } from './usePlaceOn';
 
-const DIAMETER = 22;
+const DOT_DIAMETER = 16;
+const TAG_HEIGHT = 18;
+const MOST_TAG_WIDTH = 96;
 
 interface Props {
   journey: Journey;
@@ -19,10 +21,19 @@ interface Props {
   camera: DerivedValue<Camera>;
   color: string;
   label?: string;
+  /** Two karts are mostly close together, so their labels take a side each. */
+  labelSide?: 'above' | 'below';
 }
 
 /** Where a kart is at the replay's time. */
-export function Marker({ journey, clockMs, camera, color, label }: Props): ReactElement {
+export function Marker({
+  journey,
+  clockMs,
+  camera,
+  color,
+  label,
+  labelSide = 'above',
+}: Props): ReactElement {
   const { colors } = useTheme();
   const place = usePlaceOn(journey, clockMs);
   const atPlace = useAnimatedStyle(() => {
@@ -34,14 +45,18 @@ export function Marker({ journey, clockMs, camera, color, label }: Props): React
       ],
     };
   });
+  const paint = { backgroundColor: color, borderColor: colors.card };
 
   return (
-    <Animated.View
-      style={[styles.marker, { backgroundColor: color, borderColor: colors.card }, atPlace]}
-    >
-      <Text variant="caption" color="card" medium allowFontScaling={false}>
-        {label}
-      </Text>
+    <Animated.View style={[styles.marker, atPlace]}>
+      <View style={[styles.dot, paint]} />
+      {label !== undefined && (
+        <View style={[styles.tag, paint, styles[labelSide]]}>
+          <Text variant="caption" color="card" medium allowFontScaling={false}>
+            {label}
+          </Text>
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -49,12 +64,19 @@ export function Marker({ journey, clockMs, camera, color, label }: Props): React
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    minWidth: DIAMETER,
-    height: DIAMETER,
+    width: MOST_TAG_WIDTH,
+    height: DOT_DIAMETER + 2 * TAG_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 2,
-    paddingHorizontal: 2,
   },
+  dot: { width: DOT_DIAMETER, height: DOT_DIAMETER, borderRadius: radius.round, borderWidth: 2 },
+  tag: {
+    position: 'absolute',
+    height: TAG_HEIGHT,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.round,
+    borderWidth: size.hairline,
+  },
+  above: { top: 0 },
+  below: { bottom: 0 },
 });
