@@ -39,7 +39,7 @@ export function DifferenceCell({ cell, columnTitle, variant, stacked }: Props): 
         medium={differs}
         style={stacked ? styles.lineText : styles.columnText}
       >
-        {text ?? '–'}
+        {text ?? 'Not set'}
       </Text>
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Notice, Text } from '../../components/ui';
 import { useSyncNotices, useSyncStatus } from '../../hooks/sync/useSync';
-import { space } from '../../theme/tokens';
+import { mostTextScale, space } from '../../theme/tokens';
 import { syncWording } from './syncWording';
 
 /** One quiet line while the phone can't sync, and word of any edit that didn't take effect. */
@@ -16,7 +16,13 @@ export function SyncLine(): ReactElement {
       {wording !== null && (
         <View style={styles.line}>
           <Icon name="cloud-offline-outline" color="soft" size={16} />
-          <Text variant="caption" color="soft" aria-live="polite" style={styles.words}>
+          <Text
+            variant="caption"
+            color="soft"
+            aria-live="polite"
+            maxFontSizeMultiplier={mostTextScale.tight}
+            style={styles.words}
+          >
             {wording}
           </Text>
         </View>

@@ -7,7 +7,7 @@ import { RevealInPane } from '../Pane';
 import { CORNER_COLUMNS, spokenCorner, type Cell } from './cornerCells';
 
 /** Each column's share of the width. */
-const SHARES = [1.7, 1, 1, 1, 1.25];
+const SHARES = [1.55, 1.05, 1, 1, 1.2];
 
 export function CornerHeadings(): ReactElement {
   return (
