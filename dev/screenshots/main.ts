@@ -1,12 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
-import { seedDemoTeam } from '../demo/seedDemoTeam';
 import { startMetro } from '../preview/metro';
-import { startPreview } from '../preview/startPreview';
 import { LOOKS } from './looks';
-import type { Tour } from './tour';
-import { tourTools } from './tourTools';
+import { takeTour } from './takeTour';
+
+/** Each has a browser and a server of its own, so more would crowd a laptop. */
+const TOURS_AT_ONCE = 2;
 
 const allTours = readdirSync(join(__dirname, 'tours')).map((file) => parse(file).name);
 
@@ -17,34 +17,25 @@ const { values: wanted } = parseArgs({
   },
 });
 
-/** Each tour gets a fresh demo team, so that what one changes doesn't show in the next. */
-async function takeTour(metroUrl: string, tourName: string, look: string): Promise<void> {
-  const { tour }: { tour: Tour } = await import(`./tours/${tourName}.ts`);
-  const preview = await startPreview(metroUrl, process.env.RECORDINGS_DIR);
-  try {
-    await seedDemoTeam(preview.backend.apiUrl);
-    const page = await preview.openApp({ ...LOOKS[look], deviceScaleFactor: 2 });
-    const tools = tourTools(page, (name) => join('screenshots', look, `${tourName}-${name}.png`));
-    await tour(tools).catch(async (error: unknown) => {
-      await tools.shoot('failed');
-      throw error;
-    });
-    console.log(`screenshots/${look}/${tourName}-*.png`);
-  } finally {
-    for (const error of preview.errors) console.error(error);
-    await preview.stop();
-  }
-}
+const waiting = wanted.look.flatMap((look) => wanted.tour.map((tour) => ({ tour, look })));
 
-async function takeTours(): Promise<void> {
-  const metro = await startMetro();
-  try {
-    for (const look of wanted.look) {
-      for (const tourName of wanted.tour) await takeTour(metro.url, tourName, look);
+async function takeWaitingTours(metroUrl: string): Promise<void> {
+  for (let next = waiting.shift(); next; next = waiting.shift()) {
+    const { tour, look } = next;
+    try {
+      await takeTour(metroUrl, tour, look);
+      console.log(`screenshots/${look}/${tour}-*.png`);
+    } catch (error) {
+      console.error(`The ${tour} tour failed in ${look}. ${error}`);
+      process.exitCode = 1;
     }
-  } finally {
-    await metro.stop();
   }
 }
 
-void takeTours();
+async function main(): Promise<void> {
+  const metro = await startMetro();
+  await Promise.all(Array.from({ length: TOURS_AT_ONCE }, () => takeWaitingTours(metro.url)));
+  await metro.stop();
+}
+
+void main();
