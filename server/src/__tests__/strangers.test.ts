@@ -48,7 +48,7 @@ it('has no route that the lists above leave out', async () => {
   const app = createApp();
   app.addHook('onRoute', ({ method, url }) => method !== 'HEAD' && found.push(`${method} ${url}`));
 
-  await app.register(routes, {});
+  await app.register(routes, { tokenSecret: 'any secret' });
 
   expect(found.sort()).toEqual([...OPEN_ROUTES, ...USER_ROUTES, ...TEAM_ROUTES].sort());
 });

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { User } from '../../../domain/accounts';
 import type { Dependencies } from '../dependencies';
 import { signedOut } from './signIns';
-import { readAccessToken } from './tokens';
+import { accessTokenReader } from './tokens';
 
 export interface Caller extends User {
   signInId: string;
@@ -18,10 +18,11 @@ declare module 'fastify' {
 
 /** Sets `request.caller` on the routes of `app`, or answers 401 before any body is read. */
 export function requireSignIn(app: FastifyInstance, dependencies: Dependencies): void {
+  const readAccessToken = accessTokenReader(dependencies);
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
-    const signInId = token && readAccessToken(dependencies, token);
+    const signInId = token && readAccessToken(token);
     if (!signInId) throw signedOut();
 
     // Looked up each time, so that ending a sign-in ends its access tokens at once.

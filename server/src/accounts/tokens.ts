@@ -14,22 +14,26 @@ export function signAccessToken({ tokenSecret, now }: Dependencies, signInId: st
   return sign({ sub: signInId });
 }
 
-/** The id of the token's sign-in, unless the token is forged or has expired. */
-export function readAccessToken(
-  { tokenSecret, now }: Dependencies,
-  token: string,
-): string | undefined {
+/** The reader gives the id of a token's sign-in, unless the token is forged or has expired. */
+export function accessTokenReader({
+  tokenSecret,
+  now,
+}: Dependencies): (token: string) => string | undefined {
+  // A verifier is slow to make and can't be given a running clock, so expiry is checked below.
   const verify = createVerifier({
     key: tokenSecret,
     algorithms: ['HS256'],
-    clockTimestamp: now().getTime(),
+    ignoreExpiration: true,
   });
-  try {
-    return verify(token).sub;
-  } catch (error) {
-    if (error instanceof TokenError) return undefined;
-    throw error;
-  }
+  return (token) => {
+    try {
+      const { sub, exp } = verify(token);
+      return now().getTime() <= exp * 1000 ? sub : undefined;
+    } catch (error) {
+      if (error instanceof TokenError) return undefined;
+      throw error;
+    }
+  };
 }
 
 export function firstRefreshToken(): string {

@@ -1,5 +1,4 @@
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { Pool, type PoolClient } from 'pg';
 import {
   postgresAccounts,
@@ -15,15 +14,12 @@ import { postgresTeams } from '../teams/postgresTeams';
 
 // Under the app's own timeout, so that an overloaded server sheds requests that nobody waits for.
 const CONNECTION_WAIT_MS = 10_000;
+// Enough to keep working while commits wait for the disk. PostgreSQL allows 100 by default.
+const MAX_CONNECTIONS = 20;
 
-interface Connected {
-  db: NodePgDatabase;
-  stores: Stores;
-}
-
-function connectStores(client: Pool | PoolClient): Connected {
+function connectStores(client: Pool | PoolClient): Stores {
   const db = drizzle(client, { casing: 'snake_case' });
-  const stores = {
+  return {
     accounts: postgresAccounts(db),
     signIns: postgresSignIns(db),
     resetCodes: postgresResetCodes(db),
@@ -33,7 +29,6 @@ function connectStores(client: Pool | PoolClient): Connected {
     feed: postgresFeed(db),
     uploads: postgresUploads(db),
   };
-  return { db, stores };
 }
 
 export function postgresDatabase(
@@ -42,6 +37,7 @@ export function postgresDatabase(
 ): Database & { close: () => Promise<void> } {
   const pool = new Pool({
     connectionString: databaseUrl,
+    max: MAX_CONNECTIONS,
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
   });
   // An error event that nobody hears ends the process. The pool repeats those of idle connections.
@@ -49,27 +45,32 @@ export function postgresDatabase(
   pool.on('error', () => {});
 
   // Each connection keeps its stores, so that their prepared statements are built once.
-  const connections = new WeakMap<PoolClient, Connected>();
+  const storesOf = new WeakMap<PoolClient, Stores>();
 
   async function transaction<Result>(
+    begin: string,
     work: (stores: Stores) => Promise<Result>,
-    config?: PgTransactionConfig,
   ): Promise<Result> {
     const client = await pool.connect();
     try {
-      const connected = connections.get(client) ?? connectStores(client);
-      connections.set(client, connected);
-      return await connected.db.transaction(() => work(connected.stores), config);
+      const stores = storesOf.get(client) ?? connectStores(client);
+      storesOf.set(client, stores);
+      await client.query(begin);
+      const result = await work(stores);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback');
+      throw error;
     } finally {
       client.release();
     }
   }
 
   return {
-    ...connectStores(pool).stores,
-    transaction,
-    snapshot: (work) =>
-      transaction(work, { isolationLevel: 'repeatable read', accessMode: 'read only' }),
+    ...connectStores(pool),
+    transaction: (work) => transaction('begin', work),
+    snapshot: (work) => transaction('begin isolation level repeatable read read only', work),
     close: () => pool.end(),
   };
 }
