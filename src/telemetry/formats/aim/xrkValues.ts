@@ -1,4 +1,3 @@
-import { range } from 'd3-array';
 import type { XrkIndex } from './xrkIndex';
 
 /** Reads one sample at a position in the file. */
@@ -33,14 +32,13 @@ function halfFloatOf(bits: number): number {
   return (bits >> 15 ? -1 : 1) * fraction * 2 ** (Math.max(exponent, 1) - 25);
 }
 
-// Most samples are half floats. The high byte gives a base, and the low byte counts steps from it.
-const HALF_FLOAT_BASES = range(256).map((high) => halfFloatOf(high << 8));
-const HALF_FLOAT_STEPS = HALF_FLOAT_BASES.map((base, high) => halfFloatOf((high << 8) + 1) - base);
+// Most samples are half floats, of which there are so few that each is worked out only once.
+const knownHalfFloats = new Array<number | null>(2 ** 16).fill(null);
 
 function halfFloatReader(bytes: Uint8Array): ValueReader {
   return (at) => {
-    const high = bytes[at + 1];
-    return HALF_FLOAT_BASES[high] + HALF_FLOAT_STEPS[high] * bytes[at];
+    const bits = bytes[at] | (bytes[at + 1] << 8);
+    return (knownHalfFloats[bits] ??= halfFloatOf(bits));
   };
 }
 

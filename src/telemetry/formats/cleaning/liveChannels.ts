@@ -23,18 +23,22 @@ export interface RawSensor {
 
 type Samples = Pick<RecordedChannel, 'timeMs' | 'values'>;
 
-async function valuesOnTimeline(
+function copyRows(
   { timeline, values }: RawSamples,
-  pause: Pause,
-): Promise<Float32Array> {
+  kept: Float32Array,
+  from: number,
+  to: number,
+): void {
   const { rows } = timeline;
-  const kept = new Float32Array(rows.length);
-  await inSlices(rows.length, pause, (from, to) => {
-    // Few rows are left out, so most slices are copied whole, which is many times faster.
-    const isUnbroken = rows[to - 1] - rows[from] === to - 1 - from && rows[to - 1] < values.length;
-    if (isUnbroken) kept.set(values.subarray(rows[from], rows[to - 1] + 1), from);
-    else for (let n = from; n < to; n++) kept[n] = values[rows[n]];
-  });
+  // Few rows are left out, so most slices are copied whole, which is many times faster.
+  const isUnbroken = rows[to - 1] - rows[from] === to - 1 - from && rows[to - 1] < values.length;
+  if (isUnbroken) kept.set(values.subarray(rows[from], rows[to - 1] + 1), from);
+  else for (let n = from; n < to; n++) kept[n] = values[rows[n]];
+}
+
+async function valuesOnTimeline(raw: RawSamples, pause: Pause): Promise<Float32Array> {
+  const kept = new Float32Array(raw.timeline.rows.length);
+  await inSlices(kept.length, pause, (from, to) => copyRows(raw, kept, from, to));
   return kept;
 }
 

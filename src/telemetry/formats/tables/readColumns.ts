@@ -14,9 +14,14 @@ function readColumn(rows: string[][], { index, read }: Column): Float64Array {
   const values = new Float64Array(count);
   // Nearly every cell is a plain number, and those are converted here without a call.
   const isPlain = read === numberReader('.');
+  let lastCell = '';
+  let value = read(lastCell);
   for (let row = 0; row < count; row++) {
-    const cell = rows[row][index];
-    values[row] = (isPlain && +cell) || read(cell ?? '');
+    const cell = rows[row][index] ?? '';
+    // A slow sensor repeats its value for many rows, and converting is the costly part.
+    if (cell !== lastCell) value = (isPlain && +cell) || read(cell);
+    values[row] = value;
+    lastCell = cell;
   }
   return values;
 }

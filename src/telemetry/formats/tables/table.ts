@@ -48,8 +48,14 @@ function singleSpaced(text: string): string {
 
 function parseRows(text: string, { delimiter, newline }: Dialect): string[][] {
   if (delimiter !== ' ') return Papa.parse<string[]>(text, { delimiter, newline }).data;
-  // Text with spaces between its columns has no quoting, which fast mode ignores.
-  return Papa.parse<string[]>(singleSpaced(text), { delimiter, newline, fastMode: true }).data;
+  // Text with spaces between its columns has no quoting.
+  return singleSpaced(text)
+    .split(newline)
+    .map((line) => line.split(' '));
+}
+
+function isQuoted(line: string): boolean {
+  return line.startsWith('"') && line.endsWith('"');
 }
 
 /**
@@ -57,12 +63,13 @@ function parseRows(text: string, { delimiter, newline }: Dialect): string[][] {
  * quotes instead. Null unless that gives each row its `width`.
  */
 function parseQuotedRows(text: string, dialect: Dialect, width: number): string[][] | null {
-  if (!text.startsWith('"') || !text.trimEnd().endsWith('"')) return null;
-  const bare = text
+  if (!text.startsWith('"')) return null;
+  const betweenCells = `"${dialect.delimiter}"`;
+  const rows = text
     .trimEnd()
-    .replaceAll(`"${dialect.delimiter}"`, Papa.UNIT_SEP)
-    .replaceAll('"', '');
-  const rows = parseRows(bare, { ...dialect, delimiter: Papa.UNIT_SEP });
+    .split(dialect.newline)
+    .map((line) => line.trimEnd())
+    .map((line) => (isQuoted(line) ? line.slice(1, -1).split(betweenCells) : []));
   return rows.every((row) => row.length === width) ? rows : null;
 }
 
