@@ -111,15 +111,19 @@ function nearestWhere(
   const { x, y, lengthM } = path;
   const target = toPoint(path.plane, position);
   let nearest = 0;
-  let leastSquared = Infinity;
-  for (let metre = 0; metre < lengthM; metre++) {
+  let leastM = Infinity;
+  let metre = 0;
+  while (metre < lengthM) {
     const eastM = x[metre] - target.x;
     const northM = y[metre] - target.y;
-    const squared = eastM * eastM + northM * northM;
-    if (squared < leastSquared && fits(metre)) {
+    const awayM = Math.sqrt(eastM * eastM + northM * northM);
+    if (awayM < leastM && fits(metre)) {
       nearest = metre;
-      leastSquared = squared;
+      leastM = awayM;
     }
+    // A step comes at most a metre closer, so the steps that can't beat the nearest are skipped.
+    const excessM = awayM - leastM;
+    metre += excessM > 1 ? Math.floor(excessM) : 1;
   }
   return nearest;
 }

@@ -1,4 +1,6 @@
+import { cross, minIndex, range } from 'd3-array';
 import { anOval, at, placeOf } from '../../../../test/tracks';
+import { toPoint } from '../../geo';
 import { lineAt, metreOfLine, nearestMetre, positionAt, resampleLoop } from '../metrePath';
 
 const loopThrough = (...positions) => positions.map(({ lat, lon }) => [lat, lon]);
@@ -28,6 +30,19 @@ it('heads a line in the driving direction', () => {
 
 it('finds the metre nearest to a position', () => {
   expect(nearestMetre(square, at(108, 60))).toBe(240);
+});
+
+it('finds the same nearest metre as trying every one, from inside and outside a loop', () => {
+  const oval = resampleLoop(anOval());
+  const positions = cross(range(-90.3, 150, 17), range(-90.3, 300, 23), at);
+  const tryEveryMetre = (position) => {
+    const { x, y } = toPoint(oval.plane, position);
+    return minIndex(range(oval.lengthM), (m) => Math.hypot(oval.x[m] - x, oval.y[m] - y));
+  };
+
+  expect(positions.map((position) => nearestMetre(oval, position))).toEqual(
+    positions.map(tryEveryMetre),
+  );
 });
 
 it('finds a line on its own straight when the one coming back is nearer', () => {
