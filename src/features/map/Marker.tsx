@@ -13,7 +13,7 @@ import { usePlaceOn, type Journey } from './usePlaceOn';
 
 const DOT_DIAMETER = 16;
 const TAG_HEIGHT = 18;
-const MOST_TAG_WIDTH = 96;
+const TAG_ROOM = 48;
 
 interface Props {
   journey: Journey;
@@ -22,7 +22,7 @@ interface Props {
   color: string;
   label?: string;
   /** Two karts are mostly close together, so their labels take a side each. */
-  labelSide?: 'above' | 'below';
+  labelSide?: 'upperLeft' | 'lowerRight';
 }
 
 /** Where a kart is at the replay's time. */
@@ -32,7 +32,7 @@ export function Marker({
   camera,
   color,
   label,
-  labelSide = 'above',
+  labelSide = 'upperLeft',
 }: Props): ReactElement {
   const { colors } = useTheme();
   const place = usePlaceOn(journey, clockMs);
@@ -64,8 +64,8 @@ export function Marker({
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    width: MOST_TAG_WIDTH,
-    height: DOT_DIAMETER + 2 * TAG_HEIGHT,
+    width: DOT_DIAMETER + 2 * TAG_ROOM,
+    height: 2 * TAG_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: size.hairline,
   },
-  above: { top: 0 },
-  below: { bottom: 0 },
+  upperLeft: { top: 0, right: TAG_ROOM + DOT_DIAMETER },
+  lowerRight: { bottom: 0, left: TAG_ROOM + DOT_DIAMETER },
 });

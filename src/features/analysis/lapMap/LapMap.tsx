@@ -78,7 +78,7 @@ export function LapMap({ bench, options, onChange }: Props): ReactElement {
                 camera={camera}
                 color={trace.color}
                 label={trace.shortName}
-                labelSide={trace.isReference ? 'below' : 'above'}
+                labelSide={trace.isReference ? 'lowerRight' : 'upperLeft'}
               />
             ))
           }
