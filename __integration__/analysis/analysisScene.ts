@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { sampleFiles } from '../../dev/sampleFiles';
 import { giveSize, launchOnTab, press } from '../../test/app';

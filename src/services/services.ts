@@ -64,8 +64,6 @@ export interface FileStorage {
   sizeOf(path: string): Promise<number | null>;
   /** The address at which an `Image` can load the file. */
   uriOf(path: string): Promise<string>;
-  /** The names of the files in a folder. Empty when there is no such folder. */
-  list(folder: string): Promise<string[]>;
   /** Removes a file or a whole folder, if it exists. */
   remove(path: string): Promise<void>;
   /** Posts the file as the multipart field `file`. Resolves for any status that comes back. */

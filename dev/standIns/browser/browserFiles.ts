@@ -55,10 +55,5 @@ export function browserFiles(): FileStorage {
     uriOf: async (path) => URL.createObjectURL(await blobAt(path)),
     remove: async (path) => delMany([path, ...(await pathsIn(path))]),
     upload: async (path, request) => post(await blobAt(path), request),
-
-    async list(folder) {
-      const names = (await pathsIn(folder)).map((path) => path.slice(folder.length + 1));
-      return names.filter((name) => !name.includes('/'));
-    },
   };
 }

@@ -1,3 +1,4 @@
+import { joinBytes } from '../../../src/lib/joinBytes';
 import type { FileStorage, Services } from '../../../src/services/services';
 
 /** Files in a map, by path. An upload is a real multipart request through `fetch`. */
@@ -21,17 +22,8 @@ export function memoryFiles(
     uriOf: async (path) => `file:///${path}`,
 
     async append(path, bytes) {
-      const start = contents.get(path) ?? new Uint8Array();
-      const whole = new Uint8Array(start.length + bytes.length);
-      whole.set(start);
-      whole.set(bytes, start.length);
-      contents.set(path, whole);
+      contents.set(path, joinBytes([contents.get(path) ?? new Uint8Array(), bytes]));
     },
-
-    list: async (folder) =>
-      pathsIn(folder)
-        .map((path) => path.slice(folder.length + 1))
-        .filter((name) => !name.includes('/')),
 
     async remove(path) {
       for (const each of [path, ...pathsIn(path)]) contents.delete(each);

@@ -44,12 +44,6 @@ export const files: FileStorage = {
 
   uriOf: async (path) => fileAt(path).uri,
 
-  async list(path) {
-    const folder = folderAt(path);
-    const entries = folder.exists ? folder.list() : [];
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
-  },
-
   remove: (path) =>
     saving(() => {
       const folder = folderAt(path);

@@ -5,7 +5,6 @@ import { createUploads, type Uploads } from '../files/uploads';
 import { openImportQueue, type ImportQueue } from '../imports/importQueue';
 import { openRecordBook } from '../records/recordBook';
 import type { SyncedBook } from '../records/syncedBook';
-import type { JsonStore } from '../storage/jsonStore';
 import type { UserContext } from './userContext';
 
 /** All that the phone keeps of one team. */
@@ -15,9 +14,6 @@ export interface TeamData extends SyncedBook {
   uploads: Uploads;
   imports: ImportQueue;
   fetchAhead(): Promise<void>;
-  /** Whatever else is kept in this store or folder goes with the team. */
-  jsonStore: JsonStore;
-  folder: string;
   /** Aborts when the team is dropped, the user signs out or the app stops. */
   closed: AbortSignal;
   erase(): Promise<void>;
@@ -36,8 +32,6 @@ export async function openTeamData(context: UserContext, teamId: string): Promis
 
   return {
     teamId,
-    jsonStore,
-    folder,
     closed,
     files,
     book,

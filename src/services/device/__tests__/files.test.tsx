@@ -53,17 +53,11 @@ it.each(['write', 'append'])(
   },
 );
 
-it('lists a folder’s files without its folders', async () => {
-  await files.write('raw/partial/run', Uint8Array.of(1));
-
-  expect(await files.list('raw')).toEqual(['run']);
-});
-
 it.each(['raw', 'raw/run'])('removes %s, and again without complaint', async (path) => {
   await files.remove(path);
   await files.remove(path);
 
-  expect(await files.list('raw')).toEqual([]);
+  expect(await files.sizeOf('raw/run')).toBeNull();
 });
 
 it('says when a file to read is missing', async () => {
