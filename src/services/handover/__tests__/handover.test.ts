@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { aNote } from '../../../../test/builders';
+import { anEngine, aNote, aSetup, someEquipment } from '../../../../test/builders';
 import { allStoredOn, open, pack } from '../../../../test/paddock/handovers';
 import { openPaddock } from '../../../../test/paddock/openPaddock';
 import { FAST_HEAT, importRun, SLOW_HEAT } from '../../../../test/paddock/recordings';
@@ -36,6 +36,31 @@ it('shows the receiver the sender’s layout, verdicts and conditions', async ()
   expect(layout.id).toBe(session.layoutId);
   expect(laps.map(({ isValid }) => isValid)).toEqual([false, true, false, false]);
   expect(conditions.surface).toBe('wet');
+});
+
+describe('a run with an engine and a tyre set', () => {
+  let engine, tyres, run;
+  beforeEach(async () => {
+    engine = await mechanic.save('engine', anEngine());
+    tyres = await mechanic.save('equipment', someEquipment());
+    const setup = aSetup({ vehicleId: paddock.kart.id, tyreSetId: tyres.id });
+    await mechanic.save('setup', setup);
+    run = await importRun(paddock, mechanic, SLOW_HEAT, { engineId: engine.id, setupId: setup.id });
+  });
+
+  it('brings both along', async () => {
+    await open(coach, await pack(mechanic, run));
+
+    expect(coach.records.list('engine')).toEqual([engine]);
+    expect(coach.records.list('equipment')).toEqual([tyres]);
+  });
+
+  it('still opens when the sender has deleted them', async () => {
+    await mechanic.remove('engine', engine);
+    await mechanic.remove('equipment', tyres);
+
+    expect(await open(coach, await pack(mechanic, run))).toBe(run.id);
+  });
 });
 
 it('brings the driver’s reference lap from an earlier run', async () => {
