@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/ui';
+import { Button } from '../../components/ui';
 import type { Selection } from '../../services/analysis/selection';
 import { SetupComparisonSheet } from '../setups/SetupComparisonSheet';
 
@@ -15,7 +15,12 @@ export function SetupsButton({ selection }: { selection: Selection }): ReactElem
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton icon="construct-outline" label="Compare setups" onPress={() => setIsOpen(true)} />
+      <Button
+        variant="plain"
+        label="Setups"
+        spokenLabel="Compare setups"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <SetupComparisonSheet columns={columnsOf(selection)} onClose={() => setIsOpen(false)} />
       )}

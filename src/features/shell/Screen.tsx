@@ -12,7 +12,7 @@ import { BackButton, HomeButton } from './WayBackButtons';
 interface Props {
   title: string;
   subtitle?: string;
-  /** Icon buttons at the end of the title bar. */
+  /** Buttons at the end of the title bar. */
   actions?: ReactNode;
   /** Stays in view under the content. */
   footer?: ReactNode;
@@ -44,7 +44,7 @@ export function Screen({ title, subtitle, actions, footer, wide, children }: Pro
       <View style={!wide && styles.readable}>
         <View style={styles.titleBar}>
           {isTab ? <HomeButton /> : <BackButton />}
-          <View style={styles.titles}>
+          <View style={[styles.fill, !actions && styles.toGutter]}>
             <Text
               variant="title"
               role="heading"
@@ -83,7 +83,7 @@ export function Screen({ title, subtitle, actions, footer, wide, children }: Pro
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   readable: { width: '100%', maxWidth: size.readableWidth, alignSelf: 'center' },
-  titles: { flex: 1, paddingRight: space.md },
+  toGutter: { paddingRight: space.md },
   titleBar: {
     minHeight: size.row,
     flexDirection: 'row',
