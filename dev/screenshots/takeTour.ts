@@ -2,7 +2,6 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { seedDemoTeam } from '../demo/seedDemoTeam';
 import { startPreview } from '../preview/startPreview';
-import { largeTextCss } from './largeText';
 import { LOOKS } from './looks';
 import type { Tour } from './tour';
 import { tourTools } from './tourTools';
@@ -16,15 +15,13 @@ const OFFLINE_ERROR = 'net::ERR_INTERNET_DISCONNECTED';
  */
 export async function takeTour(metroUrl: string, tourName: string, look: string): Promise<void> {
   const { tour }: { tour: Tour } = await import(`./tours/${tourName}.ts`);
-  const { textScale, ...screen } = LOOKS[look];
   const pathOf = (name: string): string => join('screenshots', look, `${tourName}-${name}.png`);
   await rm(pathOf('failed'), { force: true });
 
   const preview = await startPreview(metroUrl, process.env.RECORDINGS_DIR);
   try {
     await seedDemoTeam(preview.backend.apiUrl);
-    const page = await preview.openApp({ ...screen, deviceScaleFactor: 2 });
-    if (textScale) await page.addStyleTag({ content: largeTextCss(textScale) });
+    const page = await preview.openApp({ ...LOOKS[look], deviceScaleFactor: 2 });
     const tools = tourTools(page, pathOf);
     await tour(tools).catch(async (error: unknown) => {
       await tools.shoot('failed');
