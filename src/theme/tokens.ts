@@ -55,7 +55,7 @@ export const typeScale = {
 /** How far the phone's text size setting may enlarge text. */
 export const mostTextScale = {
   reading: 2,
-  /** Screen titles, big figures and live readings, which are prominent already. */
+  /** Screen titles, and figures that must stay on one line. */
   headline: 1.3,
   /** Bars that never scroll away, and labels that share one row of a small phone. */
   tight: 1.15,

@@ -2,11 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '../../components/ui';
 import type { Revs } from '../../telemetry/insights/insights';
-import { space } from '../../theme/tokens';
+import { mostTextScale, space } from '../../theme/tokens';
 import { gearingLines, type GearingLine } from './paceWording';
 
 function Line({ title, detail, peak, lowest, isUsed }: GearingLine): ReactElement {
-  const look = { color: isUsed ? 'text' : 'soft', medium: isUsed, tabular: true } as const;
+  const look = {
+    color: isUsed ? 'text' : 'soft',
+    medium: isUsed,
+    tabular: true,
+    maxFontSizeMultiplier: mostTextScale.headline,
+  } as const;
   return (
     <View
       accessible

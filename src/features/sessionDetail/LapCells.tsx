@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, PendingPill, Pill, Text } from '../../components/ui';
 import { formatDelta, formatLapTime } from '../../helpers/format';
 import type { LapLine } from '../../services/sessionDetail/lapLines';
-import { size, space, type ColorName } from '../../theme/tokens';
+import { mostTextScale, size, space, type ColorName } from '../../theme/tokens';
 import { lapRemark } from './lapWording';
 
 const TICK_SIZE = 24;
@@ -56,12 +56,17 @@ export function LapCells({ line, isSelected }: Props): ReactElement {
       </View>
       <View style={styles.timing}>
         <View style={styles.line}>
-          <Text color={isBest ? 'best' : color} medium={isValid} tabular>
+          <Text
+            color={isBest ? 'best' : color}
+            medium={isValid}
+            tabular
+            maxFontSizeMultiplier={mostTextScale.headline}
+          >
             {formatLapTime(lap.timeMs)}
           </Text>
           {isBest && <Pill label="Best" tone="best" />}
           {deltaMs !== null && (
-            <Text color="soft" tabular>
+            <Text color="soft" tabular maxFontSizeMultiplier={mostTextScale.headline}>
               {formatDelta(deltaMs)}
             </Text>
           )}

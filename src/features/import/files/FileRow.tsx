@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CheckRow, Icon, Pill, Row, Text } from '../../../components/ui';
+import { mostTextScale } from '../../../theme/tokens';
 import type { OfferedFile } from './offeredFiles';
 
 interface Props {
@@ -19,7 +20,13 @@ function UnselectableRow({ file: { name, subtitle, flag } }: Pick<Props, 'file'>
         subtitle={subtitle}
         leading={<Icon name={icon} color={flag.tone} size={24} />}
         trailing={
-          <Text variant="caption" medium color={flag.tone}>
+          <Text
+            variant="caption"
+            medium
+            color={flag.tone}
+            maxFontSizeMultiplier={mostTextScale.tight}
+            style={styles.reason}
+          >
             {flag.label}
           </Text>
         }
@@ -41,3 +48,5 @@ export function FileRow({ file, isSelected, onPress }: Props): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ reason: { maxWidth: 76, textAlign: 'right' } });
