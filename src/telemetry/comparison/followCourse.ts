@@ -4,7 +4,7 @@ import { metreOfLine, wrapMetre } from '../layouts/metrePath';
 import { placeBetween, type Place, type Ruler } from './ruler';
 
 /** Further from the path than any track is wide, with room for a GPS offset. */
-export const OFF_COURSE_M = 20;
+const OFF_COURSE_M = 20;
 
 /** A lap that left the course is back on it this near the path. The next straight is further. */
 const BACK_ON_COURSE_M = 8;

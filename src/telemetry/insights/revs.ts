@@ -10,7 +10,7 @@ import type { Revs } from './insights';
 const SPIKE_MS = 200;
 
 /** The revs bottom out within this distance of the slowest point. */
-const APEX_REACH_M = 10;
+const LOWEST_RPM_REACH_M = 10;
 
 /** The median of the readings round a row, which a single spike can't move. */
 function steadyRpm(timeMs: Float64Array, rpm: Float32Array, row: number): number {
@@ -33,7 +33,7 @@ export function revsOf(lap: ComparedLap, path: MetrePath): Revs | null {
     });
   const peakRpm = Math.max(...rpmBetween(straight.fromM, straight.fromM + straight.lengthM));
   const lowestRpm = Math.min(
-    ...rpmBetween(slowest.apexM - APEX_REACH_M, slowest.apexM + APEX_REACH_M),
+    ...rpmBetween(slowest.apexM - LOWEST_RPM_REACH_M, slowest.apexM + LOWEST_RPM_REACH_M),
   );
   // An rpm lead that came off reads zero.
   return lowestRpm > 0 && peakRpm > 0 ? { peakRpm, lowestRpm, slowestCorner: slowest.n } : null;
